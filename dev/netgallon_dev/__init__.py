@@ -1,0 +1,1 @@
+"""Development tooling: the dev API entry, the fake gateway and the sample data."""

@@ -1,0 +1,42 @@
+"""Fleets and users for the seed and the browser tests."""
+
+from datetime import UTC, datetime, timedelta
+from decimal import Decimal
+
+from netgallon.auth.passwords import hash_password
+from netgallon.core.database import db
+from netgallon.fleets.models import Fleet
+from netgallon.users.models import Role, User
+
+TIME_ZONE = "America/Chicago"
+
+
+def add_fleet(name: str, credit_limit: int, billing_email: str, age_days: int = 0) -> Fleet:
+    fleet = Fleet(
+        name=name,
+        credit_limit=Decimal(credit_limit),
+        billing_email=billing_email,
+        time_zone=TIME_ZONE,
+        created_at=datetime.now(UTC) - timedelta(days=age_days),
+    )
+    db.session.add(fleet)
+    db.session.flush()
+    return fleet
+
+
+def add_user(
+    fleet: Fleet | None, name: str, email: str, role: Role, password: str | None = None
+) -> User:
+    created_at = fleet.created_at if fleet else datetime.now(UTC)
+    user = User(
+        fleet=fleet,
+        name=name,
+        email=email,
+        role=role,
+        password_hash=hash_password(password) if password else None,
+        email_verified_at=created_at,
+        created_at=created_at,
+    )
+    db.session.add(user)
+    db.session.flush()
+    return user

@@ -1,0 +1,1 @@
+"""In-memory fakes of the outside systems: mail, push, card issuer, pump and processor."""

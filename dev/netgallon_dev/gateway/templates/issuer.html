@@ -1,0 +1,2 @@
+{% extends "layout.html" %}
+{% block title %}Card orders{% endblock %}

@@ -1,0 +1,1 @@
+"""Sample data for the dev database: one module per feature."""
