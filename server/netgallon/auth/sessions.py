@@ -1,0 +1,79 @@
+"""Bearer tokens and the session rows that they name."""
+
+import uuid
+from datetime import timedelta
+
+import jwt
+from blinker import Signal
+from sqlalchemy import ColumnElement, bindparam, delete, select
+from sqlalchemy.orm import joinedload
+
+from netgallon.auth.models import UserSession
+from netgallon.config import get_settings
+from netgallon.core.clock import get_utc_now
+from netgallon.core.database import db
+from netgallon.core.errors import UnauthenticatedError
+from netgallon.users.models import User
+
+SESSION_LIFETIME = timedelta(days=30)
+PASSWORD_RESET_PERIOD = timedelta(hours=1)
+TOKEN_ALGORITHM = "HS256"
+
+# Sent with `session_ids` inside the transaction that revokes sessions or changes their role.
+session_access_changed = Signal()
+
+_SELECT_SESSION = (
+    select(UserSession)
+    .options(joinedload(UserSession.user, innerjoin=True).joinedload(User.fleet))
+    .where(UserSession.id == bindparam("session_id"))
+)
+
+
+def create_session(user: User, *, allows_password_reset: bool = False) -> UserSession:
+    now = get_utc_now()
+    session = UserSession(
+        user=user,
+        expires_at=now + SESSION_LIFETIME,
+        password_reset_until=now + PASSWORD_RESET_PERIOD if allows_password_reset else None,
+    )
+    db.session.add(session)
+    db.session.flush()
+    return session
+
+
+def encode_token(session: UserSession) -> str:
+    claims = {"sid": str(session.id), "exp": session.expires_at}
+    return jwt.encode(claims, get_settings().secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
+def authenticate_token(token: str) -> UserSession:
+    """Return the token's session with its user and fleet, or raise UnauthenticatedError."""
+    secret_key = get_settings().secret_key.get_secret_value()
+    try:
+        claims = jwt.decode(token, secret_key, [TOKEN_ALGORITHM], {"require": ["sid", "exp"]})
+    except jwt.InvalidTokenError as error:
+        raise _create_session_error(f"bearer token is invalid: {error}") from error
+    session = db.session.scalar(_SELECT_SESSION, {"session_id": uuid.UUID(claims["sid"])})
+    if session is None or not session.user.active:
+        raise _create_session_error(f"session_id={claims['sid']} is revoked")
+    return session
+
+
+def revoke_sessions(*conditions: ColumnElement[bool]) -> None:
+    """Delete the sessions that match `conditions`, in the caller's transaction."""
+    statement = delete(UserSession).where(*conditions).returning(UserSession.id)
+    _announce_access_change(list(db.session.scalars(statement)))
+
+
+def announce_role_change(user: User) -> None:
+    statement = select(UserSession.id).where(UserSession.user_id == user.id)
+    _announce_access_change(list(db.session.scalars(statement)))
+
+
+def _announce_access_change(session_ids: list[uuid.UUID]) -> None:
+    if session_ids:
+        session_access_changed.send(session_ids=session_ids)
+
+
+def _create_session_error(message: str) -> UnauthenticatedError:
+    return UnauthenticatedError(message, reason="Your session has ended. Please sign in again.")

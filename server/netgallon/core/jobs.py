@@ -1,0 +1,51 @@
+"""The Celery application. Requests never publish to it: they write to the outbox instead."""
+
+from collections.abc import Callable
+from datetime import timedelta
+from typing import Any
+
+from celery import Celery, Task
+from flask import Flask
+
+from netgallon.config import Settings
+
+_periodic_jobs: dict[str, tuple[Callable[[], object], timedelta]] = {}
+
+
+def run_periodically[Job: Callable[[], object]](interval: timedelta) -> Callable[[Job], Job]:
+    """Schedule a function on Celery beat. It must be safe to run twice and after downtime."""
+
+    def register_job(job: Job) -> Job:
+        _periodic_jobs[f"{job.__module__}.{job.__name__}"] = (job, interval)
+        return job
+
+    return register_job
+
+
+def create_celery(app: Flask, settings: Settings) -> Celery:
+    class AppContextTask(Task):  # type: ignore[type-arg]
+        def __call__(self, *args: Any, **kwargs: Any) -> Any:
+            with app.app_context():
+                return self.run(*args, **kwargs)
+
+    celery = Celery(app.name, broker=settings.redis_url, task_cls=AppContextTask)
+    celery.conf.update(
+        broker_transport_options={"global_keyprefix": f"{settings.redis_key_prefix}:celery:"},
+        broker_connection_retry_on_startup=True,
+        broker_connection_max_retries=None,
+        task_ignore_result=True,
+        worker_prefetch_multiplier=1,
+        worker_enable_remote_control=False,
+        beat_schedule={
+            # A run that is still queued when the next one is due is discarded.
+            name: {
+                "task": name,
+                "schedule": interval,
+                "options": {"expires": interval.total_seconds()},
+            }
+            for name, (_, interval) in _periodic_jobs.items()
+        },
+    )
+    for name, (job, _) in _periodic_jobs.items():
+        celery.task(job, name=name, shared=False)
+    return celery

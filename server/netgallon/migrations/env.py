@@ -1,0 +1,15 @@
+"""Runs migrations on the application's database."""
+
+from alembic import context
+from flask import current_app
+
+from netgallon.core.database import Base, db
+
+with db.engine.connect() as connection:
+    context.configure(
+        connection=connection,
+        target_metadata=Base.metadata,
+        **current_app.extensions["migrate"].configure_args,
+    )
+    with context.begin_transaction():
+        context.run_migrations()

@@ -1,0 +1,53 @@
+"""Writes notifications in the transaction that causes them."""
+
+import uuid
+from collections.abc import Iterable
+from dataclasses import asdict, dataclass
+
+from sqlalchemy import select
+
+from netgallon.core.database import db
+from netgallon.notifications.models import Notification, NotificationEvent
+from netgallon.outbox.service import enqueue_message
+from netgallon.users.models import Role, User
+
+FAN_OUT_NOTIFICATIONS = "fan_out_notifications"
+
+
+@dataclass(frozen=True)
+class NotificationContent:
+    event: NotificationEvent
+    title: str
+    body: str
+    path: str
+
+
+def notify_managers(fleet_id: uuid.UUID, content: NotificationContent) -> None:
+    manager_ids = db.session.scalars(
+        select(User.id).where(User.fleet_id == fleet_id, User.role == Role.MANAGER, User.active)
+    )
+    _add_notifications(manager_ids.all(), content, is_for_managers=True)
+
+
+def notify_user(user_id: uuid.UUID, content: NotificationContent) -> None:
+    """Notify one user. `content` must hold nothing that a driver may not see."""
+    _add_notifications([user_id], content, is_for_managers=False)
+
+
+def notify_driver(driver: User | None, content: NotificationContent) -> None:
+    """Notify a card's holder, unless notify_managers already reaches them as a manager."""
+    if driver is not None and driver.role is Role.DRIVER:
+        notify_user(driver.id, content)
+
+
+def _add_notifications(
+    user_ids: Iterable[uuid.UUID], content: NotificationContent, *, is_for_managers: bool
+) -> None:
+    notifications = [
+        Notification(
+            id=uuid.uuid4(), user_id=user_id, is_for_managers=is_for_managers, **asdict(content)
+        )
+        for user_id in user_ids
+    ]
+    db.session.add_all(notifications)
+    enqueue_message(FAN_OUT_NOTIFICATIONS, notification_ids=[item.id for item in notifications])

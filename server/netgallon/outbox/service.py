@@ -1,0 +1,106 @@
+"""A transactional outbox with at-least-once delivery and exponential backoff."""
+
+import logging
+from collections.abc import Callable
+from datetime import timedelta
+from typing import Any
+
+from pydantic import validate_call
+from pydantic_core import to_jsonable_python
+from sqlalchemy import select
+
+from netgallon.core.clock import get_utc_now
+from netgallon.core.database import db
+from netgallon.outbox.models import OutboxMessage, OutboxStatus
+
+logger = logging.getLogger(__name__)
+
+# A message whose worker died becomes due again after this time.
+LEASE_DURATION = timedelta(minutes=2)
+FIRST_RETRY_DELAY = timedelta(seconds=5)
+MAX_RETRY_DELAY = timedelta(minutes=15)
+MAX_ATTEMPT_COUNT = 300  # About three days at MAX_RETRY_DELAY.
+BATCH_SIZE = 200
+
+_handlers: dict[str, Callable[..., None]] = {}
+
+
+class PermanentDeliveryError(Exception):
+    """A failure that no retry can fix."""
+
+
+def register_handler[Handler: Callable[..., None]](kind: str) -> Callable[[Handler], Handler]:
+    """Deliver messages of `kind` with a function whose keyword arguments are the payload.
+
+    The dispatcher commits the handler's changes when it returns and rolls them back when it
+    raises. Stored messages name `kind`, so it must not change between releases.
+    """
+
+    def add_handler(handler: Handler) -> Handler:
+        _handlers[kind] = validate_call(handler)
+        return handler
+
+    return add_handler
+
+
+def enqueue_message(kind: str, *, delay: timedelta = timedelta(), **payload: Any) -> None:
+    """Add a message to the caller's transaction."""
+    db.session.add(
+        OutboxMessage(
+            kind=kind, payload=to_jsonable_python(payload), next_attempt_at=get_utc_now() + delay
+        )
+    )
+
+
+def dispatch_due_messages() -> None:
+    for _ in range(BATCH_SIZE):
+        message = _claim_message()
+        if message is None:
+            return
+        _deliver_message(message)
+
+
+def _claim_message() -> OutboxMessage | None:
+    now = get_utc_now()
+    message = db.session.scalar(
+        select(OutboxMessage)
+        .where(OutboxMessage.status == OutboxStatus.PENDING, OutboxMessage.next_attempt_at <= now)
+        .order_by(OutboxMessage.next_attempt_at)
+        .limit(1)
+        .with_for_update(skip_locked=True)
+        .execution_options(populate_existing=True)
+    )
+    if message is not None:
+        message.attempt_count += 1
+        message.next_attempt_at = now + LEASE_DURATION
+    db.session.commit()
+    return message
+
+
+def _deliver_message(message: OutboxMessage) -> None:
+    try:
+        _handlers[message.kind](**message.payload)
+        message.status = OutboxStatus.DONE
+        db.session.commit()
+    except Exception as error:
+        db.session.rollback()
+        _record_failure(message, error)
+    db.session.expire_all()
+
+
+def _record_failure(message: OutboxMessage, error: Exception) -> None:
+    message.last_error = repr(error)
+    if isinstance(error, PermanentDeliveryError) or message.attempt_count >= MAX_ATTEMPT_COUNT:
+        message.status = OutboxStatus.FAILED
+    else:
+        backoff = FIRST_RETRY_DELAY * 2 ** min(message.attempt_count - 1, 10)
+        message.next_attempt_at = get_utc_now() + min(backoff, MAX_RETRY_DELAY)
+    db.session.commit()
+    logger.warning(
+        "Delivery failed for message_id=%s kind=%s attempt_count=%d status=%s: %r",
+        message.id,
+        message.kind,
+        message.attempt_count,
+        message.status,
+        error,
+    )

@@ -1,0 +1,90 @@
+import uuid
+from datetime import datetime
+from enum import StrEnum
+
+from geoalchemy2 import Geography, WKBElement
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from netgallon.core.database import (
+    Base,
+    CreationTime,
+    PriceColumn,
+    UuidKey,
+    create_enum_array_type,
+    create_enum_check,
+)
+from netgallon.core.fuels import Fuel
+
+
+class Amenity(StrEnum):
+    TRUCK_LANES = "truck_lanes"
+    DEF = "def"
+    TRUCK_PARKING = "truck_parking"
+    SHOWERS = "showers"
+    SCALES = "scales"
+    RESTROOMS = "restrooms"
+    FOOD = "food"
+    STORE = "store"
+    CAR_WASH = "car_wash"
+    AIR = "air"
+    ATM = "atm"
+    REPAIR = "repair"
+
+
+class Station(Base):
+    __tablename__ = "stations"
+    __table_args__ = (Index(None, "location", postgresql_using="gist"),)
+
+    id: Mapped[UuidKey]
+    # The id that the station's source, price sheets and the issuer use for it.
+    external_id: Mapped[str] = mapped_column(unique=True)
+    name: Mapped[str]
+    lat: Mapped[float]
+    lng: Mapped[float]
+    location: Mapped[WKBElement] = mapped_column(
+        Geography("POINT", srid=4326, spatial_index=False),
+        Computed("ST_Point(lng, lat, 4326)::geography", persisted=True),
+        deferred=True,
+    )
+    address: Mapped[str | None]
+    state: Mapped[str | None]
+    time_zone: Mapped[str]
+    accepts: Mapped[bool]
+    amenities: Mapped[list[Amenity]] = mapped_column(create_enum_array_type(Amenity), default=list)
+    # OpenStreetMap opening_hours syntax, or free text.
+    hours: Mapped[str | None]
+    flagged_at: Mapped[datetime | None]
+    updated_at: Mapped[CreationTime]
+
+
+class FuelPrice(Base):
+    """The latest observed price of one fuel at one station, in dollars per gallon."""
+
+    __tablename__ = "fuel_prices"
+    __table_args__ = (
+        create_enum_check("fuel", Fuel),
+        CheckConstraint("0 <= discount AND discount < posted", name="net_price_positive"),
+    )
+
+    station_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("stations.id"), primary_key=True)
+    fuel: Mapped[Fuel] = mapped_column(primary_key=True)
+    posted: Mapped[PriceColumn]
+    discount: Mapped[PriceColumn]
+    net: Mapped[PriceColumn] = mapped_column(Computed("posted - discount", persisted=True))
+    observed_at: Mapped[datetime]
+
+
+class LocationReport(Base):
+    __tablename__ = "location_reports"
+
+    id: Mapped[UuidKey]
+    station_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("stations.id"), index=True)
+    user_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("users.id"))
+    # The reporter's position, which is null when the phone has no fix.
+    lat: Mapped[float | None]
+    lng: Mapped[float | None]
+    note: Mapped[str]
+    at: Mapped[CreationTime]
+    # Set when an agent corrects the station or dismisses its reports.
+    resolved_at: Mapped[datetime | None]

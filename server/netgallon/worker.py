@@ -1,0 +1,19 @@
+"""The Celery entry point of the worker and the scheduler."""
+
+from celery.signals import worker_process_init
+
+from netgallon.app import create_app
+from netgallon.config import load_settings
+from netgallon.core.database import db
+from netgallon.core.jobs import create_celery
+
+settings = load_settings()
+flask_app = create_app(settings)
+celery = create_celery(flask_app, settings)
+
+
+@worker_process_init.connect
+def discard_inherited_connections(**_: object) -> None:
+    """Keep a forked worker from sharing its parent's database connections."""
+    with flask_app.app_context():
+        db.engine.dispose(close=False)
