@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Tone } from '@/constants/colors';
+import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import type { IconName } from '@/types/icon';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export const TONE_ICONS: Record<Tone, IconName> = {
+  neutral: 'information-circle',
+  accent: 'information-circle',
+  success: 'checkmark-circle',
+  warning: 'warning',
+  danger: 'alert-circle',
+};
+
+interface BannerProps {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  actionLabel?: string;
+  onAction?: () => void;
+}
+
+export function Banner({
+  message,
+  title,
+  tone = 'accent',
+  icon = TONE_ICONS[tone],
+  actionLabel,
+  onAction,
+}: BannerProps): ReactNode {
+  const backgroundColor = useTheme().colors[`${tone}Tint`];
+  return (
+    <View style={[styles.banner, { backgroundColor }]}>
+      <Icon name={icon} color={tone} />
+      <View accessible role="alert" aria-live="polite" style={styles.text}>
+        {!!title && (
+          <Text variant="rowTitle" color={tone}>
+            {title}
+          </Text>
+        )}
+        <Text color={title ? 'textSecondary' : tone}>{message}</Text>
+      </View>
+      {actionLabel && onAction && (
+        <Touchable aria-label={actionLabel} onPress={() => onAction()} style={styles.action}>
+          <Text variant="label" align="right">
+            {actionLabel}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.md,
+  },
+  text: { flex: 1, gap: 2, paddingVertical: SPACING.md },
+  action: {
+    minWidth: MIN_TOUCH_TARGET,
+    maxWidth: '35%',
+    minHeight: MIN_TOUCH_TARGET,
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { GUTTER, MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
+import { useIsTabScreen } from '@/hooks/useBottomClearance';
+import { createThemedStyles } from '@/hooks/useTheme';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** A large, left-aligned title for lists. The default is true on a tab screen. */
+  isLargeTitle?: boolean;
+  headerRight?: ReactNode;
+  headerBottom?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  isLargeTitle,
+  headerRight,
+  headerBottom,
+}: ScreenHeaderProps): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { top } = useSafeAreaInsets();
+  const isTabScreen = useIsTabScreen();
+  const isLarge = isLargeTitle ?? isTabScreen;
+  const hasBackButton = !isTabScreen && navigation.canGoBack();
+  const align = isLarge ? 'left' : 'center';
+  const spacer = !isLarge && <View style={styles.spacer} />;
+  return (
+    <View style={[styles.header, { paddingTop: top + SPACING.md }]}>
+      <View style={styles.row}>
+        {hasBackButton ? (
+          <IconButton icon="arrow-back" label="Back" variant="muted" onPress={navigation.goBack} />
+        ) : (
+          spacer
+        )}
+        <View style={styles.titles}>
+          <Text
+            role="heading"
+            variant={isLarge ? 'largeTitle' : 'heading'}
+            align={align}
+            numberOfLines={2}
+          >
+            {title}
+          </Text>
+          {!!subtitle && (
+            <Text
+              variant={isLarge ? 'body' : 'caption'}
+              color="textSecondary"
+              align={align}
+              numberOfLines={1}
+            >
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {headerRight || spacer}
+      </View>
+      {headerBottom}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  header: {
+    gap: SPACING.sm,
+    paddingHorizontal: GUTTER,
+    paddingBottom: SPACING.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: MIN_TOUCH_TARGET },
+  titles: { flex: 1 },
+  spacer: { width: MIN_TOUCH_TARGET },
+}));

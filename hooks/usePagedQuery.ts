@@ -1,0 +1,42 @@
+import {
+  type InfiniteData,
+  type QueryKey,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+
+export interface Page {
+  items: unknown[];
+  nextCursor?: string | null;
+}
+
+interface PagedData<Response extends Page> {
+  items: Response['items'][number][];
+  firstPage: Response | undefined;
+}
+
+export type PagedQuery<Response extends Page> = UseInfiniteQueryResult<PagedData<Response>>;
+
+interface PagedQueryOptions<Response extends Page> {
+  queryKey: QueryKey;
+  fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<Response>;
+  enabled?: boolean;
+}
+
+function flattenPages<Response extends Page>(data: InfiniteData<Response>): PagedData<Response> {
+  return { items: data.pages.flatMap((page) => page.items), firstPage: data.pages[0] };
+}
+
+/** An infinite query over a keyset-paged list route. */
+export function usePagedQuery<Response extends Page>({
+  fetchPage,
+  ...options
+}: PagedQueryOptions<Response>): PagedQuery<Response> {
+  return useInfiniteQuery({
+    ...options,
+    queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    select: flattenPages<Response>,
+  });
+}

@@ -1,0 +1,11 @@
+import type { Adapters } from '@/types/adapters';
+
+import { links } from './links';
+import { network } from './network';
+import { secureStorage } from './secureStorage';
+
+export const nativeAdapters: Adapters = {
+  links,
+  network,
+  secureStorage,
+};

@@ -1,0 +1,16 @@
+import { addEventListener, getLinkingURL } from 'expo-linking';
+
+import type { LinksAdapter } from '@/types/adapters/links';
+
+const URL_PREFIX = 'netgallon://';
+
+export const links: LinksAdapter = {
+  subscribe(listener) {
+    function reportUrl(url: string | null): void {
+      if (url?.startsWith(URL_PREFIX)) listener(url.slice(URL_PREFIX.length));
+    }
+    reportUrl(getLinkingURL());
+    const subscription = addEventListener('url', ({ url }) => reportUrl(url));
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,86 @@
+import { create, isAxiosError, isCancel } from 'axios';
+
+import { config } from '@/config';
+import type { Method, PathFor, RequestOptions, ResponseBody } from '@/types/schema';
+
+import { ApiError } from './apiError';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+
+export const httpClient = create({
+  baseURL: config.apiUrl,
+  timeout: REQUEST_TIMEOUT_MS,
+  paramsSerializer: { indexes: null },
+});
+
+interface Credentials {
+  token: string;
+  /** Called when the server answers 401 to a request that carried `token`. */
+  onRejected: () => void;
+}
+
+interface UntypedOptions {
+  path?: Record<string, string | number>;
+  query?: object;
+  body?: unknown;
+  formData?: FormData;
+  idempotencyKey?: string;
+  signal?: AbortSignal;
+}
+
+let credentials: Credentials | null = null;
+
+export function setCredentials(newCredentials: Credentials | null): void {
+  credentials = newCredentials;
+}
+
+export function getAccessToken(): string | null {
+  return credentials?.token ?? null;
+}
+
+export function getAuthHeaders(): Record<string, string> {
+  return credentials ? { Authorization: `Bearer ${credentials.token}` } : {};
+}
+
+export function buildApiUrl(path: string, query?: object): string {
+  return httpClient.getUri({ url: path, params: query });
+}
+
+function expandPath(template: string, parameters: UntypedOptions['path'] = {}): string {
+  return template.replace(/\{(\w+)\}/g, (_, name: string) =>
+    encodeURIComponent(String(parameters[name])),
+  );
+}
+
+/** Calls a route of server/openapi.json, and throws ApiError on failure. */
+export async function sendRequest<M extends Method, P extends PathFor<M>>(
+  method: M,
+  pathTemplate: P,
+  ...[options]: object extends RequestOptions<M, P>
+    ? [RequestOptions<M, P>?]
+    : [RequestOptions<M, P>]
+): Promise<ResponseBody<M, P>> {
+  const { path, query, body, formData, idempotencyKey, signal } = (options ?? {}) as UntypedOptions;
+  const sentCredentials = credentials;
+  try {
+    const response = await httpClient.request<ResponseBody<M, P>>({
+      method,
+      url: expandPath(pathTemplate, path),
+      params: query,
+      data: formData ?? body,
+      signal,
+      headers: {
+        ...getAuthHeaders(),
+        ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
+        ...(formData && { 'Content-Type': 'multipart/form-data' }),
+      },
+    });
+    return response.data;
+  } catch (error) {
+    if (isCancel(error) || !isAxiosError(error)) throw error;
+    const apiError = new ApiError(error);
+    // A late 401 for a previous session must not end the current one.
+    if (apiError.status === 401 && sentCredentials === credentials) credentials?.onRejected();
+    throw apiError;
+  }
+}

@@ -1,0 +1,30 @@
+import * as v from 'valibot';
+
+import { parseMoney } from './money';
+
+/** Reads typed text such as "$1,200.50" as the decimal string "1200.50". */
+export const moneySchema = v.pipe(
+  v.string(),
+  v.transform(parseMoney),
+  v.string('Enter dollars and cents, like 250 or 1,200.50.'),
+);
+
+/** Catches typing slips only; the server decides which addresses are valid. */
+export const emailSchema = v.pipe(
+  v.string(),
+  v.trim(),
+  v.nonEmpty('Enter an email address.'),
+  v.regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, 'Enter an email address like name@company.com.'),
+);
+
+export function buildRequiredTextSchema(
+  emptyMessage: string,
+  maxLength: number,
+): v.GenericSchema<string> {
+  return v.pipe(
+    v.string(),
+    v.trim(),
+    v.nonEmpty(emptyMessage),
+    v.maxLength(maxLength, `Use at most ${maxLength} characters.`),
+  );
+}
