@@ -2,7 +2,10 @@
 
 from pathlib import Path
 
+from sqlalchemy import update
+
 from netgallon.core.database import db
+from netgallon.outbox.models import OutboxMessage, OutboxStatus
 from netgallon_dev.seed.accounts import seed_accounts
 from netgallon_dev.seed.billing import seed_billing
 from netgallon_dev.seed.cards import seed_cards
@@ -21,4 +24,7 @@ def seed_database(osm_file: Path | None) -> SeedContext:
         print(f"Seeding {seed_feature.__name__.removeprefix('seed_')}")
         seed_feature(context)
         db.session.commit()
+    # Sample history must not be delivered as new mail and pushes.
+    db.session.execute(update(OutboxMessage).values(status=OutboxStatus.DONE))
+    db.session.commit()
     return context
