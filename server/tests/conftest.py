@@ -16,6 +16,8 @@ from tests.support.mail import MailSink
 from tests.support.network import find_free_port
 from tests.support.settings import create_settings
 
+pytest_plugins = ["tests.routing.fixtures"]
+
 
 @pytest.fixture(scope="session")
 def app(tmp_path_factory):
