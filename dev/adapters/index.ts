@@ -1,11 +1,17 @@
 import type { Adapters } from '@/types/adapters';
 
+import { keepAwake } from './keepAwake';
 import { links } from './links';
+import { location } from './location';
 import { network } from './network';
 import { secureStorage } from './secureStorage';
+import { speech } from './speech';
 
 export const browserAdapters: Adapters = {
+  keepAwake,
   links,
+  location,
   network,
   secureStorage,
+  speech,
 };

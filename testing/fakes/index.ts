@@ -1,13 +1,19 @@
 import type { Adapters } from '@/types/adapters';
 
+import { createFakeKeepAwake } from './keepAwake';
 import { createFakeLinks } from './links';
+import { createFakeLocation } from './location';
 import { createFakeNetwork } from './network';
 import { createFakeSecureStorage } from './secureStorage';
+import { createFakeSpeech } from './speech';
 
 export function createFakeAdapters(): Adapters {
   return {
+    keepAwake: createFakeKeepAwake(),
     links: createFakeLinks(),
+    location: createFakeLocation(),
     network: createFakeNetwork(),
     secureStorage: createFakeSecureStorage(),
+    speech: createFakeSpeech(),
   };
 }

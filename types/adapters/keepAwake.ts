@@ -1,0 +1,4 @@
+export interface KeepAwakeAdapter {
+  activate(): Promise<void>;
+  deactivate(): Promise<void>;
+}
