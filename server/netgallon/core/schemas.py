@@ -75,8 +75,8 @@ def _sort_fuels(fuels: list[Fuel]) -> list[Fuel]:
 
 
 # Response fields.
-Money = Annotated[Decimal, PlainSerializer("{:.2f}".format, return_type=str)]
-UnitPrice = Annotated[Decimal, PlainSerializer("{:.3f}".format, return_type=str)]
+Money = Annotated[Decimal, PlainSerializer(lambda value: f"{value:.2f}", return_type=str)]
+UnitPrice = Annotated[Decimal, PlainSerializer(lambda value: f"{value:.3f}", return_type=str)]
 Gallons = UnitPrice
 Timestamp = Annotated[datetime, AfterValidator(lambda instant: instant.astimezone(UTC))]
 
