@@ -69,7 +69,7 @@ export function createStackConfig(options: StackOptions): StackConfig {
     SMTP_PORT: String(ports.smtp),
     SMTP_USE_TLS: 'false',
     MAIL_SENDER: 'Netgallon <no-reply@example.com>',
-    PUSH_HOST: `${gatewayUrl}/push`,
+    PUSH_HOST: gatewayUrl,
     ISSUER_URL: `${gatewayUrl}/issuer`,
     ISSUER_API_KEY: 'fake-issuer-api-key',
     ISSUER_WEBHOOK_SECRET: 'fake-issuer-webhook-secret-0123456789',

@@ -12,7 +12,8 @@ from netgallon_dev.gateway.context import get_state
 
 MAX_MESSAGES_PER_REQUEST = 100
 
-blueprint = Blueprint("push", __name__, url_prefix="/push")
+# No url_prefix: the SDK discards the path of PUSH_HOST.
+blueprint = Blueprint("push", __name__)
 
 
 @dataclass(frozen=True)
@@ -85,7 +86,7 @@ def _build_error(error_code: str, token: str) -> dict[str, object]:
     }
 
 
-@blueprint.post("/errors/<any(ticket, receipt):stage>")
+@blueprint.post("/push/errors/<any(ticket, receipt):stage>")
 def add_error(stage: str) -> ResponseReturnValue:
     """Make every ticket or receipt of the body's `token` fail with the body's `error` code."""
     state = get_state(PushState)
@@ -95,12 +96,12 @@ def add_error(stage: str) -> ResponseReturnValue:
     return "", HTTPStatus.NO_CONTENT
 
 
-@blueprint.get("/")
+@blueprint.get("/push/")
 def show_page() -> str:
     return render_template("push.html", messages=get_state(PushState).messages)
 
 
-@blueprint.get("/messages")
+@blueprint.get("/push/messages")
 def list_messages() -> Response:
     token = request.args.get("to")
     messages = get_state(PushState).messages

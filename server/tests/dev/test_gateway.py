@@ -21,7 +21,7 @@ def gateway(settings, monkeypatch):
 
 @pytest.fixture
 def push_client(gateway):
-    return PushClient(host=f"{gateway.url}/push", timeout=30)
+    return PushClient(host=gateway.url, timeout=30)
 
 
 def send_sample_mail(recipient, subject):
