@@ -3,6 +3,7 @@ import type { Adapters } from '@/types/adapters';
 import { keepAwake } from './keepAwake';
 import { links } from './links';
 import { location } from './location';
+import { map } from './map';
 import { network } from './network';
 import { secureStorage } from './secureStorage';
 import { speech } from './speech';
@@ -11,6 +12,7 @@ export const browserAdapters: Adapters = {
   keepAwake,
   links,
   location,
+  map,
   network,
   secureStorage,
   speech,

@@ -3,6 +3,7 @@ import type { Adapters } from '@/types/adapters';
 import { createFakeKeepAwake } from './keepAwake';
 import { createFakeLinks } from './links';
 import { createFakeLocation } from './location';
+import { createFakeMap } from './map';
 import { createFakeNetwork } from './network';
 import { createFakeSecureStorage } from './secureStorage';
 import { createFakeSpeech } from './speech';
@@ -12,6 +13,7 @@ export function createFakeAdapters(): Adapters {
     keepAwake: createFakeKeepAwake(),
     links: createFakeLinks(),
     location: createFakeLocation(),
+    map: createFakeMap(),
     network: createFakeNetwork(),
     secureStorage: createFakeSecureStorage(),
     speech: createFakeSpeech(),

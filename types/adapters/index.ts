@@ -1,6 +1,7 @@
 import type { KeepAwakeAdapter } from './keepAwake';
 import type { LinksAdapter } from './links';
 import type { LocationAdapter } from './location';
+import type { MapAdapter } from './map';
 import type { NetworkAdapter } from './network';
 import type { SecureStorageAdapter } from './secureStorage';
 import type { SpeechAdapter } from './speech';
@@ -10,6 +11,7 @@ export interface Adapters {
   keepAwake: KeepAwakeAdapter;
   links: LinksAdapter;
   location: LocationAdapter;
+  map: MapAdapter;
   network: NetworkAdapter;
   secureStorage: SecureStorageAdapter;
   speech: SpeechAdapter;

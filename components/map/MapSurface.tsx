@@ -1,0 +1,162 @@
+import {
+  type ReactNode,
+  type Ref,
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui';
+import { MAP_COLORS } from '@/constants/map';
+import { FONTS, SPACING } from '@/constants/theme';
+import { useAdapters } from '@/hooks/useAdapters';
+import type { PositionFix } from '@/types/adapters/location';
+import type { MapCamera, MapPadding, MapPin, MapViewHandle } from '@/types/adapters/map';
+import type { Coordinate } from '@/types/geo';
+import { calculateBounds } from '@/utils/mapBounds';
+import { clusterPins } from '@/utils/pinClusters';
+
+import {
+  buildAccuracyCircle,
+  buildClusterMarker,
+  buildDiscMarker,
+  buildPositionMarker,
+  buildSearchAreaCircle,
+  type SearchArea,
+} from './markers';
+
+const CAMERA_DURATION_MS = 500;
+const ZOOM_DURATION_MS = 200;
+/** Google Maps on Android rejects an animation of 0 ms. */
+const IMMEDIATE_DURATION_MS = 1;
+
+export interface MapHandle {
+  zoomBy(levelCount: number): void;
+  moveTo(camera: MapCamera): void;
+}
+
+interface MapSurfaceProps {
+  ref?: Ref<MapHandle>;
+  /** The map animates whenever this object's identity changes. Null leaves the map where it is. */
+  camera: MapCamera | null;
+  padding: MapPadding;
+  /** In order of importance: a cluster shows the label of its first pin. */
+  pins?: MapPin[];
+  selectedPinId?: string;
+  onPinPress?: (pinId: string) => void;
+  userPosition?: PositionFix | null;
+  start?: Coordinate | null;
+  destination?: Coordinate | null;
+  route?: Coordinate[];
+  searchArea?: SearchArea;
+  onUserPan?: () => void;
+}
+
+/** A map that fills its parent. */
+export function MapSurface({
+  ref,
+  camera,
+  padding,
+  pins,
+  selectedPinId,
+  onPinPress,
+  userPosition,
+  start,
+  destination,
+  route,
+  searchArea,
+  onUserPan,
+}: MapSurfaceProps): ReactNode {
+  const { MapView } = useAdapters().map;
+  const [view, setView] = useState<MapViewHandle | null>(null);
+  const [isReady, setIsReady] = useState(false);
+  const [zoom, setZoom] = useState<number | null>(null);
+  const hasMoved = useRef(false);
+
+  const moveTo = useCallback(
+    (target: MapCamera, durationMs = CAMERA_DURATION_MS) => {
+      if (target.kind === 'follow') view?.follow(target, durationMs);
+      else view?.fitBounds(calculateBounds(target.coordinates), durationMs);
+    },
+    [view],
+  );
+
+  useEffect(() => {
+    if (!isReady || !camera) return;
+    moveTo(camera, hasMoved.current ? CAMERA_DURATION_MS : IMMEDIATE_DURATION_MS);
+    hasMoved.current = true;
+  }, [isReady, camera, moveTo]);
+
+  useImperativeHandle(ref, () => ({
+    moveTo,
+    zoomBy(levelCount) {
+      if (zoom !== null) view?.setZoom(zoom + levelCount, ZOOM_DURATION_MS);
+    },
+  }));
+
+  const pinMarkers = useMemo(() => {
+    if (!pins || zoom === null) return [];
+    const unselectedPins = pins.filter(({ id }) => id !== selectedPinId);
+    const selectedPins = pins.filter(({ id }) => id === selectedPinId);
+    const clusters = [...clusterPins(unselectedPins, zoom), ...clusterPins(selectedPins, zoom)];
+    return clusters.map((cluster) =>
+      buildClusterMarker(cluster, cluster.leader.id === selectedPinId, () =>
+        cluster.members.length > 1
+          ? moveTo({ kind: 'fit', coordinates: cluster.members })
+          : onPinPress?.(cluster.leader.id),
+      ),
+    );
+  }, [pins, zoom, selectedPinId, onPinPress, moveTo]);
+
+  const markers = [
+    ...pinMarkers,
+    start && buildDiscMarker('start', 'Start', start),
+    destination && buildDiscMarker('destination', 'Destination', destination),
+    userPosition && buildPositionMarker(userPosition),
+  ];
+  const circles = useMemo(
+    () =>
+      [
+        searchArea && buildSearchAreaCircle(searchArea),
+        userPosition && buildAccuracyCircle(userPosition),
+      ].filter((circle) => !!circle),
+    [searchArea, userPosition],
+  );
+
+  return (
+    <View style={styles.container}>
+      <MapView
+        ref={setView}
+        markers={markers.filter((marker) => !!marker)}
+        circles={circles}
+        route={route}
+        padding={padding}
+        onReady={() => setIsReady(true)}
+        onZoomChange={setZoom}
+        onUserPan={onUserPan}
+      />
+      <Text
+        variant="micro"
+        maxFontSizeMultiplier={1}
+        style={[styles.credit, { bottom: padding.bottom + SPACING.xs }]}
+      >
+        © OpenStreetMap contributors
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', inset: 0, zIndex: 0, backgroundColor: MAP_COLORS.land },
+  credit: {
+    position: 'absolute',
+    right: SPACING.lg,
+    color: MAP_COLORS.roadLabel,
+    fontFamily: FONTS.regular,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,103 @@
+import { type ReactNode, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import NativeMapView, { Circle, Polyline, PROVIDER_GOOGLE, type Region } from 'react-native-maps';
+
+import { MAP_COLORS, ROUTE_CASING_WIDTH, ROUTE_WIDTH } from '@/constants/map';
+import type { MapAdapter, MapBounds, MapViewProps } from '@/types/adapters/map';
+
+import { GoogleMarker } from './GoogleMarker';
+import { toLatLng } from './latLng';
+import { MAP_STYLE } from './mapStyle';
+
+const ROUTE_LINES = [
+  { color: MAP_COLORS.routeCasing, width: ROUTE_CASING_WIDTH },
+  { color: MAP_COLORS.route, width: ROUTE_WIDTH },
+];
+
+function toRegion({ north, east, south, west }: MapBounds): Region {
+  return {
+    latitude: (north + south) / 2,
+    longitude: (east + west) / 2,
+    latitudeDelta: north - south,
+    longitudeDelta: east - west,
+  };
+}
+
+function GoogleMapView({
+  ref,
+  markers,
+  circles,
+  route,
+  padding,
+  onReady,
+  onZoomChange,
+  onUserPan,
+}: MapViewProps): ReactNode {
+  const mapRef = useRef<NativeMapView>(null);
+  const [isReady, setIsReady] = useState(false);
+  const routeCoordinates = useMemo(() => route?.map(toLatLng), [route]);
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      fitBounds: (bounds, duration) => mapRef.current?.animateToRegion(toRegion(bounds), duration),
+      follow: ({ center, zoom, headingDegrees: heading }, duration) =>
+        mapRef.current?.animateCamera({ center: toLatLng(center), zoom, heading }, { duration }),
+      setZoom: (zoom, duration) => mapRef.current?.animateCamera({ zoom }, { duration }),
+    }),
+    [],
+  );
+
+  function handleMapReady(): void {
+    setIsReady(true);
+    onReady();
+  }
+
+  async function reportZoom(): Promise<void> {
+    const camera = await mapRef.current?.getCamera();
+    if (camera?.zoom !== undefined) onZoomChange(camera.zoom);
+  }
+
+  return (
+    <NativeMapView
+      ref={mapRef}
+      testID="map"
+      style={StyleSheet.absoluteFill}
+      provider={PROVIDER_GOOGLE}
+      customMapStyle={MAP_STYLE}
+      // Android rejects padding until its map exists.
+      mapPadding={isReady ? padding : undefined}
+      paddingAdjustmentBehavior="never"
+      loadingEnabled
+      loadingBackgroundColor={MAP_COLORS.land}
+      moveOnMarkerPress={false}
+      pitchEnabled={false}
+      rotateEnabled={false}
+      showsCompass={false}
+      showsIndoors={false}
+      toolbarEnabled={false}
+      onMapReady={handleMapReady}
+      onPanDrag={onUserPan}
+      onRegionChangeComplete={reportZoom}
+    >
+      {circles.map(({ key, center, radiusMeters, ...colors }) => (
+        <Circle key={key} center={toLatLng(center)} radius={radiusMeters} {...colors} />
+      ))}
+      {routeCoordinates &&
+        ROUTE_LINES.map(({ color, width }, index) => (
+          <Polyline
+            key={color}
+            coordinates={routeCoordinates}
+            strokeColor={color}
+            strokeWidth={width}
+            zIndex={index}
+          />
+        ))}
+      {markers.map((marker) => (
+        <GoogleMarker key={marker.key} marker={marker} />
+      ))}
+    </NativeMapView>
+  );
+}
+
+export const map: MapAdapter = { MapView: GoogleMapView };
