@@ -1,0 +1,1 @@
+"""A fictional region, generated as an OpenStreetMap extract, and its sample prices."""

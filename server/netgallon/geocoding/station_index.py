@@ -1,0 +1,45 @@
+"""Keeps the searchable copy of the stations equal to the stations table."""
+
+from netgallon.core.bulk import execute_sql
+from netgallon.geocoding.loading import build_nearest_town_query
+from netgallon.geocoding.search_keys import create_missing_search_keys
+
+# The key covers every copied field, so a changed station is deleted and inserted again.
+_CURRENT_STATIONS = """
+    SELECT 'station|' || md5(row(id, name, address, state, lat, lng)::text) AS natural_key, *
+    FROM stations WHERE accepts"""
+
+_DELETE_STALE_PLACES = f"""
+    WITH deleted AS (
+        DELETE FROM places WHERE kind = 'station' AND (
+            :retries_missing_cities AND city = '' OR NOT EXISTS (
+                SELECT FROM ({_CURRENT_STATIONS}) station WHERE natural_key = places.natural_key))
+        RETURNING id
+    )
+    DELETE FROM search_keys WHERE place_id IN (SELECT id FROM deleted)"""
+
+_INSERT_MISSING_PLACES = f"""
+    INSERT INTO places
+        (natural_key, kind, name, street_address, city, state, postcode, prominence, lat, lng)
+    SELECT natural_key, 'station', name, coalesce(substring(address FROM :street_pattern), ''),
+           coalesce(
+               substring(address FROM :city_pattern),
+               (SELECT name FROM ({build_nearest_town_query("station.location")}) nearest),
+               ''),
+           coalesce(state, ''), '', 0, lat, lng
+    FROM ({_CURRENT_STATIONS}) station
+    WHERE NOT EXISTS (SELECT FROM places WHERE natural_key = station.natural_key)"""
+
+# Both read an address such as "12 Main Street, Stowe, VT 05672".
+_STREET_PATTERN = r"^(\d+\S* [^,]+)"
+_CITY_PATTERN = r"(?:^|, )([^,0-9]+), [A-Z]{2}(?:,? [0-9-]+)?$"
+
+
+def index_stations(*, retries_missing_cities: bool = False) -> None:
+    """Make the accepting stations, and no others, searchable. The caller commits.
+
+    Pass `retries_missing_cities` after loading towns, which can give more stations a city.
+    """
+    execute_sql(_DELETE_STALE_PLACES, retries_missing_cities=retries_missing_cities)
+    execute_sql(_INSERT_MISSING_PLACES, street_pattern=_STREET_PATTERN, city_pattern=_CITY_PATTERN)
+    create_missing_search_keys()

@@ -1,0 +1,187 @@
+"""Streams the rows of a CSV, gzipped CSV or XLSX file, below the header wherever that is."""
+
+import csv
+import gzip
+import re
+import zipfile
+import zlib
+from collections.abc import Callable, Generator, Iterable, Iterator, Mapping, Sequence
+from contextlib import closing
+from dataclasses import dataclass
+from functools import partial
+from itertools import islice
+from pathlib import Path
+from xml.etree.ElementTree import ParseError
+
+import openpyxl
+
+from netgallon.imports.errors import ImportFileError, RowError
+
+DELIMITERS = ",;\t|"
+MAX_HEADER_ROW_NUMBER = 50
+MAX_CELL_LENGTH = 500
+
+_UNIT_IN_HEADER = re.compile(r"\(.*?\)|\[.*?\]")
+_UNREADABLE_FILE_ERRORS = (OSError, EOFError, zlib.error, zipfile.BadZipFile, ParseError)
+
+type CellRows = Generator[list[str]]
+
+
+def normalize_label(text: str) -> str:
+    """Reduce a header or a keyword to lowercase letters and digits: "Store #" gives "store"."""
+    return re.sub(r"[^a-z0-9]", "", text.lower())
+
+
+@dataclass(frozen=True)
+class TableLayout:
+    headers_by_column: Mapping[str, Sequence[str]]
+    """For each column, its normalized headers. When a file has several, the first one is used."""
+
+    required_columns: Sequence[Sequence[str]]
+    """Groups of columns. A file must have at least one column of each group."""
+
+    def match_columns(self, cells: Sequence[str]) -> dict[str, list[int]]:
+        """Return the indexes of each column's header. A header belongs to its first column."""
+        labels = [normalize_label(_UNIT_IN_HEADER.sub("", cell)) for cell in cells]
+        unused_labels = set(labels)
+        indexes_by_column = {}
+        for column, headers in self.headers_by_column.items():
+            header = next((header for header in headers if header in unused_labels), None)
+            if header:
+                unused_labels.remove(header)
+                indexes_by_column[column] = [i for i, label in enumerate(labels) if label == header]
+        return indexes_by_column
+
+    def list_missing_columns(self, columns: Iterable[str]) -> list[str]:
+        present_columns = set(columns)
+        return [
+            " or ".join(group)
+            for group in self.required_columns
+            if present_columns.isdisjoint(group)
+        ]
+
+
+@dataclass(frozen=True)
+class Table:
+    read_cell_rows: Callable[[], CellRows]
+    header_row_number: int
+    header_cells: list[str]
+    index_by_column: dict[str, int]
+
+    def read_rows(self) -> Iterator[tuple[int, list[str]]]:
+        """Yield the number and cells of each row, except empty rows and repeated headers."""
+        with closing(self.read_cell_rows()) as cell_rows:
+            for row_number, cells in enumerate(cell_rows, start=1):
+                is_data = row_number > self.header_row_number and cells != self.header_cells
+                if is_data and "".join(cells).strip():
+                    yield row_number, cells
+
+    def extract_values(self, cells: list[str]) -> dict[str, str]:
+        """Return the trimmed text of each known column."""
+        column_count = len(self.header_cells)
+        if "".join(cells[column_count:]).strip():
+            raise RowError(
+                f"{len(cells)} cells for {column_count} columns; "
+                "quote each value that contains the separator"
+            )
+        values = {}
+        for column, index in self.index_by_column.items():
+            value = " ".join(cells[index].split()) if index < len(cells) else ""
+            if len(value) > MAX_CELL_LENGTH or "\0" in value:
+                raise RowError(f"{column} has a NUL or more than {MAX_CELL_LENGTH} characters")
+            values[column] = value
+        return values
+
+
+def _read_csv_rows(path: Path, delimiter: str) -> CellRows:
+    open_file = gzip.open if path.suffix.lower() == ".gz" else open
+    try:
+        with open_file(path, "rt", encoding="utf-8-sig", newline="") as file:
+            reader = csv.reader(file, delimiter=delimiter, skipinitialspace=True)
+            for cells in reader:
+                _check_quotes_closed(path, cells, delimiter, reader.line_num)
+                yield cells
+    except UnicodeDecodeError as error:
+        raise ImportFileError(
+            f'{path.name} is not UTF-8 text; save it as "CSV UTF-8" or as .xlsx'
+        ) from error
+    except (csv.Error, *_UNREADABLE_FILE_ERRORS) as error:
+        raise ImportFileError(f"{path.name} cannot be read: {error}") from error
+
+
+def _check_quotes_closed(path: Path, cells: list[str], delimiter: str, line_number: int) -> None:
+    """Refuse a last cell that contains whole rows, which an unclosed quote would silently drop."""
+    for cell in cells:
+        if "\n" in cell and len(cells) > 1 and cell.count(delimiter) > 2 * len(cells):
+            first_line_number = line_number - cell.rstrip("\n").count("\n")
+            raise ImportFileError(f"{path.name} has an unclosed quote in line {first_line_number}")
+
+
+def _read_worksheet_rows(path: Path, sheet_name: str) -> CellRows:
+    try:
+        with closing(openpyxl.load_workbook(path, read_only=True, data_only=True)) as workbook:
+            worksheet = workbook[sheet_name]
+            # Some programs store wrong dimensions, which would truncate the sheet.
+            worksheet.reset_dimensions()
+            for values in worksheet.iter_rows(values_only=True):
+                yield ["" if value is None else str(value) for value in values]
+    except _UNREADABLE_FILE_ERRORS as error:
+        raise ImportFileError(f"{path.name} cannot be read: {error}") from error
+
+
+def _list_sheet_names(path: Path) -> list[str]:
+    try:
+        with closing(openpyxl.load_workbook(path, read_only=True)) as workbook:
+            return [sheet.title for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
+    except (KeyError, *_UNREADABLE_FILE_ERRORS) as error:
+        raise ImportFileError(f"{path.name} is not an XLSX workbook: {error}") from error
+
+
+@dataclass(frozen=True)
+class _HeaderCandidate:
+    read_cell_rows: Callable[[], CellRows]
+    row_number: int
+    cells: list[str]
+    indexes_by_column: dict[str, list[int]]
+
+
+def _find_header(read_cell_rows: Callable[[], CellRows], layout: TableLayout) -> _HeaderCandidate:
+    """Return the first row that has the required columns, or else the row closest to that."""
+    best = _HeaderCandidate(read_cell_rows, 0, [], {})
+    with closing(read_cell_rows()) as cell_rows:
+        for row_number, cells in enumerate(islice(cell_rows, MAX_HEADER_ROW_NUMBER), start=1):
+            candidate = _HeaderCandidate(
+                read_cell_rows, row_number, cells, layout.match_columns(cells)
+            )
+            if not layout.list_missing_columns(candidate.indexes_by_column):
+                return candidate
+            if len(candidate.indexes_by_column) > len(best.indexes_by_column):
+                best = candidate
+    return best
+
+
+def open_table(path: Path, layout: TableLayout) -> Table:
+    """Find the header of `path`, trying each worksheet or each separator."""
+    if path.suffix.lower() == ".xlsx":
+        readers = [partial(_read_worksheet_rows, path, name) for name in _list_sheet_names(path)]
+    else:
+        readers = [partial(_read_csv_rows, path, delimiter) for delimiter in DELIMITERS]
+    candidates = [_find_header(reader, layout) for reader in readers]
+    headers = [c for c in candidates if not layout.list_missing_columns(c.indexes_by_column)]
+    if not headers:
+        closest_columns = max((c.indexes_by_column for c in candidates), key=len, default={})
+        raise ImportFileError(
+            f"{path.name} has no header row in its first {MAX_HEADER_ROW_NUMBER} rows; "
+            f"missing columns: {', '.join(layout.list_missing_columns(closest_columns))}"
+        )
+    if len(headers) > 1:
+        raise ImportFileError(f"{path.name} contains {len(headers)} tables; save each as one file")
+    header = headers[0]
+    for column, indexes in header.indexes_by_column.items():
+        if len(indexes) > 1:
+            raise ImportFileError(
+                f"row {header.row_number} of {path.name} has {len(indexes)} columns for {column} "
+                f"({', '.join(repr(header.cells[index]) for index in indexes)}); keep one"
+            )
+    index_by_column = {column: indexes[0] for column, indexes in header.indexes_by_column.items()}
+    return Table(header.read_cell_rows, header.row_number, header.cells, index_by_column)
