@@ -17,6 +17,7 @@ from netgallon_dev.database import (
     PrerequisiteError,
     SeedStatus,
 )
+from netgallon_dev.region.prices import import_sample_prices
 from netgallon_dev.seed.run import seed_database
 
 # Read by dev/stack/stack.ts.
@@ -52,7 +53,7 @@ def cli() -> None:
 @click.option("--reset", is_flag=True, help="Delete the existing data first.")
 @click.option("--osm-file", type=click.Path(path_type=Path), help="An OpenStreetMap extract.")
 def prepare_command(reset: bool, osm_file: Path | None) -> None:
-    """Create and migrate the database, and seed it unless a seed has completed."""
+    """Create and migrate the database, then seed it or refresh its sample prices."""
     settings = load_settings()
     connect_redis(settings)
     database = DevDatabase(settings.database_url)
@@ -76,6 +77,8 @@ def prepare_command(reset: bool, osm_file: Path | None) -> None:
             }
             sample_start_file.write_text(json.dumps(sample_start))
             database.set_seed_status(SeedStatus.COMPLETE)
+        else:
+            import_sample_prices()
 
 
 @cli.command("remove")
