@@ -1,0 +1,46 @@
+import uuid
+
+from apiflask import APIBlueprint
+
+from netgallon.auth.access import Access, get_current_user, require_access
+from netgallon.core.rate_limits import limiter
+from netgallon.stations import reports, service
+from netgallon.stations.schemas import (
+    LocationReportInput,
+    LocationReportReceipt,
+    StationDetail,
+    StationList,
+    StationSearchQuery,
+)
+
+REPORT_RATE_LIMIT = "20 per hour"
+
+blueprint = APIBlueprint("stations", __name__)
+
+
+@blueprint.get("/stations")
+@require_access(Access.MEMBER)
+@blueprint.input(StationSearchQuery, location="query")
+@blueprint.output(StationList)
+def list_stations(query_data: StationSearchQuery) -> StationList:
+    """List the accepting stations within a radius, by net price and then distance."""
+    return service.list_stations(query_data)
+
+
+@blueprint.get("/stations/<uuid:station_id>")
+@require_access(Access.MEMBER)
+@blueprint.output(StationDetail)
+def get_station(station_id: uuid.UUID) -> StationDetail:
+    return service.get_station_detail(station_id)
+
+
+@blueprint.post("/stations/<uuid:station_id>/location-reports")
+@require_access(Access.MEMBER)
+@limiter.limit(REPORT_RATE_LIMIT, key_func=lambda: str(get_current_user().id))
+@blueprint.input(LocationReportInput)
+@blueprint.output(LocationReportReceipt, status_code=201)
+def create_location_report(
+    station_id: uuid.UUID, json_data: LocationReportInput
+) -> LocationReportReceipt:
+    report = reports.create_location_report(station_id, get_current_user(), json_data)
+    return LocationReportReceipt.model_validate(report)

@@ -1,0 +1,122 @@
+import uuid
+from typing import Annotated, Self
+
+from pydantic import Field, model_validator
+
+from netgallon.core.fuels import Fuel
+from netgallon.core.paging import PageModel, PageQuery
+from netgallon.core.schemas import (
+    CommaSeparated,
+    InputModel,
+    Latitude,
+    Longitude,
+    Money,
+    OutputModel,
+    Timestamp,
+    UnitPrice,
+)
+from netgallon.routing.geometry import Coordinate
+from netgallon.routing.schemas import CoordinateText, VehicleQuery
+from netgallon.stations.models import Amenity
+
+
+class StationFilterQuery(VehicleQuery):
+    fuel: Fuel = Fuel.DIESEL
+    amenities: Annotated[list[Amenity], CommaSeparated] = Field(
+        default=[], max_length=len(Amenity), description="A station must have all of them."
+    )
+
+
+class StationSearchQuery(StationFilterQuery, PageQuery):
+    lat: Latitude
+    lng: Longitude
+    radius_miles: float = Field(default=10, ge=1, le=50)
+    origin: CoordinateText | None = Field(
+        default=None, alias="from", description="Adds each item's tripDistance from here."
+    )
+
+    @property
+    def center(self) -> Coordinate:
+        return Coordinate(self.lat, self.lng)
+
+
+class Price(OutputModel):
+    posted: UnitPrice
+    discount: UnitPrice
+    net: UnitPrice
+    observed_at: Timestamp
+    is_outdated: bool
+
+
+class StationPrice(Price):
+    fuel: Fuel
+
+
+class TripDistance(OutputModel):
+    """The distance by road, or the direct distance where no road route is known."""
+
+    miles: float
+    duration_seconds: int | None
+    is_direct: bool
+
+
+class Detour(OutputModel):
+    miles: float
+    minutes: int
+    is_direct: bool
+
+
+class StationSummary(OutputModel):
+    id: uuid.UUID
+    name: str
+    address: str | None
+    lat: float
+    lng: float
+    amenities: list[Amenity]
+
+
+class StationItem(StationSummary):
+    distance_miles: float
+    is_open: bool | None
+    price: Price | None
+    trip_distance: TripDistance | None = None
+    total_cost: Money | None = None
+    detour: Detour | None = None
+    saving_against_nearest: Money | None = None
+
+
+class StationList(PageModel[StationItem]):
+    total_count: int = Field(description="The number of matching stations on all pages.")
+
+
+class StationOpenStatus(OutputModel):
+    is_open: bool
+    changes_at: Timestamp | None
+
+
+class StationDetail(StationSummary):
+    accepts: bool
+    time_zone: str
+    hours: str | None
+    open_status: StationOpenStatus | None
+    is_flagged: bool
+    prices: list[StationPrice]
+
+
+class LocationReportInput(InputModel):
+    """`lat` and `lng` are the reporter's position."""
+
+    lat: Latitude | None = None
+    lng: Longitude | None = None
+    note: str = Field(default="", max_length=500)
+
+    @model_validator(mode="after")
+    def require_complete_position(self) -> Self:
+        if (self.lat is None) != (self.lng is None):
+            raise ValueError("Send both the latitude and the longitude, or neither.")
+        return self
+
+
+class LocationReportReceipt(OutputModel):
+    id: uuid.UUID
+    at: Timestamp
