@@ -47,7 +47,6 @@ def create_api() -> APIFlask:
         version="1.0.0",
         spec_path=None,
         docs_path=None,
-        static_folder=None,
     )
     register_features(app)
     return app

@@ -40,7 +40,7 @@ def authorize_request() -> None:
     """Run before every request, and before its input is read."""
     if request.endpoint is None or request.method == "OPTIONS":
         return
-    if request.endpoint.endswith(".static"):
+    if request.endpoint.rpartition(".")[2] == "static":
         return
     access = get_view_access(current_app.view_functions[request.endpoint])
     match access:

@@ -60,9 +60,10 @@ def sign_in_with_password(json_data: PasswordSignIn) -> SignInResult:
 @limiter.limit(_get_account_rate_limit, key_func=_get_email_key)
 @blueprint.input(MagicLinkRequest)
 @blueprint.output(EmptySchema, status_code=204)
-def request_magic_link(json_data: MagicLinkRequest) -> None:
+def request_magic_link(json_data: MagicLinkRequest) -> str:
     """Mail a sign-in link. The response is the same for an unknown email."""
     service.request_magic_link(json_data.email)
+    return ""
 
 
 @blueprint.post("/auth/magic/verify")
@@ -86,8 +87,9 @@ def accept_invite(json_data: LinkToken) -> SignInResult:
 @blueprint.post("/auth/logout")
 @require_access(Access.SIGNED_IN)
 @blueprint.output(EmptySchema, status_code=204)
-def sign_out() -> None:
+def sign_out() -> str:
     service.sign_out(get_current_session())
+    return ""
 
 
 @blueprint.get("/me")

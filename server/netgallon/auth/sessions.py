@@ -43,14 +43,15 @@ def create_session(user: User, *, allows_password_reset: bool = False) -> UserSe
 
 def encode_token(session: UserSession) -> str:
     claims = {"sid": str(session.id), "exp": session.expires_at}
-    return jwt.encode(claims, get_settings().secret_key.get_secret_value(), TOKEN_ALGORITHM)
+    return jwt.encode(claims, _load_signing_key(), TOKEN_ALGORITHM)
 
 
 def authenticate_token(token: str) -> UserSession:
     """Return the token's session with its user and fleet, or raise UnauthenticatedError."""
-    secret_key = get_settings().secret_key.get_secret_value()
     try:
-        claims = jwt.decode(token, secret_key, [TOKEN_ALGORITHM], {"require": ["sid", "exp"]})
+        claims = jwt.decode(
+            token, _load_signing_key(), [TOKEN_ALGORITHM], {"require": ["sid", "exp"]}
+        )
     except jwt.InvalidTokenError as error:
         raise _create_session_error(f"bearer token is invalid: {error}") from error
     session = db.session.scalar(_SELECT_SESSION, {"session_id": uuid.UUID(claims["sid"])})
@@ -68,6 +69,10 @@ def revoke_sessions(*conditions: ColumnElement[bool]) -> None:
 def announce_role_change(user: User) -> None:
     statement = select(UserSession.id).where(UserSession.user_id == user.id)
     _announce_access_change(list(db.session.scalars(statement)))
+
+
+def _load_signing_key() -> jwt.Key:
+    return jwt.Key.from_secret(get_settings().secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
 
 def _announce_access_change(session_ids: list[uuid.UUID]) -> None:

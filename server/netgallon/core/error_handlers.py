@@ -76,13 +76,13 @@ def _handle_validation_error(error: ValidationError) -> Response:
     reason = "Check the highlighted fields."
     for item in error.errors():
         if item["loc"]:
-            fields.setdefault(str(item["loc"][0]), _describe_field_error(item))
+            fields.setdefault(str(item["loc"][0]), describe_field_error(item))
         else:
-            reason = _describe_field_error(item)
+            reason = describe_field_error(item)
     return _build_response(HTTPStatus.UNPROCESSABLE_ENTITY, "invalid_input", reason, fields)
 
 
-def _describe_field_error(item: ErrorDetails) -> str:
+def describe_field_error(item: ErrorDetails) -> str:
     template = _FIELD_MESSAGES.get(item["type"], "This value isn't valid.")
     return template.format(**item.get("ctx", {}))
 

@@ -28,7 +28,7 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
             with app.app_context():
                 return self.run(*args, **kwargs)
 
-    celery = Celery(app.name, broker=settings.redis_url, task_cls=AppContextTask)
+    celery: Celery = Celery(app.name, broker=settings.redis_url, task_cls=AppContextTask)
     celery.conf.update(
         broker_transport_options={"global_keyprefix": f"{settings.redis_key_prefix}:celery:"},
         broker_connection_retry_on_startup=True,
@@ -47,5 +47,5 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
         },
     )
     for name, (job, _) in _periodic_jobs.items():
-        celery.task(job, name=name, shared=False)
+        celery.task(name=name, shared=False)(job)
     return celery

@@ -9,6 +9,7 @@ from flask import current_app, render_template
 from flask_mail import Connection, Message
 
 from netgallon.config import get_settings
+from netgallon.outbox.service import PermanentDeliveryError
 
 SMTP_TIMEOUT_SECONDS = 10
 
@@ -47,5 +48,11 @@ def send_mail(recipient: str, content: MailContent) -> None:
         body=render_template("mail/message.txt", content=content, url=url),
         html=render_template("mail/message.html", content=content, url=url),
     )
-    with _TimedConnection(current_app.extensions["mail"]) as connection:
-        connection.send(message)
+    try:
+        with _TimedConnection(current_app.extensions["mail"]) as connection:
+            connection.send(message)
+    except smtplib.SMTPRecipientsRefused as error:
+        reply_codes = [code for code, _ in error.recipients.values()]
+        if min(reply_codes) >= 500:
+            raise PermanentDeliveryError(f"recipient refused with {reply_codes=}") from error
+        raise

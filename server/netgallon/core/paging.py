@@ -62,7 +62,9 @@ def encode_cursor(values: Sequence[object]) -> str:
 def decode_cursor(cursor: str, value_types: Sequence[type]) -> tuple[Any, ...]:
     try:
         pairs = zip(value_types, from_json(urlsafe_b64decode(cursor)), strict=True)
-        values = tuple(TypeAdapter(value_type).validate_python(raw) for value_type, raw in pairs)
+        values: tuple[Any, ...] = tuple(
+            TypeAdapter(value_type).validate_python(raw) for value_type, raw in pairs
+        )
         for value in values:
             _check_storable(value)
     except (ValueError, TypeError) as error:

@@ -3,6 +3,7 @@
 A validator raises ValueError with a sentence for the user, which becomes the field's message.
 """
 
+import re
 from datetime import UTC, datetime
 from decimal import Decimal
 from typing import Annotated
@@ -66,6 +67,15 @@ def split_commas(value: object) -> object:
     return [item for item in value.split(",") if item] if isinstance(value, str) else value
 
 
+def _strip_money_formatting(value: object) -> object:
+    """Read `$1,200.50` as `1200.50`. A comma in any other position stays invalid."""
+    if isinstance(value, str) and re.fullmatch(
+        r"\s*\$?\s*(\d{1,3}(,\d{3})+|\d*)(\.\d*)?\s*", value
+    ):
+        return re.sub(r"[\s$,]", "", value)
+    return value
+
+
 def _collapse_whitespace(text: str) -> str:
     return " ".join(text.split())
 
@@ -81,9 +91,14 @@ Gallons = UnitPrice
 Timestamp = Annotated[datetime, AfterValidator(lambda instant: instant.astimezone(UTC))]
 
 # Request fields.
+_ReadsFormattedMoney = BeforeValidator(_strip_money_formatting)
 DecimalString = WithJsonSchema({"type": "string", "pattern": r"^\d{1,8}(\.\d{1,2})?$"})
-MoneyInput = Annotated[Decimal, Field(ge=0, le=99_999_999, decimal_places=2), DecimalString]
-SpendingLimit = Annotated[Decimal, Field(ge=0, le=10_000, decimal_places=2), DecimalString]
+MoneyInput = Annotated[
+    Decimal, Field(ge=0, le=99_999_999, decimal_places=2), _ReadsFormattedMoney, DecimalString
+]
+SpendingLimit = Annotated[
+    Decimal, Field(ge=0, le=10_000, decimal_places=2), _ReadsFormattedMoney, DecimalString
+]
 Email = Annotated[
     str,
     Field(max_length=254, json_schema_extra={"format": "email"}),

@@ -1,7 +1,7 @@
 """A transactional outbox with at-least-once delivery and exponential backoff."""
 
 import logging
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from datetime import timedelta
 from typing import Any
 
@@ -52,6 +52,26 @@ def enqueue_message(kind: str, *, delay: timedelta = timedelta(), **payload: Any
     )
 
 
+def calculate_retry_delay(attempt_count: int) -> timedelta:
+    return min(FIRST_RETRY_DELAY * (1 << min(attempt_count - 1, 10)), MAX_RETRY_DELAY)
+
+
+def list_failed_messages() -> Sequence[OutboxMessage]:
+    statement = select(OutboxMessage).filter_by(status=OutboxStatus.FAILED)
+    return db.session.scalars(statement.order_by(OutboxMessage.created_at)).all()
+
+
+def retry_failed_messages() -> int:
+    """Make every failed message due again, and return their count."""
+    messages = list_failed_messages()
+    for message in messages:
+        message.status = OutboxStatus.PENDING
+        message.attempt_count = 0
+        message.next_attempt_at = get_utc_now()
+    db.session.commit()
+    return len(messages)
+
+
 def dispatch_due_messages() -> None:
     for _ in range(BATCH_SIZE):
         message = _claim_message()
@@ -93,8 +113,7 @@ def _record_failure(message: OutboxMessage, error: Exception) -> None:
     if isinstance(error, PermanentDeliveryError) or message.attempt_count >= MAX_ATTEMPT_COUNT:
         message.status = OutboxStatus.FAILED
     else:
-        backoff = FIRST_RETRY_DELAY * 2 ** min(message.attempt_count - 1, 10)
-        message.next_attempt_at = get_utc_now() + min(backoff, MAX_RETRY_DELAY)
+        message.next_attempt_at = get_utc_now() + calculate_retry_delay(message.attempt_count)
     db.session.commit()
     logger.warning(
         "Delivery failed for message_id=%s kind=%s attempt_count=%d status=%s: %r",
