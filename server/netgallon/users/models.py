@@ -2,8 +2,8 @@ import uuid
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import CheckConstraint, ForeignKey
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy import CheckConstraint, ForeignKey, Text, func
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from netgallon.core.database import Base, CreationTime, UuidKey, create_enum_check
 from netgallon.fleets.models import Fleet
@@ -23,7 +23,8 @@ class User(Base):
 
     id: Mapped[UuidKey]
     fleet_id: Mapped[uuid.UUID | None] = mapped_column(ForeignKey("fleets.id"), index=True)
-    name: Mapped[str]
+    name: Mapped[str] = mapped_column()
+    sort_name: Mapped[str] = column_property(func.lower(name, type_=Text))
     email: Mapped[str] = mapped_column(unique=True)
     role: Mapped[Role]
     active: Mapped[bool] = mapped_column(default=True)
