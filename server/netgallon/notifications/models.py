@@ -6,7 +6,7 @@ from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from netgallon.core.database import Base, CreationTime, UuidKey, create_enum_check
-from netgallon.users.models import User
+from netgallon.users.models import Role, User
 
 
 class NotificationEvent(StrEnum):
@@ -41,6 +41,11 @@ class Notification(Base):
     created_at: Mapped[CreationTime]
 
     user: Mapped[User] = relationship()
+
+    @property
+    def is_deliverable(self) -> bool:
+        """False when the user was deactivated or demoted after the notification was written."""
+        return self.user.active and (self.user.role is Role.MANAGER or not self.is_for_managers)
 
 
 class NotificationPreference(Base):
