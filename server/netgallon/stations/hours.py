@@ -5,7 +5,8 @@ from datetime import datetime
 from functools import lru_cache
 from zoneinfo import ZoneInfo
 
-from opening_hours import OpeningHours, ParserError, State
+# The type stub omits ParserError.
+from opening_hours import OpeningHours, ParserError, State  # type: ignore[attr-defined]
 
 # Without this bound, next_change scans to the year 9999 on an always-open schedule.
 MAX_INTERVAL_DAYS = 8
