@@ -72,6 +72,8 @@ export function useApiMutation<Data, Variables = void, Values extends FieldValue
   }
 
   function reportError(error: Error, variables: Variables): void {
+    // After a 401 the sign-in screen explains what happened.
+    if (error instanceof ApiError && error.status === 401) return;
     const title = getErrorMessage(error);
     if (isRetryable(error)) {
       const action = { label: 'Retry', onPress: () => submit(variables) };

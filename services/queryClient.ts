@@ -4,9 +4,12 @@ import { type Query, QueryCache, QueryClient } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 
 import { config } from '@/config';
+import type { Profile } from '@/types/session';
 
 import { buildAccountKey } from './accountStorage';
+import { ApiError } from './apiError';
 
+const STORAGE_NAME = 'queries';
 const STALE_TIME_MS = 15_000;
 const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 
@@ -29,6 +32,12 @@ export function findPersistedQuery(queryClient: QueryClient, slot: string): Quer
 
 export function createQueryClient(): QueryClient {
   const queryCache = new QueryCache({
+    // A 403 can mean that the user's role changed, which the profile then reports.
+    onError: (error, { queryKey }) => {
+      if (error instanceof ApiError && error.status === 403 && queryKey[0] !== 'profile') {
+        void queryClient.invalidateQueries({ queryKey: ['profile'] });
+      }
+    },
     onSuccess: (_, { meta, queryHash }) => {
       if (meta?.slot === undefined) return;
       queryClient.removeQueries({
@@ -51,12 +60,12 @@ export function createQueryClient(): QueryClient {
 
 /** Writes are throttled, so `isSignedIn` keeps a late one from restoring an erased cache. */
 export function buildPersistOptions(
-  userId: string,
+  user: Profile,
   isSignedIn: () => boolean,
 ): Omit<PersistQueryClientOptions, 'queryClient'> {
   return {
     persister: createAsyncStoragePersister({
-      key: buildAccountKey(userId, 'queries'),
+      key: buildAccountKey(user.id, STORAGE_NAME),
       storage: {
         getItem: (key) => AsyncStorage.getItem(key),
         removeItem: (key) => AsyncStorage.removeItem(key),
@@ -66,8 +75,13 @@ export function buildPersistOptions(
       },
     }),
     maxAge: MAX_CACHE_AGE_MS,
-    buster: config.appVersion,
+    // A cache that was written by another app version, role or fleet is discarded.
+    buster: [config.appVersion, user.role, user.fleet?.id].join(),
     dehydrateOptions: { shouldDehydrateQuery: isPersisted, shouldDehydrateMutation: () => false },
     hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
   };
+}
+
+export async function erasePersistedQueries(userId: string): Promise<void> {
+  await AsyncStorage.removeItem(buildAccountKey(userId, STORAGE_NAME));
 }

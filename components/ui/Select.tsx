@@ -62,7 +62,7 @@ export function Select<Value extends string>({
           onValueChange={handleValueChange}
           darkTheme={isDark}
           fixAndroidTouchableBug
-          pickerProps={{ accessibilityLabel: label, testID: `${label} picker` }}
+          pickerProps={{ accessibilityLabel: label }}
           touchableWrapperProps={{
             style: StyleSheet.absoluteFill,
             role: 'combobox',

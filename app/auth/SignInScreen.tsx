@@ -1,0 +1,77 @@
+import { type ReactNode, useState } from 'react';
+
+import { AuthLayout } from '@/components/auth/AuthLayout';
+import { Banner, Button, EmailField, PasswordField } from '@/components/ui';
+import { useSignIn } from '@/hooks/auth/useSignIn';
+import { useSessionStore } from '@/stores/sessionStore';
+import { showToast } from '@/stores/toastStore';
+
+export function SignInScreen(): ReactNode {
+  const hasExpired = useSessionStore((state) => state.hasExpired);
+  const [linkRecipient, setLinkRecipient] = useState<string | null>(null);
+  const { form, submitPassword, submitLinkRequest, isSigningIn, linkRequest, errorMessage } =
+    useSignIn((email) => {
+      if (linkRecipient) showToast({ tone: 'success', title: 'We sent a new link' });
+      setLinkRecipient(email);
+    });
+  const errorBanner = errorMessage && <Banner tone="danger" message={errorMessage} />;
+
+  if (linkRecipient) {
+    return (
+      <AuthLayout
+        icon="mail-unread"
+        title="Check your email"
+        message={`If ${linkRecipient} has an account, a sign-in link is on its way. Open it on this phone within 10 minutes.`}
+      >
+        {errorBanner}
+        <Button
+          label="Send it again"
+          variant="secondary"
+          isLoading={linkRequest.isPending}
+          onPress={() => linkRequest.submit(linkRecipient)}
+        />
+        <Button
+          label="Back to sign in"
+          variant="ghost"
+          size="small"
+          onPress={() => setLinkRecipient(null)}
+        />
+      </AuthLayout>
+    );
+  }
+
+  return (
+    <AuthLayout title="Sign in to your fleet">
+      {errorBanner ??
+        (hasExpired && (
+          <Banner tone="warning" message="Your session has ended. Please sign in again." />
+        ))}
+      <EmailField
+        control={form.control}
+        name="email"
+        label="Email"
+        autoComplete="username"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label="Password"
+        autoComplete="current-password"
+        returnKeyType="go"
+        onSubmitEditing={() => submitPassword()}
+      />
+      <Button label="Sign in" isLoading={isSigningIn} onPress={submitPassword} />
+      <Button
+        label="Email me a sign-in link"
+        icon="mail-outline"
+        variant="ghost"
+        size="small"
+        isLoading={linkRequest.isPending}
+        onPress={submitLinkRequest}
+      />
+    </AuthLayout>
+  );
+}

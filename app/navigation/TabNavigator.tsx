@@ -1,0 +1,24 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ComponentType, ReactNode } from 'react';
+
+import { TabBar } from '@/components/navigation/TabBar';
+import { TABS } from '@/constants/tabs';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+
+import { MEMBER_SCREENS } from './memberScreens';
+
+const Tabs = createBottomTabNavigator();
+
+export function TabNavigator(): ReactNode {
+  const tabs = TABS[useCurrentUser().role].filter(({ name }) => name in MEMBER_SCREENS);
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} tabs={tabs} />}
+    >
+      {tabs.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} component={MEMBER_SCREENS[name] as ComponentType} />
+      ))}
+    </Tabs.Navigator>
+  );
+}

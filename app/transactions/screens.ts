@@ -1,0 +1,3 @@
+import type { ScreenMap } from '@/types/navigation';
+
+export const transactionScreens: ScreenMap = {};

@@ -1,0 +1,123 @@
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card, Divider, type IconName, ListRow, SectionHeader } from '@/components/ui';
+import { SPACING } from '@/constants/theme';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import type { RouteName, RouteParams } from '@/types/navigation';
+
+type ParameterlessRoute = {
+  [Name in RouteName]: undefined extends RouteParams[Name] ? Name : never;
+}[RouteName];
+
+interface MenuItem {
+  route: ParameterlessRoute;
+  icon: IconName;
+  title: string;
+  subtitle: string;
+}
+
+const FLEET_ITEMS: MenuItem[] = [
+  {
+    route: 'Users',
+    icon: 'people-outline',
+    title: 'Users',
+    subtitle: 'Drivers, managers and invites',
+  },
+  {
+    route: 'AccountSettings',
+    icon: 'business-outline',
+    title: 'Account settings',
+    subtitle: 'Company, default limits and fuels',
+  },
+  {
+    route: 'LimitOverrides',
+    icon: 'speedometer-outline',
+    title: 'Limit requests',
+    subtitle: 'One-time extras that drivers ask for',
+  },
+  {
+    route: 'Review',
+    icon: 'flag-outline',
+    title: 'Review queue',
+    subtitle: 'Purchases that need a second look',
+  },
+  {
+    route: 'Chat',
+    icon: 'chatbubbles-outline',
+    title: 'Support chat',
+    subtitle: 'Talk to a Netgallon agent',
+  },
+];
+
+const BILLING_ITEMS: MenuItem[] = [
+  { route: 'Invoices', icon: 'document-text-outline', title: 'Invoices', subtitle: 'View and pay' },
+  {
+    route: 'PaymentMethods',
+    icon: 'wallet-outline',
+    title: 'Payment methods',
+    subtitle: 'Your bank accounts',
+  },
+  {
+    route: 'Savings',
+    icon: 'trending-up-outline',
+    title: 'Savings report',
+    subtitle: 'Discounts earned and missed',
+  },
+];
+
+const MY_CARD_ITEM: MenuItem = {
+  route: 'MyCard',
+  icon: 'card-outline',
+  title: 'My card',
+  subtitle: 'The card assigned to you',
+};
+
+const NOTIFICATION_ITEM: MenuItem = {
+  route: 'NotificationSettings',
+  icon: 'notifications-outline',
+  title: 'Notification settings',
+  subtitle: 'Push and email for each event',
+};
+
+function MenuSection({ title, items }: { title: string; items: MenuItem[] }): ReactNode {
+  const { navigate } = useAppNavigation();
+  return (
+    <>
+      <SectionHeader title={title} />
+      <Card style={styles.card}>
+        {items.map(({ route, ...item }, index) => (
+          <Fragment key={route}>
+            {index > 0 && <Divider />}
+            <ListRow isPlain {...item} onPress={() => navigate(route)} />
+          </Fragment>
+        ))}
+      </Card>
+    </>
+  );
+}
+
+/** Links to the screens of the user's role that have no tab. */
+export function AccountMenu(): ReactNode {
+  const { role, hasPassword } = useCurrentUser();
+  const personalItems: MenuItem[] = [
+    NOTIFICATION_ITEM,
+    {
+      route: 'SetPassword',
+      icon: 'key-outline',
+      title: hasPassword ? 'Change password' : 'Set a password',
+      subtitle: hasPassword ? 'Signs out your other phones' : 'Sign in without an email link',
+    },
+  ];
+  if (role === 'driver') return <MenuSection title="Settings" items={personalItems} />;
+  return (
+    <>
+      <MenuSection title="Fleet" items={FLEET_ITEMS} />
+      <MenuSection title="Billing" items={BILLING_ITEMS} />
+      <MenuSection title="You" items={[MY_CARD_ITEM, ...personalItems]} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ card: { paddingVertical: SPACING.xs, paddingHorizontal: 14 } });

@@ -1,0 +1,22 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
+
+import { resetApiStubs } from './apiStubs';
+import { resetMemory } from './resetMemory';
+
+configure({ asyncUtilTimeout: 15_000 });
+
+// Unreferenced, so that react-query's garbage collection timers do not keep Jest running.
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
+beforeEach(async () => {
+  resetMemory();
+  resetApiStubs();
+  await AsyncStorage.clear();
+});

@@ -1,0 +1,5 @@
+import type { Schema } from './schema';
+
+export type Session = Schema<'SignInResult'>;
+export type Profile = Session['user'];
+export type Role = Profile['role'];
