@@ -13,8 +13,8 @@ from netgallon.routing.waypoints import truncate_route
 
 # A matrix explores every road up to its farthest target, so its cost grows with the area.
 # Targets beyond DISTANT_MILES share one route up to its last FINAL_APPROACH_MILES.
-DISTANT_MILES = 200
-FINAL_APPROACH_MILES = 100
+DISTANT_MILES = 120
+FINAL_APPROACH_MILES = 80
 MAX_ROUTE_ATTEMPT_COUNT = 3
 # Below the service limit in valhalla_config, which one target would breach for all of them.
 MAX_DIRECT_MILES = 450

@@ -4,7 +4,8 @@ from apiflask import APIBlueprint
 
 from netgallon.auth.access import Access, get_current_user, require_access
 from netgallon.core.rate_limits import limiter
-from netgallon.stations import reports, service
+from netgallon.stations import along_route, reports, service, total_cost
+from netgallon.stations.along_route_schemas import AlongRouteQuery, StationsAlongRoute
 from netgallon.stations.schemas import (
     LocationReportInput,
     LocationReportReceipt,
@@ -23,8 +24,21 @@ blueprint = APIBlueprint("stations", __name__)
 @blueprint.input(StationSearchQuery, location="query")
 @blueprint.output(StationList)
 def list_stations(query_data: StationSearchQuery) -> StationList:
-    """List the accepting stations within a radius, by net price and then distance."""
+    """List the accepting stations within a radius, by net price or by total cost."""
+    if query_data.sort == "totalCost" and query_data.gallons and query_data.mpg:
+        return total_cost.list_stations_by_total_cost(
+            query_data, query_data.gallons, query_data.mpg
+        )
     return service.list_stations(query_data)
+
+
+@blueprint.get("/stations/along-route")
+@require_access(Access.MEMBER)
+@blueprint.input(AlongRouteQuery, location="query")
+@blueprint.output(StationsAlongRoute)
+def list_stations_along_route(query_data: AlongRouteQuery) -> StationsAlongRoute:
+    """List the accepting stations ahead on a route. Answers 422 as /route does."""
+    return along_route.list_stations_along_route(query_data)
 
 
 @blueprint.get("/stations/<uuid:station_id>")

@@ -1,5 +1,6 @@
 import uuid
-from typing import Annotated, Self
+from decimal import Decimal
+from typing import Annotated, Literal, Self
 
 from pydantic import Field, model_validator
 
@@ -34,6 +35,19 @@ class StationSearchQuery(StationFilterQuery, PageQuery):
     origin: CoordinateText | None = Field(
         default=None, alias="from", description="Adds each item's tripDistance from here."
     )
+    sort: Literal["netPrice", "totalCost"] = Field(
+        default="netPrice", description="totalCost needs gallons and mpg, and has one page."
+    )
+    gallons: Decimal | None = Field(default=None, ge=1, le=1000, decimal_places=3)
+    mpg: Decimal | None = Field(default=None, ge=1, le=150, decimal_places=3)
+
+    @model_validator(mode="after")
+    def check_total_cost_parameters(self) -> Self:
+        if self.sort == "totalCost" and not (self.gallons and self.mpg):
+            raise ValueError("Give the gallons and the miles per gallon to sort by total cost.")
+        if self.sort == "totalCost" and self.cursor:
+            raise ValueError("The total cost list has no further pages.")
+        return self
 
     @property
     def center(self) -> Coordinate:

@@ -1,0 +1,52 @@
+"""Total cost and stations along a route, on real roads with real stations."""
+
+import csv
+import gzip
+from decimal import Decimal
+
+import pytest
+
+from netgallon.routing.geometry import Coordinate, measure_direct_miles
+from tests.routing.road_network import build_trip_query
+from tests.routing.vermont import ST_JOHNSBURY, STOWE
+from tests.support.factories import create_price, create_station
+
+pytestmark = [pytest.mark.geodata, pytest.mark.usefixtures("vermont_roads", "vermont_stations")]
+
+TRUCK = {"heightFeet": 13.5, "weightPounds": 80_000}
+
+
+@pytest.fixture
+def vermont_stations(geodata_dir):
+    with gzip.open(geodata_dir / "us_fuel_stations_osm_2026-08.csv.gz", "rt") as station_file:
+        for index, row in enumerate(csv.DictReader(station_file)):
+            coordinate = Coordinate(float(row["lat"]), float(row["lon"]))
+            if measure_direct_miles(STOWE, coordinate) < 50:
+                station = create_station(name=row["name"], **coordinate._asdict())
+                create_price(station, posted=Decimal("3.399") + Decimal(index % 30) / 100)
+
+
+@pytest.mark.parametrize(("center", "expected_count"), [(STOWE, 19), (ST_JOHNSBURY, 16)])
+def test_every_station_has_a_plausible_round_trip(driver_client, center, expected_count):
+    query = {**center._asdict(), **TRUCK, "sort": "totalCost", "gallons": 100, "mpg": 6.5}
+
+    items = driver_client.get("/stations", query_string=query).json["items"]
+
+    costs = [Decimal(item["totalCost"]) for item in items]
+    assert len(items) == expected_count
+    assert costs == sorted(costs)
+    for item in items:
+        direct_miles = 2 * item["distanceMiles"]
+        assert direct_miles - 0.2 <= item["detour"]["miles"] <= 2 * direct_miles + 1
+
+
+def test_stations_between_stowe_and_st_johnsbury(driver_client):
+    query = build_trip_query(STOWE, ST_JOHNSBURY, **TRUCK)
+
+    result = driver_client.get("/stations/along-route", query_string=query).json
+
+    miles_ahead = [item["milesAhead"] for item in result["items"]]
+    detour_miles = [item["detour"]["miles"] for item in result["items"]]
+    assert miles_ahead[0] < 12
+    assert 40 < miles_ahead[-1] < result["routeDistanceMiles"] + 3
+    assert sum(miles <= 0.5 for miles in detour_miles) >= 3
