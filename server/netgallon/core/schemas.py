@@ -6,7 +6,7 @@ A validator raises ValueError with a sentence for the user, which becomes the fi
 import re
 from datetime import UTC, datetime
 from decimal import Decimal
-from typing import Annotated
+from typing import Annotated, Any
 
 from email_validator import EmailNotValidError, validate_email
 from pydantic import (
@@ -50,9 +50,16 @@ class OutputModel(BaseModel):
         alias_generator=to_camel,
         validate_by_name=True,
         from_attributes=True,
-        json_schema_mode_override="serialization",
         json_schema_serialization_defaults_required=True,
     )
+
+    @classmethod
+    def model_json_schema(cls, *args: Any, **options: Any) -> dict[str, Any]:
+        """Describe the serialized form.
+
+        The `json_schema_mode_override` setting fails when a model nests another model twice.
+        """
+        return super().model_json_schema(*args, **options | {"mode": "serialization"})
 
 
 def normalize_email(address: str) -> str:
