@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { TABS } from '@/constants/tabs';
 import { useProfileQuery } from '@/hooks/auth/useProfileQuery';
+import { usePushNotifications } from '@/hooks/notifications/usePushNotifications';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 
 import { MEMBER_SCREENS } from './memberScreens';
@@ -12,6 +13,7 @@ import { TabNavigator } from './TabNavigator';
 export function MainNavigator(): ReactNode {
   const { role } = useCurrentUser();
   useProfileQuery();
+  usePushNotifications();
 
   const stackEntries = Object.entries(MEMBER_SCREENS).filter(
     ([name]) => !TABS[role].some((tab) => tab.name === name),

@@ -1,3 +1,9 @@
 import type { ScreenMap } from '@/types/navigation';
 
-export const notificationScreens: ScreenMap = {};
+import { InboxScreen } from './InboxScreen';
+import { NotificationSettingsScreen } from './NotificationSettingsScreen';
+
+export const notificationScreens: ScreenMap = {
+  Inbox: InboxScreen,
+  NotificationSettings: NotificationSettingsScreen,
+};

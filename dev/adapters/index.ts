@@ -5,6 +5,7 @@ import { links } from './links';
 import { location } from './location';
 import { map } from './map';
 import { network } from './network';
+import { push } from './push';
 import { secureStorage } from './secureStorage';
 import { speech } from './speech';
 
@@ -14,6 +15,7 @@ export const browserAdapters: Adapters = {
   location,
   map,
   network,
+  push,
   secureStorage,
   speech,
 };

@@ -5,6 +5,7 @@ import { createFakeLinks } from './links';
 import { createFakeLocation } from './location';
 import { createFakeMap } from './map';
 import { createFakeNetwork } from './network';
+import { createFakePush } from './push';
 import { createFakeSecureStorage } from './secureStorage';
 import { createFakeSpeech } from './speech';
 
@@ -15,6 +16,7 @@ export function createFakeAdapters(): Adapters {
     location: createFakeLocation(),
     map: createFakeMap(),
     network: createFakeNetwork(),
+    push: createFakePush(),
     secureStorage: createFakeSecureStorage(),
     speech: createFakeSpeech(),
   };

@@ -3,6 +3,7 @@ import type { LinksAdapter } from './links';
 import type { LocationAdapter } from './location';
 import type { MapAdapter } from './map';
 import type { NetworkAdapter } from './network';
+import type { PushAdapter } from './push';
 import type { SecureStorageAdapter } from './secureStorage';
 import type { SpeechAdapter } from './speech';
 
@@ -13,6 +14,7 @@ export interface Adapters {
   location: LocationAdapter;
   map: MapAdapter;
   network: NetworkAdapter;
+  push: PushAdapter;
   secureStorage: SecureStorageAdapter;
   speech: SpeechAdapter;
 }
