@@ -46,6 +46,7 @@ export async function findFreePorts(): Promise<Ports> {
 }
 
 async function readPort(variableName: string, defaultPort: number): Promise<number> {
+  // eslint-disable-next-line expo/no-dynamic-env-var -- This runs in Node and is never bundled.
   const value = process.env[variableName];
   const port = Number(value || defaultPort);
   if (!Number.isInteger(port) || port < 1 || port > 65535) {

@@ -1,6 +1,11 @@
 import path from 'node:path';
 
-import { type APIRequestContext, test as baseTest, expect, request } from '@playwright/test';
+import {
+  type APIRequest,
+  type APIRequestContext,
+  test as baseTest,
+  expect,
+} from '@playwright/test';
 
 import type { StackInfo } from '../../dev/stack/stack';
 import { accounts, type Credentials, type TestFleet } from './accounts';
@@ -12,7 +17,7 @@ import { openSignedIn, requestSession } from './session';
 
 const CAPTURE_TIMEOUT_MS = 30_000;
 
-type RequestOptions = Parameters<typeof request.newContext>[0];
+type RequestOptions = Parameters<APIRequest['newContext']>[0];
 
 interface Fixtures {
   stack: StackInfo;
@@ -32,7 +37,7 @@ interface Fixtures {
 }
 
 export const test = baseTest.extend<Fixtures>({
-  // Playwright reads a fixture's dependencies from its destructuring pattern.
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   stack: async ({}, provide) => {
     await provide(JSON.parse(process.env.E2E_STACK_INFO ?? ''));
   },
@@ -45,10 +50,10 @@ export const test = baseTest.extend<Fixtures>({
     expect(problems, 'uncaught page errors and external requests').toEqual([]);
   },
 
-  createRequestContext: async ({}, provide) => {
+  createRequestContext: async ({ playwright }, provide) => {
     const contexts: APIRequestContext[] = [];
     await provide(async (options) => {
-      const context = await request.newContext(options);
+      const context = await playwright.request.newContext(options);
       contexts.push(context);
       return context;
     });
