@@ -1,0 +1,134 @@
+"""Answers a pump's request, and releases the holds that no capture follows."""
+
+from decimal import Decimal
+
+from sqlalchemy import select
+
+from netgallon.cards.models import Card
+from netgallon.cards.override_usage import release_override, use_override
+from netgallon.core.clock import get_utc_now
+from netgallon.core.database import db
+from netgallon.core.errors import NotFoundError
+from netgallon.fleets.ledger import lock_fleet
+from netgallon.notifications.models import NotificationEvent
+from netgallon.notifications.service import NotificationContent, notify_driver, notify_managers
+from netgallon.transactions.allowance import DECLINE_REASONS, Allowance, calculate_allowance
+from netgallon.transactions.issuer_schemas import (
+    AuthorizationDecision,
+    AuthorizationRequest,
+    ReversalEvent,
+)
+from netgallon.transactions.models import (
+    LIMIT_DECLINE_CODES,
+    DeclineCode,
+    Transaction,
+    TransactionStatus,
+)
+from netgallon.transactions.records import (
+    build_purchase,
+    find_station,
+    find_transaction,
+    lock_card_fleet,
+)
+from netgallon.transactions.spending import HOLD_DURATION, IS_PENDING
+
+# A pump asks for this amount when it wants to know how much it may dispense.
+NOMINAL_AMOUNT = Decimal(1)
+
+
+def authorize_purchase(request: AuthorizationRequest) -> AuthorizationDecision:
+    """Hold as much of the request as the card allows. A repeated request gets the same answer."""
+    station = find_station(request.station_id)
+    try:
+        fleet, card = lock_card_fleet(request.card_token)
+    except NotFoundError as error:
+        return _build_decline(error.code, error.reason)
+
+    purchase = find_transaction(card, request.purchase_id)
+    if purchase is None:
+        now = get_utc_now()
+        allowance = calculate_allowance(fleet, card, station, request.fuel, now)
+        purchase = build_purchase(request, card, station, now)
+        purchase.fuel = request.fuel
+        if allowance.decline_code:
+            _record_decline(purchase, card, allowance.decline_code)
+        else:
+            _record_hold(purchase, request.amount, allowance)
+    db.session.commit()
+    return _build_decision(purchase)
+
+
+def reverse_authorization(event: ReversalEvent) -> None:
+    """Release a hold. A reversal that arrives first stops its authorization from holding."""
+    _, card = lock_card_fleet(event.card_token)
+    purchase = find_transaction(card, event.purchase_id)
+    if purchase is None:
+        purchase = build_purchase(event, card, find_station(event.station_id), get_utc_now())
+        purchase.status = TransactionStatus.REVERSED
+        db.session.add(purchase)
+    elif purchase.status is TransactionStatus.PENDING:
+        _release_hold(purchase, TransactionStatus.REVERSED)
+
+
+def expire_holds() -> None:
+    is_expired = IS_PENDING & (Transaction.at <= get_utc_now() - HOLD_DURATION)
+    fleet_ids = db.session.scalars(select(Transaction.fleet_id).where(is_expired).distinct()).all()
+    for fleet_id in fleet_ids:
+        lock_fleet(fleet_id)
+        holds = db.session.scalars(
+            select(Transaction).where(Transaction.fleet_id == fleet_id, is_expired)
+        )
+        for hold in holds.all():
+            _release_hold(hold, TransactionStatus.EXPIRED)
+        db.session.commit()
+
+
+def _record_hold(purchase: Transaction, requested_amount: Decimal, allowance: Allowance) -> None:
+    is_nominal = requested_amount == NOMINAL_AMOUNT
+    amount = allowance.amount if is_nominal else min(requested_amount, allowance.amount)
+    purchase.status = TransactionStatus.PENDING
+    purchase.approved_amount = amount
+    db.session.add(purchase)
+    if allowance.override and amount > allowance.limit_amount:
+        use_override(allowance.override, purchase.id)
+
+
+def _release_hold(hold: Transaction, status: TransactionStatus) -> None:
+    hold.status = status
+    release_override(hold.id)
+
+
+def _record_decline(purchase: Transaction, card: Card, code: DeclineCode) -> None:
+    purchase.status = TransactionStatus.DECLINED
+    purchase.decline_code = code
+    db.session.add(purchase)
+
+    detail_path = f"transactions/{purchase.id}"
+    holder = f"{card.driver.name}'s card" if card.driver else "The card"
+    outcome = f"was declined at {purchase.station_name}. {DECLINE_REASONS[code]}"
+    notify_managers(
+        card.fleet_id,
+        _build_decline_notification(f"{holder} ending in {card.last4} {outcome}", detail_path),
+    )
+    # My card is where a driver asks for a limit override.
+    driver_path = "my-card" if code in LIMIT_DECLINE_CODES else detail_path
+    notify_driver(card.driver, _build_decline_notification(f"Your card {outcome}", driver_path))
+
+
+def _build_decline_notification(body: str, path: str) -> NotificationContent:
+    return NotificationContent(NotificationEvent.TXN_DECLINED, "Purchase declined", body, path)
+
+
+def _build_decision(purchase: Transaction) -> AuthorizationDecision:
+    if purchase.decline_code:
+        return _build_decline(purchase.decline_code, DECLINE_REASONS[purchase.decline_code])
+    is_released = purchase.status in (TransactionStatus.REVERSED, TransactionStatus.EXPIRED)
+    if is_released or purchase.approved_amount is None:
+        return _build_decline("purchase_closed", "This purchase has already ended.")
+    return AuthorizationDecision(is_approved=True, approved_amount=purchase.approved_amount)
+
+
+def _build_decline(code: str, reason: str) -> AuthorizationDecision:
+    return AuthorizationDecision(
+        is_approved=False, approved_amount=Decimal(0), decline_code=code, reason=reason
+    )

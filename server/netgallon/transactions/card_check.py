@@ -1,0 +1,42 @@
+"""Tells a driver, before the drive, what the pump would answer."""
+
+from netgallon.cards.queries import find_usable_card
+from netgallon.core.clock import get_utc_now
+from netgallon.core.database import db
+from netgallon.core.fuels import Fuel
+from netgallon.fleets.models import Fleet
+from netgallon.stations.hours import is_station_open
+from netgallon.stations.models import FuelPrice, Station
+from netgallon.transactions.allowance import DECLINE_REASONS, calculate_allowance
+from netgallon.transactions.models import LIMIT_DECLINE_CODES
+from netgallon.transactions.schemas import CardCheck
+from netgallon.users.models import User
+
+
+def check_card(user: User, fleet: Fleet, station: Station, fuel: Fuel) -> CardCheck:
+    card = find_usable_card(user.id)
+    if card is None:
+        return CardCheck(is_allowed=False, code="no_card", reason="You don't have a card yet.")
+
+    now = get_utc_now()
+    allowance = calculate_allowance(fleet, card, station, fuel, now)
+    if code := allowance.decline_code:
+        return CardCheck(
+            is_allowed=False,
+            code=code,
+            reason=DECLINE_REASONS[code],
+            is_overridable=code in LIMIT_DECLINE_CODES,
+        )
+    # Hours are not part of the allowance: a pump that asks is open, whatever its listing says.
+    if is_station_open(station.hours, station.time_zone, now) is False:
+        return CardCheck(
+            is_allowed=False, code="station_closed", reason="This station is closed right now."
+        )
+
+    # A pump counts the approved amount at its posted price.
+    price = db.session.get(FuelPrice, (station.id, fuel))
+    return CardCheck(
+        is_allowed=True,
+        max_gallons=int(allowance.amount // price.posted) if price else None,
+        max_amount=None if allowance.is_capped_by_credit else allowance.amount,
+    )

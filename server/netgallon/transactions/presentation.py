@@ -1,0 +1,40 @@
+"""Builds transaction responses. Review flags are for managers only."""
+
+from netgallon.transactions.allowance import DECLINE_REASONS
+from netgallon.transactions.models import Transaction
+from netgallon.transactions.review import FLAG_REASONS
+from netgallon.transactions.schemas import (
+    TransactionDetail,
+    TransactionFlag,
+    TransactionItem,
+    TransactionReview,
+)
+from netgallon.users.models import Role, User
+
+
+def build_transaction_item(transaction: Transaction, viewer: User) -> TransactionItem:
+    return _build_response(TransactionItem, transaction, viewer)
+
+
+def build_transaction_detail(transaction: Transaction, viewer: User) -> TransactionDetail:
+    detail = _build_response(TransactionDetail, transaction, viewer)
+    if viewer.role is Role.MANAGER and transaction.flags:
+        detail.review = TransactionReview(
+            flags=[
+                TransactionFlag(code=flag, reason=FLAG_REASONS[flag]) for flag in transaction.flags
+            ],
+            reviewed_by=transaction.reviewed_by,
+            reviewed_at=transaction.reviewed_at,
+        )
+    return detail
+
+
+def _build_response[Item: TransactionItem](
+    schema: type[Item], transaction: Transaction, viewer: User
+) -> Item:
+    item = schema.model_validate(transaction)
+    if transaction.decline_code:
+        item.decline_reason = DECLINE_REASONS[transaction.decline_code]
+    if viewer.role is Role.MANAGER and transaction.flags:
+        item.needs_review = transaction.reviewed_at is None
+    return item

@@ -1,0 +1,88 @@
+"""What a card has spent against its limits, and what a fleet has on hold."""
+
+import uuid
+from collections.abc import Collection
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from decimal import Decimal
+
+from sqlalchemy import and_, bindparam, case, func, literal_column, select
+
+from netgallon.cards.models import Card
+from netgallon.core.clock import get_day_start, get_local_date
+from netgallon.core.database import db
+from netgallon.transactions.models import Transaction, TransactionKind
+
+HOLD_DURATION = timedelta(hours=24)
+# A literal, unlike a bound parameter, lets a prepared statement use the partial index.
+IS_PENDING = Transaction.status == literal_column("'pending'")
+
+# These statements run under the fleet lock, so they are built once.
+_IS_LIVE_HOLD = and_(IS_PENDING, Transaction.at > bindparam("hold_cutoff"))
+_SPENT_AMOUNT = case((_IS_LIVE_HOLD, Transaction.approved_amount), else_=Transaction.total)
+_CARD_SPENDING = (
+    select(
+        Transaction.lineage_id,
+        func.coalesce(func.sum(_SPENT_AMOUNT).filter(Transaction.at >= bindparam("day_start")), 0),
+        func.sum(_SPENT_AMOUNT),
+    )
+    .where(
+        Transaction.lineage_id.in_(bindparam("lineage_ids", expanding=True)),
+        Transaction.at >= bindparam("month_start"),
+        Transaction.kind == TransactionKind.PURCHASE,
+    )
+    .group_by(Transaction.lineage_id)
+)
+_FLEET_HOLDS = select(func.count(), func.coalesce(func.sum(Transaction.approved_amount), 0)).where(
+    Transaction.fleet_id == bindparam("fleet_id"), _IS_LIVE_HOLD
+)
+
+
+@dataclass(frozen=True)
+class CardSpending:
+    today: Decimal = Decimal(0)
+    month: Decimal = Decimal(0)
+
+
+@dataclass(frozen=True)
+class RemainingLimits:
+    today: Decimal
+    month: Decimal
+
+
+@dataclass(frozen=True)
+class Holds:
+    count: int
+    amount: Decimal
+
+
+def sum_card_spending(
+    lineage_ids: Collection[uuid.UUID], time_zone: str, now: datetime
+) -> dict[uuid.UUID, CardSpending]:
+    """Sum the purchases and live holds of each card and its replacements.
+
+    Refunds are left out, so that the refund of an old purchase does not raise today's limit.
+    """
+    today = get_local_date(now, time_zone)
+    parameters = {
+        "lineage_ids": list(lineage_ids),
+        "hold_cutoff": now - HOLD_DURATION,
+        "day_start": get_day_start(today, time_zone),
+        "month_start": get_day_start(today.replace(day=1), time_zone),
+    }
+    rows = db.session.execute(_CARD_SPENDING, parameters)
+    sums = {lineage_id: CardSpending(day, month) for lineage_id, day, month in rows}
+    return dict.fromkeys(lineage_ids, CardSpending()) | sums
+
+
+def calculate_remaining_limits(card: Card, spending: CardSpending) -> RemainingLimits:
+    return RemainingLimits(
+        today=max(card.daily_limit - spending.today, Decimal(0)),
+        month=max(card.monthly_limit - spending.month, Decimal(0)),
+    )
+
+
+def sum_holds(fleet_id: uuid.UUID, now: datetime) -> Holds:
+    parameters = {"fleet_id": fleet_id, "hold_cutoff": now - HOLD_DURATION}
+    count, amount = db.session.execute(_FLEET_HOLDS, parameters).one()
+    return Holds(count, amount or Decimal(0))
