@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { RouteDestination, RouteStart } from './route';
+
 /** Every screen, with its route parameters. */
 export type RouteParams = {
   SignIn: undefined;
@@ -12,7 +14,7 @@ export type RouteParams = {
   Finder: undefined;
   DestinationSearch: { target: 'origin' | 'destination' };
 
-  Directions: { name: string; address: string; lat: number; lng: number };
+  Directions: { destination: RouteDestination; start?: RouteStart };
 
   Dashboard: undefined;
 

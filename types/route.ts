@@ -1,5 +1,16 @@
+import type { Coordinate } from './geo';
 import type { Schema } from './schema';
 
 export type RouteResponse = Schema<'Route'>;
 export type RouteStep = Schema<'RouteStep'>;
 export type Maneuver = RouteStep['maneuver'];
+
+export interface RouteDestination extends Coordinate {
+  name: string;
+  address: string | null;
+}
+
+/** A typed start address. */
+export interface RouteStart extends Coordinate {
+  label: string;
+}

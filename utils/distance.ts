@@ -1,3 +1,5 @@
+import { METERS_PER_MILE } from './geo';
+
 const FEET_PER_MILE = 5280;
 
 /** "350 ft" under a tenth of a mile, "4.2 mi" under a hundred, then "1,204 mi". */
@@ -9,6 +11,10 @@ export function formatDistance(miles: number): string {
     maximumFractionDigits: fractionDigits,
   });
   return `${value} mi`;
+}
+
+export function formatMeters(meters: number): string {
+  return formatDistance(meters / METERS_PER_MILE);
 }
 
 /** A distance as a navigation voice says it: "500 feet", "a quarter mile", "2 miles". */

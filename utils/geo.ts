@@ -11,6 +11,11 @@ export function decodePolyline(polyline: string): Coordinate[] {
   return decode(polyline, POLYLINE_PRECISION).map(([lat, lng]) => ({ lat, lng }));
 }
 
+/** Returns "lat,lng", the form that the API's `from` and `to` parameters take. */
+export function formatCoordinate({ lat, lng }: Coordinate): string {
+  return `${lat},${lng}`;
+}
+
 /** Equirectangular approximation, for distances of up to a few hundred miles. */
 export function measureDistanceMeters(start: Coordinate, end: Coordinate): number {
   const { east, north } = measureOffsetMeters(start, end);

@@ -1,3 +1,5 @@
 import type { ScreenMap } from '@/types/navigation';
 
-export const directionsScreens: ScreenMap = {};
+import { DirectionsScreen } from './DirectionsScreen';
+
+export const directionsScreens: ScreenMap = { Directions: DirectionsScreen };

@@ -1,0 +1,101 @@
+import { type ComponentProps, type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MapButton } from '@/components/map/MapButton';
+import { MapSurface } from '@/components/map/MapSurface';
+import { SPACING } from '@/constants/theme';
+import type { ActiveRoute } from '@/hooks/directions/useGuidance';
+import { useGuidanceMap } from '@/hooks/directions/useGuidanceMap';
+import { toggleMute, useVoiceStore } from '@/stores/voiceStore';
+import type { PositionFix } from '@/types/adapters/location';
+import type { RouteDestination, RouteStart } from '@/types/route';
+
+import { STEP_ROW_HEIGHT } from './StepRow';
+import { SHEET_HANDLE_HEIGHT, StepSheet } from './StepSheet';
+import { TopOverlay } from './TopOverlay';
+
+const INITIAL_SUMMARY_HEIGHT = 112;
+const SHORT_WINDOW_HEIGHT = 700;
+/** Leaves the map credit visible below the buttons. */
+const BUTTON_MARGIN = 28;
+
+interface RouteViewProps {
+  active: ActiveRoute;
+  destination: RouteDestination;
+  /** Set for a preview, which has no live position. */
+  start: RouteStart | undefined;
+  fix: PositionFix | null;
+  header: ReactNode;
+  action: ComponentProps<typeof StepSheet>['action'];
+}
+
+/** The route on the map, between `header` and the sheet of steps. */
+export function RouteView({
+  active,
+  destination,
+  start,
+  fix,
+  header,
+  action,
+}: RouteViewProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const isMuted = useVoiceStore((state) => state.isMuted);
+  const [top, setTop] = useState(0);
+  const [summaryHeight, setSummaryHeight] = useState(INITIAL_SUMMARY_HEIGHT);
+  const visibleStepCount = (window.height < SHORT_WINDOW_HEIGHT ? 0 : 1.6) + (start ? 1 : 0);
+  const bottom =
+    SHEET_HANDLE_HEIGHT +
+    summaryHeight +
+    Math.max(visibleStepCount * STEP_ROW_HEIGHT, insets.bottom);
+  const padding = useMemo(() => ({ top, bottom, left: 0, right: 0 }), [top, bottom]);
+  const map = useGuidanceMap(active, fix, destination, `${top},${bottom},${window.width}`);
+
+  return (
+    <View style={styles.screen}>
+      <MapSurface
+        camera={map.camera}
+        padding={padding}
+        route={map.remainingShape}
+        start={start}
+        destination={destination}
+        userPosition={map.userPosition}
+        onUserPan={() => map.setCameraMode('free')}
+      />
+      <TopOverlay onHeightChange={setTop}>{header}</TopOverlay>
+      <View style={[styles.buttons, { bottom: bottom + BUTTON_MARGIN }]}>
+        {!start && (
+          <MapButton
+            icon={isMuted ? 'volume-mute' : 'volume-high'}
+            label={isMuted ? 'Unmute voice' : 'Mute voice'}
+            onPress={toggleMute}
+          />
+        )}
+        {fix && map.cameraMode !== 'follow' && (
+          <MapButton icon="navigate" label="Recenter" onPress={() => map.setCameraMode('follow')} />
+        )}
+        {map.cameraMode === (fix ? 'follow' : 'free') && (
+          <MapButton
+            icon="map"
+            label="Show whole route"
+            onPress={() => map.setCameraMode('overview')}
+          />
+        )}
+      </View>
+      <StepSheet
+        active={active}
+        destinationName={destination.name}
+        action={action}
+        collapsedHeight={bottom}
+        topInset={top}
+        onSummaryHeightChange={setSummaryHeight}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+  buttons: { position: 'absolute', right: SPACING.md, gap: SPACING.sm },
+});

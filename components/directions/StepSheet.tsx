@@ -1,0 +1,80 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { type ComponentProps, type ReactNode, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADIUS, SPACING } from '@/constants/theme';
+import type { ActiveRoute } from '@/hooks/directions/useGuidance';
+import { createThemedStyles } from '@/hooks/useTheme';
+
+import { StepRow } from './StepRow';
+import { TripSummary } from './TripSummary';
+
+export const SHEET_HANDLE_HEIGHT = 24;
+
+interface StepSheetProps {
+  active: ActiveRoute;
+  destinationName: string;
+  action: ComponentProps<typeof TripSummary>['action'];
+  collapsedHeight: number;
+  /** The height of the panels at the top, which the expanded sheet leaves visible. */
+  topInset: number;
+  onSummaryHeightChange: (height: number) => void;
+}
+
+/** The ETA, above the steps that remain. Dragging it up shows all of them. */
+export function StepSheet({
+  active,
+  destinationName,
+  action,
+  collapsedHeight,
+  topInset,
+  onSummaryHeightChange,
+}: StepSheetProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const snapPoints = useMemo(() => [collapsedHeight, '100%'], [collapsedHeight]);
+  const { stepIndex, metersToManeuver } = active.summary;
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      accessible={false}
+      animateOnMount={false}
+      enableDynamicSizing={false}
+      snapPoints={snapPoints}
+      topInset={topInset}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      onChange={(index) => setIsExpanded(index === 1)}
+    >
+      <View onLayout={(event) => onSummaryHeightChange(event.nativeEvent.layout.height)}>
+        <TripSummary
+          active={active}
+          action={action}
+          isExpanded={isExpanded}
+          onToggleSteps={() => sheetRef.current?.snapToIndex(isExpanded ? 0 : 1)}
+        />
+      </View>
+      <BottomSheetScrollView>
+        <View role="list" aria-label="Steps" style={{ paddingBottom: insets.bottom + SPACING.lg }}>
+          {active.route.steps.slice(stepIndex).map((step, offset) => (
+            <StepRow
+              key={stepIndex + offset}
+              step={step}
+              meters={offset === 0 ? metersToManeuver : step.endMeters - step.startMeters}
+              isCurrent={offset === 0}
+              destinationName={destinationName}
+            />
+          ))}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  background: { borderRadius: RADIUS.xxl, backgroundColor: colors.surface },
+  handle: { width: 40, backgroundColor: colors.border },
+}));

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Chip, Text } from '@/components/ui';
+import { VehicleChip } from '@/components/vehicle/VehicleChip';
+import { GUTTER, SPACING } from '@/constants/theme';
+import type { ActiveRoute } from '@/hooks/directions/useGuidance';
+import { formatDuration, formatMeters } from '@/utils/distance';
+
+/** The arrival time is in the phone's time zone, like the clock in the status bar. */
+const TIME_FORMAT: Intl.DateTimeFormatOptions = { hour: 'numeric', minute: '2-digit' };
+
+interface TripSummaryProps {
+  active: ActiveRoute;
+  action: { label: string; variant: 'primary' | 'danger'; onPress: () => void };
+  isExpanded: boolean;
+  onToggleSteps: () => void;
+}
+
+export function TripSummary({
+  active: { summary, arrivalMs },
+  action,
+  isExpanded,
+  onToggleSteps,
+}: TripSummaryProps): ReactNode {
+  const arrivalTime = new Date(arrivalMs).toLocaleTimeString('en-US', TIME_FORMAT);
+  return (
+    <View style={styles.container}>
+      <View style={styles.row}>
+        <View accessible testID="trip-summary" style={styles.flexible}>
+          <Text variant="largeTitle" color="success" numberOfLines={1} isTabular>
+            {formatDuration(summary.remainingSeconds)}
+          </Text>
+          <Text color="textSecondary" isTabular>
+            {`${formatMeters(summary.remainingMeters)} · ETA ${arrivalTime}`}
+          </Text>
+        </View>
+        <Button {...action} style={styles.action} />
+      </View>
+      <View style={[styles.row, styles.chips]}>
+        <VehicleChip />
+        <Chip
+          label="Steps"
+          aria-label={isExpanded ? 'Hide steps' : 'Show all steps'}
+          isSelected={isExpanded}
+          onPress={onToggleSteps}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: 6, paddingHorizontal: GUTTER, paddingBottom: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.sm },
+  chips: { flexWrap: 'wrap' },
+  flexible: { flex: 1 },
+  action: { minWidth: 88, maxWidth: '45%' },
+});
