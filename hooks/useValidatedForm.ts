@@ -9,3 +9,15 @@ export function useValidatedForm<Input extends FieldValues, Output>(
 ): UseFormReturn<Input, unknown, Output> {
   return useForm<Input, unknown, Output>({ resolver: valibotResolver(schema), defaultValues });
 }
+
+/** A form that edits server data. When `values` change, fields that the user has not edited follow. */
+export function useEditForm<Input extends FieldValues, Output>(
+  schema: GenericSchema<Input, Output>,
+  values: NoInfer<Input>,
+): UseFormReturn<Input, unknown, Output> {
+  return useForm<Input, unknown, Output>({
+    resolver: valibotResolver(schema),
+    values,
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
+  });
+}

@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 
-import { parseMoney } from './money';
+import { FUELS } from '@/constants/fuels';
+
+import { formatWholeMoney, parseMoney } from './money';
 
 /** Reads typed text such as "$1,200.50" as the decimal string "1200.50". */
 export const moneySchema = v.pipe(
@@ -28,3 +30,23 @@ export function buildRequiredTextSchema(
     v.maxLength(maxLength, `Use at most ${maxLength} characters.`),
   );
 }
+
+const MAX_SPENDING_LIMIT = 10_000;
+
+export const spendingLimitSchema = v.pipe(
+  moneySchema,
+  v.check(
+    (amount) => Number(amount) <= MAX_SPENDING_LIMIT,
+    `Enter an amount from $0 to ${formatWholeMoney(MAX_SPENDING_LIMIT)}.`,
+  ),
+);
+
+export const LIMIT_ORDER_MESSAGES = {
+  perTxn: "The per-purchase limit can't be more than the daily limit.",
+  daily: "The daily limit can't be more than the monthly limit.",
+};
+
+export const fuelListSchema = v.pipe(
+  v.array(v.picklist(FUELS)),
+  v.nonEmpty('Choose at least one fuel.'),
+);

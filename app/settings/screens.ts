@@ -1,3 +1,8 @@
+import { requireManager } from '@/components/navigation/requireManager';
 import type { ScreenMap } from '@/types/navigation';
 
-export const settingsScreens: ScreenMap = {};
+import { AccountSettingsScreen } from './AccountSettingsScreen';
+
+export const settingsScreens: ScreenMap = {
+  AccountSettings: requireManager(AccountSettingsScreen),
+};

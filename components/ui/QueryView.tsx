@@ -32,7 +32,7 @@ export function StaleDataBanner({ query }: { query: QueryState<unknown> }): Reac
   );
 }
 
-interface QueryViewProps<Data> {
+export interface QueryViewProps<Data> {
   query: QueryState<Data>;
   skeleton?: ReactNode;
   children: (data: Data) => ReactNode;

@@ -22,6 +22,7 @@ export { Input } from './Input';
 export { ListRow } from './ListRow';
 export { PagedList } from './PagedList';
 export { ProgressBar } from './ProgressBar';
+export { QueryScreen } from './QueryScreen';
 export { QueryView, StaleDataBanner } from './QueryView';
 export { Screen } from './Screen';
 export { ScreenHeader } from './ScreenHeader';
