@@ -1,6 +1,5 @@
 """The application factory."""
 
-from datetime import timedelta
 from pathlib import Path
 
 from apiflask import APIFlask
@@ -9,17 +8,19 @@ from flask_mail import Mail
 from flask_migrate import Migrate
 from geoalchemy2 import alembic_helpers
 from sqlalchemy import make_url
+from werkzeug.middleware.proxy_fix import ProxyFix
 
 from netgallon.auth.access import authorize_request
 from netgallon.config import Settings, load_settings
 from netgallon.core.database import db
 from netgallon.core.error_handlers import register_error_handlers
+from netgallon.core.logs import register_request_logging
 from netgallon.core.rate_limits import limiter
 from netgallon.features import register_features
 
 MAX_BODY_BYTES = 64 * 1024
 REDIS_TIMEOUT_SECONDS = 0.25
-DATABASE_TIMEOUT = timedelta(seconds=5)
+DATABASE_TIMEOUT_SECONDS = 5
 
 
 def create_app(settings: Settings | None = None) -> APIFlask:
@@ -30,6 +31,10 @@ def create_app(settings: Settings | None = None) -> APIFlask:
         SECRET_KEY=settings.secret_key.get_secret_value(),
         MAX_CONTENT_LENGTH=MAX_BODY_BYTES,
     )
+    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
+        app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
+    )
+    register_request_logging(app)
     app.before_request(authorize_request)
     app.after_request(_add_security_headers)
     register_error_handlers(app)
@@ -53,18 +58,17 @@ def create_api() -> APIFlask:
 
 
 def _configure_database(app: APIFlask, settings: Settings) -> None:
-    timeout_seconds = int(DATABASE_TIMEOUT.total_seconds())
     app.config.update(
         SQLALCHEMY_DATABASE_URI=make_url(settings.database_url).set(
             drivername="postgresql+psycopg"
         ),
         SQLALCHEMY_ENGINE_OPTIONS={
             "pool_size": settings.database_pool_size,
-            "pool_timeout": timeout_seconds,
+            "pool_timeout": DATABASE_TIMEOUT_SECONDS,
             "pool_pre_ping": True,
             "hide_parameters": True,
             "connect_args": {
-                "connect_timeout": timeout_seconds,
+                "connect_timeout": DATABASE_TIMEOUT_SECONDS,
                 "options": "-c timezone=UTC -c jit=off",
             },
         },

@@ -19,6 +19,7 @@ class Settings(BaseSettings):
     public_url: str
     app_link_prefix: str = "netgallon://"
     data_dir: Path
+    trusted_proxy_count: int = Field(default=0, ge=0)
 
     smtp_host: str
     smtp_port: int = 587

@@ -53,6 +53,7 @@ def authorize_request() -> None:
         case _:
             token = request.authorization.token if request.authorization else None
             g.user_session = authenticate_token(token or "")
+            g.user_id = g.user_session.user_id
             check_user_access(g.user_session.user, access)
 
 

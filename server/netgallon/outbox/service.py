@@ -7,7 +7,7 @@ from typing import Any
 
 from pydantic import validate_call
 from pydantic_core import to_jsonable_python
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from netgallon.core.clock import get_utc_now
 from netgallon.core.database import db
@@ -54,6 +54,15 @@ def enqueue_message(kind: str, *, delay: timedelta = timedelta(), **payload: Any
 
 def calculate_retry_delay(attempt_count: int) -> timedelta:
     return min(FIRST_RETRY_DELAY * (1 << min(attempt_count - 1, 10)), MAX_RETRY_DELAY)
+
+
+def measure_dispatch_delay() -> timedelta:
+    """Return how long the oldest due message has waited."""
+    now = get_utc_now()
+    oldest_time = db.session.scalar(
+        select(func.min(OutboxMessage.next_attempt_at)).filter_by(status=OutboxStatus.PENDING)
+    )
+    return now - min(oldest_time or now, now)
 
 
 def list_failed_messages() -> Sequence[OutboxMessage]:
