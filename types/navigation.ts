@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { Coordinate } from './geo';
+
 import type { RouteDestination, RouteStart } from './route';
 
 /** Every screen, with its route parameters. */
@@ -12,7 +14,7 @@ export type RouteParams = {
   SetPassword: undefined;
 
   Finder: undefined;
-  DestinationSearch: { target: 'origin' | 'destination' };
+  DestinationSearch: { target: 'origin' | 'destination'; near?: Coordinate };
 
   Directions: { destination: RouteDestination; start?: RouteStart };
 

@@ -2,7 +2,7 @@ import uuid
 from decimal import Decimal
 from typing import Annotated, Literal, Self
 
-from pydantic import Field, model_validator
+from pydantic import Field, WithJsonSchema, model_validator
 
 from netgallon.core.fuels import Fuel
 from netgallon.core.paging import PageModel, PageQuery
@@ -20,11 +20,20 @@ from netgallon.routing.geometry import Coordinate
 from netgallon.routing.schemas import CoordinateText, VehicleQuery
 from netgallon.stations.models import Amenity
 
+_AMENITY_PATTERN = f"({'|'.join(Amenity)})"
+
+AmenityList = Annotated[
+    list[Amenity],
+    Field(max_length=len(Amenity)),
+    CommaSeparated,
+    WithJsonSchema({"type": "string", "pattern": f"^{_AMENITY_PATTERN}(,{_AMENITY_PATTERN})*$"}),
+]
+
 
 class StationFilterQuery(VehicleQuery):
     fuel: Fuel = Fuel.DIESEL
-    amenities: Annotated[list[Amenity], CommaSeparated] = Field(
-        default=[], max_length=len(Amenity), description="A station must have all of them."
+    amenities: AmenityList = Field(
+        default_factory=list, description="Separated by commas. A station must have all of them."
     )
 
 

@@ -91,6 +91,13 @@ def test_correction_moves_the_station_and_clears_the_flag(flagged_station, drive
     assert list_flagged_stations() == []
 
 
+def test_correction_moves_the_station_in_address_search(flagged_station, driver_client):
+    correct_station_location(flagged_station.id, 42.0, -91.0)
+
+    [place] = driver_client.get("/geocode?q=test fuel").json["items"]
+    assert (place["lat"], place["lng"]) == (42.0, -91.0)
+
+
 def test_dismissed_reports_do_not_count_again(flagged_station, driver_client):
     dismiss_location_reports(flagged_station.id)
     send_report(driver_client, flagged_station.id)
