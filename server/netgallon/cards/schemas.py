@@ -1,7 +1,7 @@
 import uuid
 from typing import Annotated, Literal
 
-from pydantic import AfterValidator, AwareDatetime, ConfigDict, Field
+from pydantic import AfterValidator, AwareDatetime, ConfigDict, Field, WithJsonSchema
 
 from netgallon.cards.models import (
     CardEventKind,
@@ -40,12 +40,13 @@ def _check_positive(amount: SpendingLimit) -> SpendingLimit:
 ShippingAddress = Annotated[
     str, Field(min_length=1, max_length=300), AfterValidator(_normalize_address)
 ]
+CommaText = WithJsonSchema({"type": "string", "description": "Comma-separated values."})
 IssuerText = Annotated[str, Field(min_length=1, max_length=128)]
 
 
 class CardQuery(PageQuery):
     q: str = Field(default="", max_length=100)
-    status: Annotated[list[CardStatus], CommaSeparated] = Field(default_factory=list)
+    status: Annotated[list[CardStatus], CommaSeparated, CommaText] = Field(default_factory=list)
     unassigned: bool = False
 
 
@@ -61,7 +62,7 @@ class CardLimitsUpdate(CardLimits):
 
 
 class LimitPreviewQuery(CardLimits):
-    allowed_fuels: Annotated[FuelList, CommaSeparated]
+    allowed_fuels: Annotated[FuelList, CommaSeparated, CommaText]
 
 
 class NewCardRequest(CardLimits):
