@@ -36,6 +36,8 @@ export class Stack {
     if (!fs.existsSync(PYTHON)) {
       throw new StackError("The server's packages are missing. Run: poetry -C server install");
     }
+    // `stop` sends its signals synchronously, so no process outlives an abrupt exit.
+    process.once('exit', () => void this.stop());
     const { ports, dataDirectory } = config;
     this.api = this.addPythonProcess('api', ['netgallon_dev.api'], ports.api);
     this.gateway = this.addPythonProcess('gateway', ['netgallon_dev.gateway'], ports.gateway);

@@ -17,6 +17,10 @@ async function startIsolatedStack(): Promise<Teardown> {
     await stack.stop();
     await stack.removeStorage();
   };
+  // Playwright runs the teardown on SIGINT only.
+  for (const signal of ['SIGTERM', 'SIGHUP']) {
+    process.once(signal, () => void removeStack().finally(() => process.exit(1)));
+  }
   try {
     process.env.E2E_STACK_INFO = JSON.stringify(await stack.start());
     await startStaticPreview(stack, path.join(stack.config.dataDirectory, 'web'));
