@@ -1,8 +1,11 @@
 import { accounts, expect, test } from './support';
 
-test('opens the app signed in as a seeded manager', async ({ page, signIn }) => {
+test('the signed-in app reaches the API of its stack', async ({ page, signIn, stack }) => {
+  const profileResponse = page.waitForResponse(`${stack.apiUrl}/me`, { timeout: 0 });
+
   await signIn(accounts.manager);
 
+  expect((await profileResponse).status()).toBe(200);
   await expect(page.getByRole('tab').first()).toBeVisible();
 });
 
