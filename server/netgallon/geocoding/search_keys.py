@@ -1,5 +1,6 @@
 """Derives the search keys of places."""
 
+import re
 from collections.abc import Iterator
 from typing import Any, NamedTuple
 
@@ -25,6 +26,10 @@ PROMINENCE_BONUS = 0.5
 VARIANT_PENALTY = 1.75
 POSTAL_CITY_PENALTY = 4.0
 
+OPTIONAL_TOWN_PREFIXES = ("st ", "mt ", "ft ")
+# Mail for the municipalities "Barre City" and "Barre Town" is addressed to "Barre".
+_MUNICIPALITY_TYPE = re.compile(r" (city|town|township|village)$")
+
 
 class KeyText(NamedTuple):
     name: str
@@ -34,7 +39,8 @@ class KeyText(NamedTuple):
 
 def _list_key_texts(place: Row[*tuple[Any, ...]]) -> list[KeyText]:
     name = normalize_text(place.name)
-    city_and_state = f"{normalize_text(place.city)} {place.state.lower()}"
+    city = normalize_text(place.city)
+    city_and_state = f"{city} {place.state.lower()}"
     locality = f"{city_and_state} {place.postcode}"
     match place.kind:
         case PlaceKind.POSTCODE:
@@ -44,8 +50,10 @@ def _list_key_texts(place: Row[*tuple[Any, ...]]) -> list[KeyText]:
             ]
         case PlaceKind.STREET:
             variants = list_street_name_variants(name)[1:]
+            postal_city = _MUNICIPALITY_TYPE.sub("", city)
             return [
                 KeyText(name, locality),
+                KeyText(name, f"{postal_city} {place.state.lower()} {place.postcode}"),
                 *([KeyText(name, place.postcode)] if place.postcode else []),
                 *(KeyText(variant, locality, VARIANT_PENALTY) for variant in variants),
             ]
@@ -56,6 +64,9 @@ def _list_key_texts(place: Row[*tuple[Any, ...]]) -> list[KeyText]:
                 KeyText(name, f"{street_address} {locality}"),
                 KeyText(street_address, locality, VARIANT_PENALTY),
             ]
+        case PlaceKind.TOWN if name.startswith(OPTIONAL_TOWN_PREFIXES):
+            short_name = name.partition(" ")[2]
+            return [KeyText(name, locality), KeyText(short_name, locality, VARIANT_PENALTY)]
         case _:
             return [KeyText(name, locality)]
 

@@ -20,6 +20,8 @@ from netgallon.imports.errors import ImportFileError, RowError
 DELIMITERS = ",;\t|"
 MAX_HEADER_ROW_NUMBER = 50
 MAX_CELL_LENGTH = 500
+# A line of a multi-line address has fewer separators than this.
+MIN_DELIMITERS_PER_ROW = 3
 
 _UNIT_IN_HEADER = re.compile(r"\(.*?\)|\[.*?\]")
 _UNREADABLE_FILE_ERRORS = (OSError, EOFError, zlib.error, zipfile.BadZipFile, ParseError)
@@ -98,8 +100,9 @@ def _read_csv_rows(path: Path, delimiter: str) -> CellRows:
     try:
         with open_file(path, "rt", encoding="utf-8-sig", newline="") as file:
             reader = csv.reader(file, delimiter=delimiter, skipinitialspace=True)
-            for cells in reader:
-                _check_quotes_closed(path, cells, delimiter, reader.line_num)
+            for row_number, cells in enumerate(reader, start=1):
+                if any(_contains_rows(cell, delimiter) for cell in cells):
+                    raise ImportFileError(f"{path.name} has an unclosed quote in row {row_number}")
                 yield cells
     except UnicodeDecodeError as error:
         raise ImportFileError(
@@ -109,12 +112,11 @@ def _read_csv_rows(path: Path, delimiter: str) -> CellRows:
         raise ImportFileError(f"{path.name} cannot be read: {error}") from error
 
 
-def _check_quotes_closed(path: Path, cells: list[str], delimiter: str, line_number: int) -> None:
-    """Refuse a last cell that contains whole rows, which an unclosed quote would silently drop."""
-    for cell in cells:
-        if "\n" in cell and len(cells) > 1 and cell.count(delimiter) > 2 * len(cells):
-            first_line_number = line_number - cell.rstrip("\n").count("\n")
-            raise ImportFileError(f"{path.name} has an unclosed quote in line {first_line_number}")
+def _contains_rows(cell: str, delimiter: str) -> bool:
+    """Detect the rows that an unclosed quote pulls into one cell, where they would be lost."""
+    if "\n" not in cell:
+        return False
+    return any(line.count(delimiter) >= MIN_DELIMITERS_PER_ROW for line in cell.splitlines()[1:])
 
 
 def _read_worksheet_rows(path: Path, sheet_name: str) -> CellRows:
