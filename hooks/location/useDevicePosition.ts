@@ -46,13 +46,13 @@ export function useDevicePosition(purpose: LocationPurpose, isEnabled = true): D
   useEffect(() => {
     if (!isEnabled) return;
     const timer = setTimeout(() => setHasTimedOut(true), POSITION_TIMEOUT_MS);
-    return () => clearTimeout(timer);
+    return () => {
+      clearTimeout(timer);
+      setHasTimedOut(false);
+    };
   }, [isEnabled, isPermitted, attempt]);
 
-  const retry = useCallback(() => {
-    setHasTimedOut(false);
-    setAttempt((previous) => previous + 1);
-  }, []);
+  const retry = useCallback(() => setAttempt((previous) => previous + 1), []);
   const openSettings = useCallback(() => void location.openSettings(), [location]);
 
   const permittedFix = isPermitted ? fix : null;
