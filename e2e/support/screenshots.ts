@@ -12,6 +12,8 @@ const SMALL_PHONE = { width: 320, height: 568 };
 // Layout callbacks and Reanimated transitions emit no event that a test could wait for.
 const LAYOUT_SETTLE_MS = 600;
 
+const HIDE_DEV_CONTROLS = '[data-dev-control] { visibility: hidden }';
+
 // Consecutive variants differ in one property, so each needs one re-render.
 export const VARIANTS = [
   { suffix: '.390-light.png', viewport: LARGE_PHONE, colorScheme: 'light' },
@@ -31,7 +33,7 @@ export async function captureVariants(page: Page, feature: string, name: string)
   for (const variant of VARIANTS) {
     await applyVariant(page, variant);
     const file = path.join(SCREENSHOT_DIRECTORY, feature, name + variant.suffix);
-    await page.screenshot({ path: file, animations: 'disabled' });
+    await page.screenshot({ path: file, animations: 'disabled', style: HIDE_DEV_CONTROLS });
   }
   await applyVariant(page, VARIANTS[0]);
 }
