@@ -21,6 +21,8 @@ interface PagedQueryOptions<Response extends Page> {
   queryKey: QueryKey;
   fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<Response>;
   enabled?: boolean;
+  staleTime?: number;
+  subscribed?: boolean;
 }
 
 function flattenPages<Response extends Page>(data: InfiniteData<Response>): PagedData<Response> {
