@@ -70,7 +70,7 @@ def _list_issue_times(fleet: Fleet, now: datetime) -> list[datetime]:
     first_at = db.session.scalar(
         select(func.min(Transaction.at)).where(Transaction.fleet_id == fleet.id)
     )
-    issue_times = []
+    issue_times: list[datetime] = []
     month = get_local_date(first_at or now, fleet.time_zone).replace(day=1)
     while True:
         month = (month + timedelta(days=31)).replace(day=1)

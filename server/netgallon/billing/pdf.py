@@ -18,11 +18,11 @@ MAX_ITEMIZED_LINE_COUNT = 2000
 
 LINE_COLUMNS = (
     Column("Date", 58),
-    Column("Station", 130),
+    Column("Station", 126),
     Column("Driver", 104),
     Column("Card", 32),
     Column("Fuel", 44),
-    Column("Gallons", 44, "R"),
+    Column("Gallons", 48, "R"),
     Column("Net price", 46, "R"),
     Column("Amount", 58, "R"),
 )

@@ -41,7 +41,7 @@ class Document(FPDF):
             font_path = font_directory / f"{font_code}.ttf"
             font_path.write_bytes(pymupdf_fonts.myfont(font_code))
             self.add_font(FONT_FAMILY, style, font_path)
-        self.alias_nb_pages(None)  # By default, "{nb}" in any text becomes the page count.
+        self.alias_nb_pages("")  # By default, "{nb}" in any text becomes the page count.
         self.set_title(title)
         self.set_author("Netgallon")
         self.set_lang("en-US")

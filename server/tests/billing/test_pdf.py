@@ -12,7 +12,9 @@ from tests.transactions.factories import create_purchase, create_refund
 def download_pages(client, invoice):
     response = client.get(f"/invoices/{invoice.id}/pdf")
     assert response.mimetype == "application/pdf"
-    return [page.extract_text() for page in PdfReader(BytesIO(response.data)).pages]
+    # pypdf puts a NUL before each character of the CJK font.
+    pages = PdfReader(BytesIO(response.data)).pages
+    return [page.extract_text().replace("\x00", "") for page in pages]
 
 
 def test_pdf_shows_lines_payments_and_amount_owed(manager_client, card, method, processor):

@@ -1,0 +1,79 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { renderWithProviders, stubApi, stubRefusal } from '@/testing';
+import { buildInvoice, buildPayment } from '@/testing/billing';
+import type { InvoiceLine } from '@/types/billing';
+
+import { InvoiceDetailScreen } from './InvoiceDetailScreen';
+
+const line: InvoiceLine = {
+  id: 'transaction-1',
+  kind: 'purchase',
+  at: '2026-02-10T18:00:00Z',
+  stationName: 'Prairie Fuel',
+  driverName: 'Lee Navarro',
+  cardLast4: '4821',
+  fuel: 'diesel',
+  gallons: '15.000',
+  netPpg: '3.399',
+  total: '50.99',
+};
+const subject = <InvoiceDetailScreen route={{ params: { invoiceId: 'invoice-1' } }} />;
+
+function renderScreen(invoice = buildInvoice()) {
+  stubApi('get', '/invoices/{invoice_id}', invoice);
+  stubApi('get', '/invoices/{invoice_id}/lines', { items: [line], nextCursor: null });
+  return renderWithProviders(subject);
+}
+
+it('shows the amount owed, the payments and the lines', async () => {
+  const payments = [buildPayment({ id: 'other', status: 'returned', reason: 'Account closed.' })];
+  await renderScreen(buildInvoice({ status: 'partial', amountOwed: '300.00', payments }));
+  expect(await screen.findByText('15.000 gal at $3.399')).toBeVisible();
+  for (const text of ['$300.00', 'Partially paid', 'Payment returned', 'Account closed.']) {
+    expect(screen.getByText(text)).toBeVisible();
+  }
+});
+
+it('offers no payment on a paid invoice', async () => {
+  await renderScreen(buildInvoice({ status: 'paid', paid: '500.00', amountPayable: '0.00' }));
+  expect(await screen.findByText('Paid in full')).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Pay invoice' })).toBeNull();
+});
+
+it('disables Pay and Share while offline', async () => {
+  const { setOnline } = await renderScreen();
+  await screen.findByText('Prairie Fuel');
+  await setOnline(false);
+  expect(screen.getByRole('button', { name: 'Pay invoice' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Share PDF' })).toBeDisabled();
+});
+
+it('shares the PDF with the bearer token', async () => {
+  const { adapters } = await renderScreen();
+  fireEvent.press(await screen.findByRole('button', { name: 'Share PDF' }));
+  await waitFor(() =>
+    expect(adapters.fileSharing.shareRemoteFile).toHaveBeenCalledWith({
+      url: 'http://api.test/invoices/invoice-1/pdf',
+      headers: { Authorization: 'Bearer test-token' },
+      fileName: 'INV-10001.pdf',
+      mimeType: 'application/pdf',
+    }),
+  );
+});
+
+it('offers a retry when the download fails', async () => {
+  const { adapters } = await renderScreen();
+  const shareRemoteFile = jest.mocked(adapters.fileSharing.shareRemoteFile);
+  shareRemoteFile.mockRejectedValueOnce(new Error('status=500'));
+  fireEvent.press(await screen.findByRole('button', { name: 'Share PDF' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+  await waitFor(() => expect(shareRemoteFile).toHaveBeenCalledTimes(2));
+});
+
+it("shows the server's reason for an unknown invoice", async () => {
+  const reason = "We couldn't find that invoice.";
+  stubRefusal('get', '/invoices/{invoice_id}', { status: 404, reason });
+  await renderWithProviders(subject);
+  expect(await screen.findByText(reason)).toBeVisible();
+});

@@ -1,0 +1,93 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { Button, ConfirmDialog, Text } from '@/components/ui';
+import { GRADIENTS, RADIUS, SPACING } from '@/constants/theme';
+import { useInvoiceNow } from '@/hooks/billing/useInvoiceNow';
+import { createThemedStyles } from '@/hooks/useTheme';
+import type { BillingSummary } from '@/types/billing';
+import { formatMoney, toCents } from '@/utils/money';
+
+function InvoiceNowButton({ unbilledAmount }: { unbilledAmount: string }): ReactNode {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const invoiceNow = useInvoiceNow();
+
+  function confirmInvoice(): void {
+    setIsConfirming(false);
+    invoiceNow.submit();
+  }
+
+  // The hook stays mounted at zero, so that it still opens the invoice that emptied the amount.
+  if (toCents(unbilledAmount) <= 0) return null;
+  return (
+    <>
+      <Button
+        label="Invoice now"
+        variant="secondary"
+        size="small"
+        needsNetwork
+        isLoading={invoiceNow.isPending}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isOpen={isConfirming}
+        title={`Invoice ${formatMoney(unbilledAmount)} now?`}
+        message="Your unbilled purchases go on a new invoice, and its payment terms start today. Pay it to free up credit before the month ends."
+        confirmLabel="Create invoice"
+        onConfirm={confirmInvoice}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
+
+/** What the fleet owes on invoices, and what the next invoice holds so far. */
+export function BillingOverview({ summary }: { summary: BillingSummary }): ReactNode {
+  const styles = useStyles();
+  const { amountOwed, amountOverdue, unbilledAmount } = summary;
+  const isCredit = toCents(unbilledAmount) < 0;
+  return (
+    <LinearGradient colors={GRADIENTS.slate} style={styles.card}>
+      <View accessible style={styles.figure}>
+        <Text variant="label" color="onHeroSecondary">
+          Owed on invoices
+        </Text>
+        <Text variant="largeTitle" color="onHero" isTabular>
+          {formatMoney(amountOwed)}
+        </Text>
+        {toCents(amountOverdue) > 0 && (
+          <Text variant="label" color="onHero">
+            {`${formatMoney(amountOverdue)} is overdue`}
+          </Text>
+        )}
+      </View>
+      <View style={styles.unbilled}>
+        <View accessible style={styles.figure}>
+          <Text variant="caption" color="onHeroSecondary">
+            {isCredit ? 'Credit toward your next invoice' : 'Unbilled purchases'}
+          </Text>
+          <Text variant="heading" color="onHero" isTabular>
+            {formatMoney(Math.abs(Number(unbilledAmount)))}
+          </Text>
+        </View>
+        <InvoiceNowButton unbilledAmount={unbilledAmount} />
+      </View>
+    </LinearGradient>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { gap: SPACING.lg, padding: SPACING.xl, borderRadius: RADIUS.xl },
+  figure: { gap: 2 },
+  unbilled: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+    paddingTop: SPACING.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.heroOverlay,
+  },
+}));
