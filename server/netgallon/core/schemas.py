@@ -59,7 +59,8 @@ class OutputModel(BaseModel):
 
         The `json_schema_mode_override` setting fails when a model nests another model twice.
         """
-        return super().model_json_schema(*args, **options | {"mode": "serialization"})
+        options["mode"] = "serialization"
+        return super().model_json_schema(*args, **options)
 
 
 def normalize_email(address: str) -> str:
