@@ -1,5 +1,6 @@
 import type { Adapters } from '@/types/adapters';
 
+import { fileSharing } from './fileSharing';
 import { keepAwake } from './keepAwake';
 import { links } from './links';
 import { location } from './location';
@@ -10,6 +11,7 @@ import { secureStorage } from './secureStorage';
 import { speech } from './speech';
 
 export const nativeAdapters: Adapters = {
+  fileSharing,
   keepAwake,
   links,
   location,

@@ -1,5 +1,6 @@
 import type { Adapters } from '@/types/adapters';
 
+import { createFakeFileSharing } from './fileSharing';
 import { createFakeKeepAwake } from './keepAwake';
 import { createFakeLinks } from './links';
 import { createFakeLocation } from './location';
@@ -11,6 +12,7 @@ import { createFakeSpeech } from './speech';
 
 export function createFakeAdapters(): Adapters {
   return {
+    fileSharing: createFakeFileSharing(),
     keepAwake: createFakeKeepAwake(),
     links: createFakeLinks(),
     location: createFakeLocation(),

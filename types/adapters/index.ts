@@ -1,3 +1,4 @@
+import type { FileSharingAdapter } from './fileSharing';
 import type { KeepAwakeAdapter } from './keepAwake';
 import type { LinksAdapter } from './links';
 import type { LocationAdapter } from './location';
@@ -9,6 +10,7 @@ import type { SpeechAdapter } from './speech';
 
 /** The device capabilities that an entry point passes to the app root. */
 export interface Adapters {
+  fileSharing: FileSharingAdapter;
   keepAwake: KeepAwakeAdapter;
   links: LinksAdapter;
   location: LocationAdapter;

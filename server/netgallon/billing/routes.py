@@ -113,14 +113,16 @@ def set_default_payment_method(method_id: uuid.UUID) -> PaymentMethodItem:
 
 @blueprint.delete("/payment-methods/<uuid:method_id>")
 @blueprint.output(EmptySchema, status_code=204)
-def remove_payment_method(method_id: uuid.UUID) -> None:
+def remove_payment_method(method_id: uuid.UUID) -> str:
     payment_methods.remove_payment_method(get_current_fleet(), method_id)
+    return ""
 
 
 @blueprint.post("/processor/events")
 @require_access(Access.PROCESSOR)
 @blueprint.input(ProcessorEvent)
 @blueprint.output(EmptySchema, status_code=204)
-def receive_processor_event(json_data: ProcessorEvent) -> None:
+def receive_processor_event(json_data: ProcessorEvent) -> str:
     """Record a late result or a bank return."""
     payments.handle_processor_event(json_data)
+    return ""
