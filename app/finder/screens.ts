@@ -1,3 +1,9 @@
 import type { ScreenMap } from '@/types/navigation';
 
-export const finderScreens: ScreenMap = {};
+import { DestinationSearchScreen } from './DestinationSearchScreen';
+import { FinderScreen } from './FinderScreen';
+
+export const finderScreens: ScreenMap = {
+  Finder: FinderScreen,
+  DestinationSearch: DestinationSearchScreen,
+};

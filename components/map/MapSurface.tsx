@@ -15,7 +15,13 @@ import { MAP_COLORS } from '@/constants/map';
 import { FONTS, SPACING } from '@/constants/theme';
 import { useAdapters } from '@/hooks/useAdapters';
 import type { PositionFix } from '@/types/adapters/location';
-import type { MapCamera, MapPadding, MapPin, MapViewHandle } from '@/types/adapters/map';
+import type {
+  MapCamera,
+  MapPadding,
+  MapPin,
+  MapViewHandle,
+  SearchArea,
+} from '@/types/adapters/map';
 import type { Coordinate } from '@/types/geo';
 import { calculateBounds } from '@/utils/mapBounds';
 import { clusterPins } from '@/utils/pinClusters';
@@ -26,7 +32,6 @@ import {
   buildDiscMarker,
   buildPositionMarker,
   buildSearchAreaCircle,
-  type SearchArea,
 } from './markers';
 
 const CAMERA_DURATION_MS = 500;
@@ -41,7 +46,7 @@ export interface MapHandle {
 
 interface MapSurfaceProps {
   ref?: Ref<MapHandle>;
-  /** The map animates whenever this object's identity changes. Null leaves the map where it is. */
+  /** The map animates when this object or the padding changes. Null leaves the map where it is. */
   camera: MapCamera | null;
   padding: MapPadding;
   /** In order of importance: a cluster shows the label of its first pin. */
@@ -89,7 +94,7 @@ export function MapSurface({
     if (!isReady || !camera) return;
     moveTo(camera, hasMoved.current ? CAMERA_DURATION_MS : IMMEDIATE_DURATION_MS);
     hasMoved.current = true;
-  }, [isReady, camera, moveTo]);
+  }, [isReady, camera, moveTo, padding.top, padding.bottom]);
 
   useImperativeHandle(ref, () => ({
     moveTo,

@@ -1,6 +1,6 @@
 import { MAP_COLORS } from '@/constants/map';
 import type { PositionFix } from '@/types/adapters/location';
-import type { MapCircle, MapMarker } from '@/types/adapters/map';
+import type { MapCircle, MapMarker, SearchArea } from '@/types/adapters/map';
 import type { Coordinate } from '@/types/geo';
 import type { PinCluster } from '@/utils/pinClusters';
 
@@ -9,11 +9,6 @@ import { PricePin } from './PricePin';
 
 const Z_INDEXES = { muted: 1, standard: 2, best: 4, selected: 5 };
 const DISC_Z_INDEX = 3;
-
-export interface SearchArea {
-  center: Coordinate;
-  radiusMeters: number;
-}
 
 export function buildClusterMarker(
   { leader, members }: PinCluster,

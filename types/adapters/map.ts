@@ -34,6 +34,11 @@ export interface MapPin extends Coordinate {
   tone: 'best' | 'standard' | 'muted';
 }
 
+export interface SearchArea {
+  center: Coordinate;
+  radiusMeters: number;
+}
+
 export interface MapMarker {
   /** Phones draw `content` once per key, so the key must change whenever `content` does. */
   key: string;

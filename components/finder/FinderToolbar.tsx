@@ -1,0 +1,109 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MapButton } from '@/components/map/MapButton';
+import { CountBadge, Icon, IconButton, Text, Touchable } from '@/components/ui';
+import { RADIUS_MILES } from '@/constants/finder';
+import { MAP_COLORS } from '@/constants/map';
+import { GUTTER, MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { setDestination } from '@/stores/tripStore';
+import type { SearchCriteria } from '@/types/finder';
+import type { Coordinate } from '@/types/geo';
+
+import { FilterSheet } from './FilterSheet';
+import { FuelChips } from './FuelChips';
+
+interface FinderToolbarProps {
+  origin: Coordinate | null;
+  criteria: SearchCriteria;
+}
+
+export function FinderToolbar({ origin, criteria }: FinderToolbarProps): ReactNode {
+  const { navigate } = useAppNavigation();
+  const paddingTop = useSafeAreaInsets().top + SPACING.md;
+  const [isFilterOpen, setIsFilterOpen] = useState(false);
+  const { destination, amenities, radiusMiles, fuel } = criteria;
+  const filterCount = amenities.length + Number(radiusMiles !== RADIUS_MILES.default);
+
+  return (
+    <View style={[styles.toolbar, { paddingTop }]}>
+      <View style={styles.row}>
+        <View style={styles.field}>
+          <Touchable
+            aria-label={destination ? `Destination: ${destination.label}` : 'Search a destination'}
+            onPress={() =>
+              navigate('DestinationSearch', { target: 'destination', near: origin ?? undefined })
+            }
+            style={styles.fieldButton}
+          >
+            <Icon name={destination ? 'flag' : 'search'} size={18} color="onHero" />
+            <Text
+              variant={destination ? 'cardTitle' : 'bodyLarge'}
+              color={destination ? 'onHero' : 'onHeroSecondary'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+              style={styles.fieldText}
+            >
+              {destination?.label ?? 'Where are you headed?'}
+            </Text>
+          </Touchable>
+          {destination && (
+            <IconButton
+              icon="close"
+              label="Clear destination"
+              color="onHero"
+              onPress={() => setDestination(null)}
+            />
+          )}
+        </View>
+        <View>
+          <MapButton
+            icon="options-outline"
+            label={filterCount > 0 ? `Filters, ${filterCount} active` : 'Filters'}
+            onPress={() => setIsFilterOpen(true)}
+          />
+          <CountBadge count={filterCount} style={styles.filterCount} />
+        </View>
+      </View>
+      <FuelChips fuel={fuel} />
+      <FilterSheet
+        criteria={criteria}
+        isOpen={isFilterOpen}
+        onClose={() => setIsFilterOpen(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { gap: SPACING.xs, paddingHorizontal: GUTTER, pointerEvents: 'box-none' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  field: {
+    flex: 1,
+    flexDirection: 'row',
+    height: MIN_TOUCH_TARGET,
+    alignItems: 'center',
+    borderRadius: 14,
+    borderWidth: 1,
+    borderColor: MAP_COLORS.panelBorder,
+    backgroundColor: MAP_COLORS.panel,
+  },
+  fieldButton: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    height: MIN_TOUCH_TARGET,
+    paddingLeft: 14,
+  },
+  fieldText: { flex: 1 },
+  filterCount: {
+    position: 'absolute',
+    top: -4,
+    right: -4,
+    backgroundColor: MAP_COLORS.selected,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+
+import { Banner } from '@/components/ui';
+import { usePosition } from '@/hooks/finder/usePosition';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { formatAccuracy } from '@/utils/accuracy';
+import { isAccuracyPoor } from '@/utils/location';
+
+/** Warns of a position that is too inexact to search from; otherwise renders nothing. */
+export function PositionBanner(): ReactNode {
+  const { navigate } = useAppNavigation();
+  const { fix, isApproximate, openSettings } = usePosition();
+  if (!fix || !isAccuracyPoor(fix)) return null;
+  const near = { lat: fix.lat, lng: fix.lng };
+  return (
+    <Banner
+      tone="warning"
+      title={isApproximate ? 'Precise location is off' : 'Low location accuracy'}
+      message={`You could be ${formatAccuracy(fix)} from where the map shows you.`}
+      actionLabel={isApproximate ? 'Open Settings' : 'Enter address'}
+      onAction={
+        isApproximate
+          ? openSettings
+          : () => navigate('DestinationSearch', { target: 'origin', near })
+      }
+    />
+  );
+}

@@ -1,0 +1,104 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip, ChipRow, SegmentedControl, Text } from '@/components/ui';
+import { VehicleChip } from '@/components/vehicle/VehicleChip';
+import { SPACING } from '@/constants/theme';
+import {
+  updateFinderPreferences,
+  useFinderPreferencesStore,
+} from '@/stores/finderPreferencesStore';
+import { setIsAlongRoute } from '@/stores/tripStore';
+import type { SearchCriteria, StationPage } from '@/types/finder';
+import { formatDistance } from '@/utils/distance';
+import { formatCount } from '@/utils/text';
+
+import { FillUpSheet } from './FillUpSheet';
+
+const SCOPE_OPTIONS = [
+  { value: 'destination', label: 'Near destination' },
+  { value: 'route', label: 'Along the route' },
+] as const;
+
+interface ResultsControlsProps {
+  criteria: SearchCriteria;
+  page: StationPage | undefined;
+}
+
+function describeArea({ route, search }: StationPage): string {
+  if (!route) return `within ${search.criteria.radiusMiles} mi`;
+  return route.searchedMiles < route.distanceMiles - 1
+    ? `in the next ${formatDistance(route.searchedMiles)}`
+    : `in ${formatDistance(route.distanceMiles)}`;
+}
+
+/** The result count, the sort order and, with a destination, the area to search. */
+export function ResultsControls({ criteria, page }: ResultsControlsProps): ReactNode {
+  const { destination, isAlongRoute, fillUp } = criteria;
+  const hasSavedFillUp = useFinderPreferencesStore((preferences) => preferences.fillUp !== null);
+  const [isFillUpOpen, setIsFillUpOpen] = useState(false);
+
+  function sortByTotalCost(): void {
+    if (hasSavedFillUp) updateFinderPreferences({ sort: 'totalCost' });
+    else setIsFillUpOpen(true);
+  }
+
+  return (
+    <View>
+      {destination && (
+        <View style={styles.scope}>
+          <SegmentedControl
+            label="Area to search"
+            options={SCOPE_OPTIONS}
+            value={isAlongRoute ? 'route' : 'destination'}
+            onChange={(scope) => setIsAlongRoute(scope === 'route')}
+          />
+        </View>
+      )}
+      <View style={styles.row}>
+        <View accessible aria-live="polite" style={styles.summary}>
+          {page && (
+            <>
+              <Text variant="rowTitle">{formatCount(page.totalCount, 'station')}</Text>
+              <Text variant="caption" color="textSecondary">
+                {describeArea(page)}
+              </Text>
+            </>
+          )}
+        </View>
+        {isAlongRoute ? (
+          <VehicleChip />
+        ) : (
+          <View role="radiogroup" aria-label="Sort by" style={styles.sort}>
+            <Chip
+              role="radio"
+              label="Net price"
+              isSelected={!fillUp}
+              onPress={() => updateFinderPreferences({ sort: 'netPrice' })}
+            />
+            <Chip role="radio" label="Total cost" isSelected={!!fillUp} onPress={sortByTotalCost} />
+          </View>
+        )}
+      </View>
+      {fillUp && (
+        <ChipRow>
+          <Chip
+            label={`${fillUp.gallons} gal · ${fillUp.mpg} mpg`}
+            aria-label={`Change fill-up: ${fillUp.gallons} gallons at ${fillUp.mpg} mpg`}
+            trailingIcon="chevron-down"
+            onPress={() => setIsFillUpOpen(true)}
+          />
+          <VehicleChip />
+        </ChipRow>
+      )}
+      <FillUpSheet isOpen={isFillUpOpen} onClose={() => setIsFillUpOpen(false)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scope: { paddingVertical: SPACING.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },
+  summary: { flexGrow: 1 },
+  sort: { flexDirection: 'row', gap: 6 },
+});

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+
+import { Banner, EmptyState, QueryView, Text } from '@/components/ui';
+import { FUEL_LABELS } from '@/constants/fuels';
+import type { StationSearchState } from '@/hooks/finder/useStationSearch';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { ApiError, getErrorMessage } from '@/services/apiError';
+import { setIsAlongRoute } from '@/stores/tripStore';
+import type { SearchCriteria } from '@/types/finder';
+import { formatDateTime } from '@/utils/dates';
+import { hasOnlyDirectDistances } from '@/utils/stations';
+
+import { NoStations } from './NoStations';
+
+interface ResultsStatusProps {
+  search: StationSearchState;
+  criteria: SearchCriteria;
+}
+
+function describeSearch({ fuel, start, destination }: SearchCriteria): string {
+  return `${FUEL_LABELS[fuel]} near ${(destination ?? start)?.title ?? 'where you were'}`;
+}
+
+/** Every state of the search except its rows. */
+export function ResultsStatus({ search, criteria }: ResultsStatusProps): ReactNode {
+  const isOnline = useIsOnline();
+  const { query, results, isEarlierSearch, updatedAt } = search;
+  const error = query.isFetchNextPageError ? null : query.error;
+
+  if (criteria.isAlongRoute && !results && error instanceof ApiError && error.status === 422) {
+    return (
+      <EmptyState
+        icon="trail-sign-outline"
+        tone="warning"
+        title="No route to search along"
+        message={getErrorMessage(error)}
+        actionLabel="Search near destination"
+        onAction={() => setIsAlongRoute(false)}
+      />
+    );
+  }
+  return (
+    <QueryView query={{ ...query, data: results, error, dataUpdatedAt: updatedAt }}>
+      {({ stations, firstPage }) => (
+        <>
+          {isEarlierSearch && (
+            <Text variant="caption" color="textSecondary">
+              Last search: {describeSearch(firstPage.search.criteria)}
+              {isOnline && !error && `, ${formatDateTime(updatedAt)}. Updating…`}
+            </Text>
+          )}
+          {hasOnlyDirectDistances(stations) && (
+            <Banner
+              title="Outside our road map"
+              message="We have no route here for your vehicle, so distances are in a straight line."
+            />
+          )}
+          {stations.length === 0 && <NoStations criteria={firstPage.search.criteria} />}
+        </>
+      )}
+    </QueryView>
+  );
+}

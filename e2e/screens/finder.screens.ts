@@ -1,0 +1,138 @@
+import { accounts, expect, test } from '../support';
+import {
+  allowPosition,
+  chooseBriarwood,
+  choosePlace,
+  getStationCards,
+  openStation,
+  sortByTotalCost,
+  waitForMap,
+} from '../support/finder';
+
+const OPEN_COUNTRY = { lat: 42.3, lng: -92.85 };
+
+test.describe('with a position', () => {
+  test.beforeEach(({ page, stack }) => allowPosition(page, stack.samplePosition));
+
+  test('map and list', async ({ page, signIn, capture }) => {
+    await signIn(accounts.driver);
+    await expect(getStationCards(page).first()).toBeVisible();
+    await waitForMap(page);
+    await capture('filled');
+    await page.getByRole('button', { name: 'Show list' }).click();
+    await capture('list');
+    await page.getByRole('button', { name: 'Filters' }).click();
+    await page.getByRole('checkbox', { name: 'Showers' }).click();
+    await capture('filters');
+  });
+
+  test('station detail', async ({ page, signIn, capture }) => {
+    await signIn(accounts.driver);
+    const detail = await openStation(page, 'Longhaul Travel Center');
+    await expect(detail.getByText('Hours', { exact: true })).toBeAttached();
+    await expect(detail.getByText('Checking your card')).toBeHidden();
+    await capture('detail');
+    await detail.getByRole('button', { name: 'Report wrong location' }).click();
+    await expect(page.getByRole('button', { name: 'Send report' })).toBeInViewport();
+    await capture('report');
+  });
+
+  test('station detail with an old price and a blocked card', async ({ page, signIn, capture }) => {
+    await signIn(accounts.secondDriver);
+    const detail = await openStation(page, 'Hilltop Gas & Grocery');
+    await expect(detail.getByText("Your card won't work here now")).toBeVisible();
+    await capture('detail-outdated-blocked');
+  });
+
+  test('station detail with no price', async ({ page, signIn, capture }) => {
+    await signIn(accounts.manager, 'finder');
+    const detail = await openStation(page, "Sawyer's Garage");
+    await expect(detail.getByText('Hours', { exact: true })).toBeAttached();
+    await capture('detail-no-price');
+  });
+
+  test('address search', async ({ page, signIn, capture }) => {
+    await signIn(accounts.driver);
+    await page.getByRole('button', { name: 'Search a destination' }).click();
+    await capture('search-empty');
+    await page.getByRole('searchbox').fill('bri');
+    await expect(page.getByRole('button', { name: 'Briarwood, IA', exact: true })).toBeVisible();
+    await capture('search-results');
+    await page.getByRole('searchbox').fill('zzzzqq');
+    await expect(page.getByText('No matches')).toBeVisible();
+    await capture('search-no-matches');
+  });
+
+  test('destination', async ({ page, signIn, capture }) => {
+    await signIn(accounts.driver);
+    await chooseBriarwood(page);
+    await waitForMap(page);
+    await capture('destination');
+    await page.getByRole('tab', { name: 'Along the route' }).click();
+    await expect(getStationCards(page).first()).toContainText('ahead');
+    await capture('along-route');
+  });
+
+  test('total cost', async ({ page, signIn, capture }) => {
+    await signIn(accounts.driver);
+    await sortByTotalCost(page, '100', '6.5');
+    await capture('total-cost');
+    await page.getByRole('button', { name: /^Change fill-up/ }).click();
+    await page.getByLabel('Miles per gallon').fill('0');
+    await page.getByRole('button', { name: 'Sort by total cost' }).click();
+    await capture('fill-up-invalid');
+  });
+
+  test('loading and error', async ({ page, signIn, capture, network }) => {
+    await network.stall('/stations');
+    await signIn(accounts.driver);
+    await expect(page.getByText(/^Accurate to/)).toBeVisible();
+    await capture('loading');
+    await network.restore();
+    await network.fail('/stations');
+    await page.getByRole('radio', { name: 'Regular' }).click();
+    await expect(page.getByRole('button', { name: 'Try again' })).toBeAttached();
+    await capture('error');
+  });
+
+  test('offline', async ({ page, signIn, capture, network }) => {
+    await signIn(accounts.driver);
+    await expect(getStationCards(page).first()).toBeVisible();
+    await waitForMap(page);
+    await network.setOffline(true);
+    await capture('offline');
+    await getStationCards(page).first().click();
+    await capture('detail-offline');
+  });
+});
+
+test('poor accuracy', async ({ page, stack, signIn, capture }) => {
+  await allowPosition(page, stack.samplePosition, 900);
+  await signIn(accounts.manager, 'finder');
+  await expect(getStationCards(page).first()).toBeVisible();
+  await capture('poor-accuracy');
+});
+
+test('no stations and outside the road data', async ({ page, signIn, capture }) => {
+  await allowPosition(page, OPEN_COUNTRY);
+  await signIn(accounts.driver);
+  await expect(page.getByText('No stations within 10 mi')).toBeVisible();
+  await capture('no-stations');
+  await page.getByRole('button', { name: 'Search a destination' }).click();
+  await choosePlace(page, 'briarwood', 'Briarwood, IA');
+  await expect(page.getByText('Outside our road map')).toBeVisible();
+  await capture('outside-road-data');
+  await page.getByRole('tab', { name: 'Along the route' }).click();
+  await expect(page.getByText('No route to search along')).toBeAttached();
+  await capture('along-route-refused');
+});
+
+test('permission denied', async ({ page, stack, signIn, capture }) => {
+  await signIn(accounts.driver);
+  await expect(page.getByText('Where are you starting?')).toBeVisible();
+  await capture('start-prompt');
+  await page.getByRole('button', { name: 'Enter a start address' }).click();
+  await choosePlace(page, stack.sampleStartAddress, /^1120 Oak Street/);
+  await expect(getStationCards(page).first()).toBeVisible();
+  await capture('typed-start');
+});

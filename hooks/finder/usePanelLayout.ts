@@ -1,0 +1,36 @@
+import { useMemo } from 'react';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useBottomClearance } from '@/hooks/useBottomClearance';
+import type { MapPadding } from '@/types/adapters/map';
+
+export const PANEL_INDEXES = { collapsed: 0, split: 1, expanded: 2 } as const;
+export const PANEL_HEADER_HEIGHT = 72;
+
+const TOOLBAR_HEIGHT = 112;
+/** The part of the screen between the toolbar and the tab bar that the split panel takes. */
+const SPLIT_FRACTION = 0.58;
+
+interface PanelLayout {
+  snapPoints: number[];
+  mapPadding: MapPadding;
+  /** The height of the panel's content that is below the screen's edge or under the tab bar. */
+  hiddenHeight: number;
+}
+
+export function usePanelLayout(panelIndex: number): PanelLayout {
+  const { height } = useSafeAreaFrame();
+  const top = useSafeAreaInsets().top + TOOLBAR_HEIGHT;
+  const clearance = useBottomClearance();
+  const snapPoints = useMemo(() => {
+    const availableHeight = height - top - clearance;
+    const heights = [PANEL_HEADER_HEIGHT, availableHeight * SPLIT_FRACTION, availableHeight];
+    return heights.map((panelHeight) => Math.round(panelHeight + clearance));
+  }, [height, top, clearance]);
+
+  // The expanded panel hides the map, which keeps its split layout.
+  const bottom = snapPoints[Math.min(panelIndex, PANEL_INDEXES.split)] ?? 0;
+  const mapPadding = useMemo(() => ({ top, right: 0, bottom, left: 0 }), [top, bottom]);
+  const hiddenHeight = height - top - (snapPoints[panelIndex] ?? 0) + clearance;
+  return { snapPoints, mapPadding, hiddenHeight };
+}
