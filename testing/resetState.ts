@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
+import { useFinderPreferencesStore } from '@/stores/finderPreferencesStore';
+
 import { resetApiStubs } from './apiStubs';
 import { resetMemory } from './resetMemory';
 
@@ -18,5 +20,6 @@ timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
 beforeEach(async () => {
   resetMemory();
   resetApiStubs();
+  useFinderPreferencesStore.setState(useFinderPreferencesStore.getInitialState());
   await AsyncStorage.clear();
 });
