@@ -23,6 +23,8 @@ interface PagedQueryOptions<Response extends Page> {
   enabled?: boolean;
   staleTime?: number;
   subscribed?: boolean;
+  /** Applies while only the first page is loaded, because a refetch reloads every page. */
+  refetchInterval?: number;
 }
 
 function flattenPages<Response extends Page>(data: InfiniteData<Response>): PagedData<Response> {
@@ -32,6 +34,7 @@ function flattenPages<Response extends Page>(data: InfiniteData<Response>): Page
 /** An infinite query over a keyset-paged list route. */
 export function usePagedQuery<Response extends Page>({
   fetchPage,
+  refetchInterval,
   ...options
 }: PagedQueryOptions<Response>): PagedQuery<Response> {
   return useInfiniteQuery({
@@ -39,6 +42,7 @@ export function usePagedQuery<Response extends Page>({
     queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
+    refetchInterval: ({ state }) => (state.data?.pages.length ?? 0) <= 1 && refetchInterval,
     select: flattenPages<Response>,
   });
 }

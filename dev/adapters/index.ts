@@ -1,5 +1,6 @@
 import type { Adapters } from '@/types/adapters';
 
+import { datePicker } from './datePicker';
 import { fileSharing } from './fileSharing';
 import { keepAwake } from './keepAwake';
 import { links } from './links';
@@ -11,6 +12,7 @@ import { secureStorage } from './secureStorage';
 import { speech } from './speech';
 
 export const browserAdapters: Adapters = {
+  datePicker,
   fileSharing,
   keepAwake,
   links,

@@ -1,5 +1,6 @@
 import type { Adapters } from '@/types/adapters';
 
+import { createFakeDatePicker } from './datePicker';
 import { createFakeFileSharing } from './fileSharing';
 import { createFakeKeepAwake } from './keepAwake';
 import { createFakeLinks } from './links';
@@ -12,6 +13,7 @@ import { createFakeSpeech } from './speech';
 
 export function createFakeAdapters(): Adapters {
   return {
+    datePicker: createFakeDatePicker(),
     fileSharing: createFakeFileSharing(),
     keepAwake: createFakeKeepAwake(),
     links: createFakeLinks(),

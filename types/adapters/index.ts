@@ -1,3 +1,4 @@
+import type { DatePickerAdapter } from './datePicker';
 import type { FileSharingAdapter } from './fileSharing';
 import type { KeepAwakeAdapter } from './keepAwake';
 import type { LinksAdapter } from './links';
@@ -10,6 +11,7 @@ import type { SpeechAdapter } from './speech';
 
 /** The device capabilities that an entry point passes to the app root. */
 export interface Adapters {
+  datePicker: DatePickerAdapter;
   fileSharing: FileSharingAdapter;
   keepAwake: KeepAwakeAdapter;
   links: LinksAdapter;

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge, IconTile, ListRow, Text } from '@/components/ui';
+import { SPACING } from '@/constants/theme';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useFleetTimeZone } from '@/hooks/useCurrentUser';
+import type { Schema } from '@/types/schema';
+import { formatCardName } from '@/utils/cards';
+import { formatDateTime, formatTime } from '@/utils/dates';
+import { describeFuel, formatAmount, getAppearance } from '@/utils/transactions';
+
+interface TransactionRowProps {
+  transaction: Schema<'TransactionItem'>;
+  showsDriver?: boolean;
+  /** False under a day heading. */
+  showsDate?: boolean;
+  isPlain?: boolean;
+}
+
+export function TransactionRow({
+  transaction,
+  showsDriver = true,
+  showsDate = true,
+  isPlain,
+}: TransactionRowProps): ReactNode {
+  const { navigate } = useAppNavigation();
+  const timeZone = useFleetTimeZone();
+  const { id, at, kind, status, stationName, driver, card, needsReview } = transaction;
+  const { label, icon, tone } = getAppearance(transaction);
+  const amount = formatAmount(transaction);
+  const time = (showsDate ? formatDateTime : formatTime)(at, timeZone);
+  const holder = showsDriver && (driver?.name ?? formatCardName(card.last4));
+  const fuel = describeFuel(transaction);
+  const hasBadge = status !== 'posted' || kind === 'refund' || needsReview;
+  const spokenParts = [stationName, amount, hasBadge && label, holder, time, fuel];
+  return (
+    <ListRow
+      title={stationName}
+      label={spokenParts.filter(Boolean).join(', ')}
+      leading={<IconTile icon={icon} tone={tone} size={40} />}
+      isPlain={isPlain}
+      onPress={() => navigate('TransactionDetail', { transactionId: id })}
+      trailing={
+        <View style={styles.trailing}>
+          {amount && (
+            <Text variant="rowTitle" color={status === 'posted' ? 'text' : 'textHint'} isTabular>
+              {amount}
+            </Text>
+          )}
+          {hasBadge ? (
+            <Badge label={label} tone={tone} />
+          ) : (
+            <Text variant="caption" color="textSecondary">
+              {fuel}
+            </Text>
+          )}
+        </View>
+      }
+    >
+      {holder && (
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          {holder}
+        </Text>
+      )}
+      <Text variant="caption" color="textHint">
+        {time}
+      </Text>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({ trailing: { alignItems: 'flex-end', gap: SPACING.xs } });
