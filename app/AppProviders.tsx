@@ -35,11 +35,7 @@ export function AppProviders({
         <AdaptersContext value={adapters}>
           <ErrorBoundary onRestart={discardCachedData}>
             {isRestored && (
-              <AccountProvider
-                key={accessKey}
-                user={user}
-                isCurrent={() => selectAccessKey(useSessionStore.getState()) === accessKey}
-              >
+              <AccountProvider key={accessKey} user={user}>
                 <NavigationProvider>{children}</NavigationProvider>
               </AccountProvider>
             )}

@@ -72,14 +72,16 @@ export function useApiMutation<Data, Variables = void, Values extends FieldValue
   }
 
   function reportError(error: Error, variables: Variables): void {
+    const status = error instanceof ApiError ? error.status : undefined;
     // After a 401 the sign-in screen explains what happened.
-    if (error instanceof ApiError && error.status === 401) return;
+    if (status === 401) return;
     const title = getErrorMessage(error);
     if (isRetryable(error)) {
       const action = { label: 'Retry', onPress: () => submit(variables) };
       return showToast({ tone: 'danger', title, action });
     }
-    unresolvedAttempt.current = null;
+    // A 409 can mean that the first request with this key is still running.
+    if (status !== 409) unresolvedAttempt.current = null;
     const fieldErrors = listFieldErrors(error, form);
     fieldErrors.forEach(([name, message], index) =>
       form?.setError(name, { message }, { shouldFocus: index === 0 }),

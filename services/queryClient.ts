@@ -58,27 +58,36 @@ export function createQueryClient(): QueryClient {
   return queryClient;
 }
 
-/** Writes are throttled, so `isSignedIn` keeps a late one from restoring an erased cache. */
-export function buildPersistOptions(
-  user: Profile,
-  isSignedIn: () => boolean,
-): Omit<PersistQueryClientOptions, 'queryClient'> {
-  return {
-    persister: createAsyncStoragePersister({
-      key: buildAccountKey(user.id, STORAGE_NAME),
-      storage: {
-        getItem: (key) => AsyncStorage.getItem(key),
-        removeItem: (key) => AsyncStorage.removeItem(key),
-        setItem: async (key, value) => {
-          if (isSignedIn()) await AsyncStorage.setItem(key, value);
-        },
+interface Persistence {
+  options: Omit<PersistQueryClientOptions, 'queryClient'>;
+  /** Writes are throttled, so one can be pending at sign-out and must not restore the cache. */
+  setWritable: (isWritable: boolean) => void;
+}
+
+export function createPersistence(user: Profile): Persistence {
+  let isWritable = false;
+  const persister = createAsyncStoragePersister({
+    key: buildAccountKey(user.id, STORAGE_NAME),
+    storage: {
+      getItem: (key) => AsyncStorage.getItem(key),
+      removeItem: (key) => AsyncStorage.removeItem(key),
+      setItem: async (key, value) => {
+        if (isWritable) await AsyncStorage.setItem(key, value);
       },
-    }),
-    maxAge: MAX_CACHE_AGE_MS,
-    // A cache that was written by another app version, role or fleet is discarded.
-    buster: [config.appVersion, user.role, user.fleet?.id].join(),
-    dehydrateOptions: { shouldDehydrateQuery: isPersisted, shouldDehydrateMutation: () => false },
-    hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
+    },
+  });
+  return {
+    options: {
+      persister,
+      maxAge: MAX_CACHE_AGE_MS,
+      // A cache that was written by another app version, role or fleet is discarded.
+      buster: [config.appVersion, user.role, user.fleet?.id].join(),
+      dehydrateOptions: { shouldDehydrateQuery: isPersisted, shouldDehydrateMutation: () => false },
+      hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
+    },
+    setWritable(value) {
+      isWritable = value;
+    },
   };
 }
 

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 
 import { useFinderPreferencesStore } from '@/stores/finderPreferencesStore';
 
@@ -8,6 +8,9 @@ import { resetApiStubs } from './apiStubs';
 import { resetMemory } from './resetMemory';
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// react-query notifies components from a timer, which no test can wrap in act itself.
+notifyManager.setNotifyFunction((notify) => void act(notify));
 
 // Unreferenced, so that react-query's garbage collection timers do not keep Jest running.
 timeoutManager.setTimeoutProvider<NodeJS.Timeout>({

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 
 import { AuthLayout } from '@/components/auth/AuthLayout';
 import { Button } from '@/components/ui';
-import { useProfileQuery } from '@/hooks/auth/useProfileQuery';
+import { useProfileRefresh } from '@/hooks/auth/useProfileRefresh';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { signOut } from '@/stores/sessionStore';
 
 export function NoFleetScreen(): ReactNode {
   const { email } = useCurrentUser();
-  useProfileQuery();
+  useProfileRefresh();
   return (
     <AuthLayout
       icon="people"

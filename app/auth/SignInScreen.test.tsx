@@ -1,13 +1,20 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildUser, getRequests, renderApp, stubApi, stubFailure, stubRefusal } from '@/testing';
+import {
+  buildUser,
+  fillField,
+  getRequests,
+  pressButton,
+  renderApp,
+  stubApi,
+  stubFailure,
+  stubRefusal,
+} from '@/testing';
 
-const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
-
-function signIn(email = 'pat@example.com') {
-  fireEvent.changeText(screen.getByLabelText('Email'), email);
-  fireEvent.changeText(screen.getByLabelText('Password'), ' a long password ');
-  pressButton('Sign in');
+async function signIn(email = 'pat@example.com') {
+  await fillField('Email', email);
+  await fillField('Password', ' a long password ');
+  await pressButton('Sign in');
 }
 
 function stubSignIn(user = buildUser()) {
@@ -19,7 +26,7 @@ describe('password sign-in', () => {
   it('trims the email and sends the password as typed', async () => {
     stubSignIn();
     await renderApp({ role: null });
-    signIn(' Pat@Example.com ');
+    await signIn(' Pat@Example.com ');
     await screen.findByRole('tab', { name: 'Account' });
     expect(getRequests('post', '/auth/login')[0]?.body).toEqual({
       email: 'Pat@Example.com',
@@ -29,7 +36,7 @@ describe('password sign-in', () => {
 
   it('shows a message beside each empty field and sends nothing', async () => {
     await renderApp({ role: null });
-    pressButton('Sign in');
+    await pressButton('Sign in');
     expect(await screen.findByText('Enter an email address.')).toBeVisible();
     expect(screen.getByText('Enter your password, or use a sign-in link.')).toBeVisible();
     expect(getRequests('post', '/auth/login')).toHaveLength(0);
@@ -38,7 +45,7 @@ describe('password sign-in', () => {
   it("shows the server's reason and keeps the typed email", async () => {
     stubRefusal('post', '/auth/login', { status: 401, reason: "That doesn't match." });
     await renderApp({ role: null });
-    signIn();
+    await signIn();
     expect(await screen.findByText("That doesn't match.")).toBeVisible();
     expect(screen.getByLabelText('Email')).toHaveDisplayValue('pat@example.com');
   });
@@ -46,7 +53,7 @@ describe('password sign-in', () => {
   it('offers a retry after a timeout', async () => {
     stubFailure('post', '/auth/login', 'timeout');
     await renderApp({ role: null });
-    signIn();
+    await signIn();
     const retryButton = await screen.findByRole('button', { name: 'Retry' });
     stubSignIn();
     fireEvent.press(retryButton);
@@ -56,14 +63,14 @@ describe('password sign-in', () => {
   it('tells a user with no fleet to ask for an invite', async () => {
     stubSignIn(buildUser({ fleet: null }));
     await renderApp({ role: null });
-    signIn();
+    await signIn();
     expect(await screen.findByText('Ask your fleet manager for an invite.')).toBeVisible();
   });
 
   it('opens the link that launched the app after sign-in', async () => {
     stubSignIn();
     await renderApp({ role: null, path: 'account' });
-    signIn();
+    await signIn();
     expect(await screen.findByRole('tab', { name: 'Account', selected: true })).toBeVisible();
   });
 });
@@ -72,24 +79,24 @@ describe('magic link request', () => {
   it('needs only the email', async () => {
     stubApi('post', '/auth/magic', undefined);
     await renderApp({ role: null });
-    fireEvent.changeText(screen.getByLabelText('Email'), 'pat@example.com');
-    pressButton('Email me a sign-in link');
+    await fillField('Email', 'pat@example.com');
+    await pressButton('Email me a sign-in link');
     expect(await screen.findByText('Check your email')).toBeVisible();
     expect(getRequests('post', '/auth/magic')[0]?.body).toEqual({ email: 'pat@example.com' });
   });
 
   it('rejects a malformed email inline', async () => {
     await renderApp({ role: null });
-    fireEvent.changeText(screen.getByLabelText('Email'), 'pat@');
-    pressButton('Email me a sign-in link');
+    await fillField('Email', 'pat@');
+    await pressButton('Email me a sign-in link');
     expect(await screen.findByText(/Enter an email address like/)).toBeVisible();
   });
 
   it('shows a rate limit refusal', async () => {
     stubRefusal('post', '/auth/magic', { status: 429, reason: 'Too many attempts.' });
     await renderApp({ role: null });
-    fireEvent.changeText(screen.getByLabelText('Email'), 'pat@example.com');
-    pressButton('Email me a sign-in link');
+    await fillField('Email', 'pat@example.com');
+    await pressButton('Email me a sign-in link');
     expect(await screen.findByText('Too many attempts.')).toBeVisible();
   });
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { TABS } from '@/constants/tabs';
-import { useProfileQuery } from '@/hooks/auth/useProfileQuery';
+import { useProfileRefresh } from '@/hooks/auth/useProfileRefresh';
 import { usePushNotifications } from '@/hooks/notifications/usePushNotifications';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 
@@ -12,7 +12,7 @@ import { TabNavigator } from './TabNavigator';
 /** The app of a signed-in member of a fleet. */
 export function MainNavigator(): ReactNode {
   const { role } = useCurrentUser();
-  useProfileQuery();
+  useProfileRefresh();
   usePushNotifications();
 
   const stackEntries = Object.entries(MEMBER_SCREENS).filter(

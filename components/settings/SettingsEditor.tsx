@@ -37,7 +37,12 @@ export function SettingsEditor({ title, settings, children }: SettingsEditorProp
       {children}
       <FormSection title="Company">
         <TextField control={control} name="name" label="Company name" autoCapitalize="words" />
-        <EmailField control={control} name="billingEmail" label="Billing contact" />
+        <EmailField
+          control={control}
+          name="billingEmail"
+          label="Billing contact"
+          hint="Invoices and payment notices go to this email."
+        />
         <SelectField
           control={control}
           name="timeZone"

@@ -1,0 +1,42 @@
+import { accounts, expect, test } from '../support';
+
+test('manager account', async ({ page, signIn, capture }) => {
+  await signIn(accounts.manager, 'account');
+  await expect(page.getByText('Drivers, managers and invites')).toBeVisible();
+  await capture('manager');
+
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await capture('sign-out');
+});
+
+test('driver account', async ({ page, signIn, capture }) => {
+  await signIn(accounts.driver, 'account');
+  await expect(page.getByText('Change password')).toBeVisible();
+  await capture('driver');
+
+  await page.getByText('Change password').click();
+  await page.getByRole('button', { name: 'Save password' }).click();
+  await capture('password-invalid');
+});
+
+test('access refused', async ({ page, signIn, capture }) => {
+  await signIn(accounts.driver, 'users');
+  await expect(page.getByText('Access refused')).toBeVisible();
+  await capture('access-refused');
+});
+
+test('account settings', async ({ page, signIn, capture, network }) => {
+  await signIn(accounts.manager, 'settings');
+  await expect(page.getByLabel('Company name')).toBeVisible();
+  await capture('settings');
+
+  await page.getByLabel('Per purchase').fill('9,999');
+  await page.getByRole('button', { name: 'Save settings' }).click();
+  await page.getByText('Time to pay').scrollIntoViewIfNeeded();
+  await capture('settings-invalid');
+
+  await network.setOffline(true);
+  await page.getByText('Offline · Showing data').last().scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: 'Save settings' }).click({ force: true });
+  await capture('settings-offline');
+});
