@@ -1,0 +1,133 @@
+import { type ReactNode, useState } from 'react';
+
+import { Banner, Button, ConfirmDialog, ListRow, ToggleRow } from '@/components/ui';
+import { useCardAction } from '@/hooks/cards/useCardAction';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import type { CardDetail } from '@/types/cards';
+import { canPurchase, formatCardName } from '@/utils/cards';
+
+interface CardProps {
+  card: CardDetail;
+}
+
+/** Explains why a card that looks usable would be declined. */
+export function CardWarnings({ card }: CardProps): ReactNode {
+  if (!canPurchase(card)) return null;
+  return (
+    <>
+      {card.driver?.active === false && (
+        <Banner
+          tone="warning"
+          message={`${card.driver.name} is deactivated, so this card is declined at the pump.`}
+        />
+      )}
+      {card.effectiveFuels.length === 0 && (
+        <Banner
+          tone="warning"
+          message="Your account settings allow none of this card's fuels. Edit its limits to choose one."
+        />
+      )}
+    </>
+  );
+}
+
+export function CardToggle({ card }: CardProps): ReactNode {
+  const action = useCardAction(card.id);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const isEnabled = canPurchase(card);
+  if (!isEnabled && card.state !== 'disabled') return null;
+
+  function handleChange(shouldEnable: boolean): void {
+    // A replaced card cannot be enabled again, so disabling it needs a confirmation.
+    if (card.status === 'replaced') setIsConfirming(true);
+    else action.submit(shouldEnable ? 'enable' : 'disable');
+  }
+
+  return (
+    <>
+      <ToggleRow
+        title="Card enabled"
+        subtitle={isEnabled ? 'Turn off to stop purchases' : 'Every purchase is declined'}
+        icon={isEnabled ? 'lock-open-outline' : 'lock-closed-outline'}
+        tone={isEnabled ? 'success' : 'danger'}
+        value={isEnabled}
+        isDisabled={action.isPending}
+        onValueChange={handleChange}
+      />
+      <ConfirmDialog
+        isOpen={isConfirming}
+        title="Disable this card for good?"
+        message="A replaced card can't be enabled again. The driver can't buy fuel until the new card is activated."
+        confirmLabel="Disable card"
+        isDestructive
+        onConfirm={() => {
+          setIsConfirming(false);
+          action.submit('disable');
+        }}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
+
+/** Links to the card that this one replaces and the card that replaces it. */
+export function RelatedCards({ card }: CardProps): ReactNode {
+  const { replace } = useAppNavigation();
+  const { replacedBy, replaces } = card;
+  return (
+    <>
+      {replacedBy && (
+        <ListRow
+          icon="card-outline"
+          title="Replacement card"
+          subtitle={formatCardName(replacedBy.last4)}
+          onPress={() => replace('CardDetail', { cardId: replacedBy.id })}
+        />
+      )}
+      {replaces && card.status === 'ordered' && (
+        <ListRow
+          icon="swap-horizontal"
+          tone="neutral"
+          title={`Replaces ${formatCardName(replaces.last4)}`}
+          subtitle={
+            card.isReplacedCardEnabled
+              ? 'It works until this card is activated'
+              : 'It no longer works'
+          }
+          onPress={() => replace('CardDetail', { cardId: replaces.id })}
+        />
+      )}
+    </>
+  );
+}
+
+export function CancelOrderButton({ card }: CardProps): ReactNode {
+  const action = useCardAction(card.id);
+  const [isConfirming, setIsConfirming] = useState(false);
+  if (card.status !== 'ordered') return null;
+  const consequence = card.isReplacedCardEnabled ? ' The damaged card stays in use.' : '';
+  return (
+    <>
+      <Button
+        label="Cancel order"
+        variant="dangerOutline"
+        needsNetwork
+        isLoading={action.isPending}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isOpen={isConfirming}
+        title="Cancel this order?"
+        message={`This card can never be activated, even if it still arrives.${consequence}`}
+        confirmLabel="Yes, cancel it"
+        cancelLabel="Keep the order"
+        isDestructive
+        onConfirm={() => {
+          setIsConfirming(false);
+          action.submit('cancel');
+        }}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge, Card, Icon, Text } from '@/components/ui';
+import { CARD_CHIP_GRADIENT, CARD_STATES } from '@/constants/cards';
+import { SPACING } from '@/constants/theme';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import type { CardSummary } from '@/types/cards';
+import { canPurchase, formatCardName } from '@/utils/cards';
+import { formatMoney, formatWholeMoney } from '@/utils/money';
+
+import { UsageBar } from './UsageBar';
+
+export function CardRow({ card }: { card: CardSummary }): ReactNode {
+  const { navigate } = useAppNavigation();
+  const { label, tone, gradient } = CARD_STATES[card.state];
+  return (
+    <Card onPress={() => navigate('CardDetail', { cardId: card.id })} style={styles.card}>
+      <View style={styles.row}>
+        <LinearGradient colors={gradient} style={styles.thumbnail}>
+          <View style={styles.chip} />
+          <Icon name="water" size={11} color="onHero" />
+        </LinearGradient>
+        <View style={styles.text}>
+          <Text variant="rowTitle" numberOfLines={1}>
+            {card.driver?.name ?? 'Unassigned'}
+          </Text>
+          <View style={styles.details}>
+            <Text color="textSecondary" isTabular>
+              {formatCardName(card.last4)}
+            </Text>
+            <Badge label={label} tone={tone} />
+          </View>
+        </View>
+        <Icon name="chevron-forward" size={18} color="textHint" />
+      </View>
+      {canPurchase(card) && (
+        <View style={styles.usage}>
+          <UsageBar
+            label="Monthly limit used"
+            spent={card.usage.spentThisMonth}
+            limit={card.monthlyLimit}
+            height={4}
+          />
+          <Text variant="caption" color="textSecondary" isTabular>
+            {formatMoney(card.usage.spentThisMonth)} of {formatWholeMoney(card.monthlyLimit)} this
+            month
+          </Text>
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md, padding: 14 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  thumbnail: {
+    width: 54,
+    height: 36,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    padding: 6,
+    borderRadius: 7,
+  },
+  chip: {
+    width: 11,
+    height: 8,
+    alignSelf: 'center',
+    borderRadius: 2,
+    backgroundColor: CARD_CHIP_GRADIENT[0],
+  },
+  text: { flex: 1, gap: 3 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  usage: { gap: 6 },
+});
