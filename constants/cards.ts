@@ -19,7 +19,12 @@ export const CARD_ARTWORK_COLOR = 'rgba(15, 23, 42, 0.16)';
 
 export const CARD_STATES: Record<CardState, Appearance & { gradient: readonly [string, string] }> =
   {
-    awaiting_delivery: { label: 'Ordered', tone: 'accent', icon: 'cube', gradient: GRADIENTS.slate },
+    awaiting_delivery: {
+      label: 'Ordered',
+      tone: 'accent',
+      icon: 'cube',
+      gradient: GRADIENTS.slate,
+    },
     awaiting_activation: {
       label: 'Ready to activate',
       tone: 'warning',

@@ -1,7 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getRequests, renderApp, stubApi } from '@/testing';
-import { buildCard, buildDisabledCard, buildDriverCard, buildOrderedCard, buildOverride } from '@/testing/cards';
+import {
+  buildCard,
+  buildDisabledCard,
+  buildDriverCard,
+  buildOrderedCard,
+  buildOverride,
+} from '@/testing/cards';
 import type { DriverCard } from '@/types/cards';
 
 const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));

@@ -11,7 +11,8 @@ import { ShippingFields } from './CardFields';
 
 function ConsequenceBanner({ card, reason }: { card: CardDetail; reason: string }): ReactNode {
   if (reason === '') return null;
-  if (card.disabledAt) return <Banner tone="neutral" message="This card stays disabled for good." />;
+  if (card.disabledAt)
+    return <Banner tone="neutral" message="This card stays disabled for good." />;
   return reason === 'damaged' ? (
     <Banner message="This card keeps working until the new one is activated." />
   ) : (

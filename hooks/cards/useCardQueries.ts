@@ -39,6 +39,7 @@ export function useCards(
   return usePagedQuery({
     queryKey: ['cards', 'list', filter],
     fetchPage: (cursor, signal) => fetchCards({ ...filter, cursor }, signal),
+    subscribed: useIsFocused(),
   });
 }
 
@@ -70,6 +71,7 @@ export function useCardHistory(cardId: string): PagedQuery<Schema<'CardHistoryPa
     queryKey: ['cards', 'history', cardId],
     fetchPage: (cursor, signal) =>
       fetchCardHistory(cardId, { limit: HISTORY_PAGE_SIZE, cursor }, signal),
+    staleTime: 0,
   });
 }
 

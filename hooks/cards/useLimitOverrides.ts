@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 
 import { type ApiMutation, useApiMutation } from '@/hooks/useApiMutation';
@@ -23,6 +24,8 @@ export function useLimitOverrides(status: OverrideFilter): PagedQuery<Schema<'Li
   return usePagedQuery({
     queryKey: [...OVERRIDES_QUERY_KEY, status],
     fetchPage: (cursor, signal) => fetchLimitOverrides({ status, cursor }, signal),
+    staleTime: 0,
+    subscribed: useIsFocused(),
   });
 }
 
