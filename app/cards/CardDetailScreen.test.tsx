@@ -12,7 +12,7 @@ async function openCard(card = buildCard()) {
     items: [
       {
         id: query.cursor ? 1 : 2,
-        kind: 'limits_changed',
+        kind: 'limits_changed' as const,
         actor: { id: 'manager-2', name: 'Ana Ruiz', active: true },
         details: [query.cursor ? 'Daily: $100.00 → $300.00' : 'Daily: $300.00 → $500.00'],
         createdAt: '2026-09-08T02:23:00Z',
