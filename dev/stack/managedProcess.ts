@@ -35,11 +35,13 @@ export class ManagedProcess {
 
   /** Starts a long-running command, unless it is running already. */
   async start(): Promise<void> {
-    const { name, port } = this.options;
+    const { name, port, isInteractive } = this.options;
     if (!this.child) {
       const child = this.spawnChild();
       child.once('exit', (exitCode) => {
         if (exitCode && !child.killed) console.error(`[${name}] Exited with code ${exitCode}.`);
+        // An interactive process reads Ctrl-C as a key press, so the terminal sends no signal.
+        if (isInteractive && exitCode === 0) process.kill(process.pid, 'SIGINT');
       });
     }
     const deadline = Date.now() + START_TIMEOUT_MS;
