@@ -43,6 +43,8 @@ def _run_import(import_file: Callable[[Path, ImportReport], Summary], path: Path
     label_width = max(map(len, summary))
     for label, count in summary.items():
         click.echo(f"  {label:<{label_width}}  {count:>9,}")
+    if report.unread_headers:
+        click.echo(f"Columns not read: {', '.join(report.unread_headers)}")
 
 
 @blueprint.cli.command("osm")

@@ -1,5 +1,6 @@
 """Reads price sheets that have one row per fuel or one column per fuel."""
 
+import re
 from dataclasses import dataclass
 from datetime import datetime
 from decimal import Decimal
@@ -25,6 +26,7 @@ FUEL_LABELS = {
     Fuel.DIESEL: ("diesel", "dsl", "ulsd", "diesel2", "2diesel", "truckdiesel"),
 }
 _FUELS_BY_LABEL = {label: fuel for fuel, labels in FUEL_LABELS.items() for label in labels}
+_CENTS = re.compile(r"cent|¢|cpg", re.IGNORECASE)
 _POSTED_SUFFIXES = ("", "price", "posted", "retail", "postedprice", "retailprice")
 
 LAYOUT = TableLayout(
@@ -33,6 +35,7 @@ LAYOUT = TableLayout(
         "fuel": ("fuel", "fueltype", "product", "grade"),
         "price": ("posted", "postedprice", "retail", "retailprice", "pumpprice", "price", "ppg"),
         "discount": ("discount", "discountpergallon", "discountgal", "savings"),
+        "net": ("net", "netprice", "yourprice", "discountedprice"),
         "observed_at": (
             *("observedat", "observed", "effectivedate", "effective", "pricedate"),
             *("date", "timestamp", "updatedat", "updated", "asof"),
@@ -44,6 +47,10 @@ LAYOUT = TableLayout(
         },
         **{
             f"{fuel}_discount": [f"{label}discount" for label in labels]
+            for fuel, labels in FUEL_LABELS.items()
+        },
+        **{
+            f"{fuel}_net": [label + suffix for label in labels for suffix in ("net", "netprice")]
             for fuel, labels in FUEL_LABELS.items()
         },
     },
@@ -72,14 +79,17 @@ def _parse_posted_price(column: str, text: str) -> Decimal | None:
 
 
 def _parse_discount(values: dict[str, str], fuel: Fuel, posted: Decimal | None) -> Decimal | None:
-    column = f"{fuel}_discount" if f"{fuel}_discount" in values else "discount"
-    if posted is None or column not in values:
+    """Read the fuel's discount column, or derive the discount from its net price column."""
+    candidates = (f"{fuel}_discount", f"{fuel}_net", "discount", "net")
+    column = next((candidate for candidate in candidates if candidate in values), None)
+    if posted is None or column is None:
         return None
-    discount = parse_dollars(column, values[column]) or Decimal(0)
-    if discount > posted / 2:
+    dollars = parse_dollars(column, values[column]) or Decimal(0)
+    discount = posted - dollars if dollars and column.endswith("net") else dollars
+    if not 0 <= discount <= posted / 2:
         raise RowError(
-            f"{column}={values[column]!r} is over half of the price {posted}; "
-            "it must be in dollars per gallon, such as 0.060"
+            f"{column}={values[column]!r} gives a discount of {discount} dollars per gallon; "
+            f"it must be from 0 to half of the price {posted}"
         )
     return discount
 
@@ -105,6 +115,11 @@ class PriceSheetReader:
                 "a price sheet needs either both a fuel and a price column, "
                 f"or a column per fuel ({', '.join(Fuel)})"
             )
+        for index in columns.values():
+            if _CENTS.search(table.header_cells[index]):
+                raise ImportFileError(
+                    f"column {table.header_cells[index]!r} is in cents; convert it to dollars"
+                )
         if "observed_at" not in columns and self.default_observed_at is None:
             raise ImportFileError(
                 "the sheet has no date column; pass the time of its prices with --observed-at"

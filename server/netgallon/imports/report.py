@@ -1,7 +1,7 @@
 """Progress and rejected rows of an import."""
 
 from collections.abc import Callable, Iterable, Iterator
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
 from sqlalchemy import text
 
@@ -20,6 +20,7 @@ class ImportReport:
     on_rejection: Callable[[int, str], object] = lambda _row_number, _cause: None
     on_record: Callable[[], object] = lambda: None
     on_stage: Callable[[str], object] = lambda _description: None
+    unread_headers: list[str] = field(default_factory=list)
     row_count: int = 0
     rejected_count: int = 0
 
@@ -46,6 +47,7 @@ class ImportReport:
         self, table: Table, parse_row: Callable[[int, dict[str, str]], Record]
     ) -> Iterator[Record]:
         """Yield `parse_row(row number, values)` of each valid row, and report the others."""
+        self.unread_headers = table.list_unread_headers()
         for row_number, cells in self.track_records(table.read_rows()):
             self.row_count += 1
             try:

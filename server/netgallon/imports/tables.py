@@ -70,6 +70,14 @@ class Table:
     header_cells: list[str]
     index_by_column: dict[str, int]
 
+    def list_unread_headers(self) -> list[str]:
+        read_indexes = self.index_by_column.values()
+        return [
+            header.strip()
+            for index, header in enumerate(self.header_cells)
+            if header.strip() and index not in read_indexes
+        ]
+
     def read_rows(self) -> Iterator[tuple[int, list[str]]]:
         """Yield the number and cells of each row, except empty rows and repeated headers."""
         with closing(self.read_cell_rows()) as cell_rows:

@@ -5,6 +5,9 @@ from contextlib import suppress
 from datetime import UTC, datetime, time
 from enum import StrEnum
 from functools import lru_cache
+from typing import cast
+
+from openpyxl.utils.datetime import from_excel
 
 from netgallon.imports.errors import ImportFileError, RowError
 
@@ -14,6 +17,8 @@ _TIME = re.compile(
     r"[ ,T]+(?P<hour>\d{1,2}):(?P<minute>\d\d)(:(?P<second>\d\d))? ?(?P<period>[AP]M)?"
     r" ?(?P<utc>UTC|GMT|Z)?$"
 )
+# A date cell that lost its format shows a count of days, here from 2009 to 2064.
+_SPREADSHEET_SERIAL_DATE = re.compile(r"[45]\d{4}(\.\d+)?")
 _YEAR_FIRST_DATE = re.compile(r"(\d{4})[/.-](\d{1,2})[/.-](\d{1,2})")
 _YEAR_LAST_DATE = re.compile(r"(\d{1,2})[/.-](\d{1,2})[/.-](\d{4}|\d\d)")
 
@@ -54,6 +59,8 @@ def _parse_time(match: re.Match[str]) -> time:
 @lru_cache(maxsize=1024)
 def parse_timestamp(text: str, date_order: DateOrder | None) -> datetime:
     """Parse a date with an optional time. The result is naive unless `text` has a UTC offset."""
+    if _SPREADSHEET_SERIAL_DATE.fullmatch(text):
+        return cast(datetime, from_excel(float(text)))
     uppercase_text = text.upper()
     with suppress(ValueError):
         return datetime.fromisoformat(uppercase_text)

@@ -23,6 +23,7 @@ FALSE_MARKERS = frozenset({"no", "n", "false", "f", "0", "0.0"})
 
 # No coordinate or price per gallon reaches 1,000, so a comma is always a decimal separator.
 _NUMBER = re.compile(r"[+-]?(\d{1,9}([.,]\d*)?|[.,]\d+)([eE][+-]?\d{1,2})?")
+_ACCOUNTING_NEGATIVE = re.compile(r"^\((.+)\)$|^(.+)-$")
 _PRICE_UNIT = re.compile(r"us\$|\$|usd|(/|per) ?gal(lon)?", re.IGNORECASE)
 _POSTCODE = re.compile(r"(\d{3,5})(\.0|[- ]\d{4})?|(\d{5})\d{4}")
 
@@ -38,7 +39,7 @@ def require_text(column: str, text: str) -> str:
 
 
 def _parse_number(column: str, text: str) -> Decimal:
-    number_text = text.replace("−", "-").strip()
+    number_text = _ACCOUNTING_NEGATIVE.sub(r"-\1\2", text.replace("−", "-").strip())
     if not _NUMBER.fullmatch(number_text):
         raise RowError(f"{column}={text!r} is not a number")
     return Decimal(number_text.replace(",", "."))

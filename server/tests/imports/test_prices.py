@@ -41,6 +41,26 @@ def test_sheet_with_one_column_per_fuel(import_text):
     }
 
 
+def test_net_price_column_gives_the_discount(import_text):
+    import_text(
+        "prices", "Site,Product,Retail Price,Your Price,Date\n1,DSL,3.459,3.399,2026-03-20\n"
+    )
+
+    assert get_prices() == DIESEL_PRICE
+
+
+def test_column_in_cents_is_refused(import_text):
+    result = import_text("prices", "id,diesel,Discount (cents),date\n1,3.459,1,2026-03-20\n")
+
+    assert "column 'Discount (cents)' is in cents" in result.stderr
+
+
+def test_summary_names_the_columns_that_were_not_read(import_text):
+    result = import_text("prices", "id,diesel,Propane,date\n1,3.459,2.999,2026-03-20\n")
+
+    assert "Columns not read: Propane" in result.stdout
+
+
 def test_zero_and_blank_prices_sort_last_with_no_price(import_text, driver_client):
     import_text("prices", "id,diesel,date\n1,0,2026-03-20\n2,,2026-03-20\n3,3.459,2026-03-20\n")
 
@@ -100,7 +120,7 @@ def test_sheet_without_discount_column_keeps_the_discount(import_text):
         ("2,diesel,345.9,0,2026-03-20", "price='345.9' must be in dollars"),
         ("2,diesel,-3.459,0,2026-03-20", "price='-3.459' must be in dollars"),
         ("2,diesel,0.01,0,2026-03-20", "price='0.01' is below"),
-        ("2,diesel,3.459,3,2026-03-20", "discount='3' is over half"),
+        ("2,diesel,3.459,3,2026-03-20", "discount='3' gives a discount of 3.000 dollars"),
         ("2,diesel,3.459,0,soon", "observed_at='soon' is not a date"),
         ("2,diesel,3.459,0,2099-01-01", "observed_at=2099-01-01 06:00:00+00 is in the future"),
         ("2,diesel,3,459,0,2026-03-20", "6 cells for 5 columns"),
@@ -130,6 +150,7 @@ def test_contradicting_rows_are_both_rejected(import_text):
         ("3/20/2026 2:00 PM", 19),
         ("20.03.2026 14:00", 19),
         ("20-Mar-26", 5),
+        ("46101.5", 17),
         ('"March 20, 2026"', 5),
     ],
 )

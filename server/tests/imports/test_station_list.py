@@ -41,6 +41,13 @@ def test_amenities_come_from_a_list_or_from_columns(import_text, headers, cells)
     assert sorted(get_only_station().amenities) == ["showers", "truck_lanes"]
 
 
+@pytest.mark.parametrize("lng_text", ["(90.5)", "90.5-", "−90.5°", '"-90,5"'])
+def test_negative_coordinate_as_spreadsheets_format_it(import_text, lng_text):
+    import_text("stations", f"id,lat,lng\nA1,41,{lng_text}\n")
+
+    assert get_only_station().lng == -90.5
+
+
 def test_amenity_without_a_column_is_kept(import_text):
     import_text("stations", "id,lat,lng,amenities\nA1,41,-90,atm;showers\n")
 
