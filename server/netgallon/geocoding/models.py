@@ -48,7 +48,7 @@ class Place(Base):
     lat: Mapped[float]
     lng: Mapped[float]
     location: Mapped[WKBElement] = mapped_column(
-        Geography("POINT", spatial_index=False),
+        Geography("POINT", srid=4326, spatial_index=False),
         Computed("ST_Point(lng, lat, 4326)::geography", persisted=True),
         deferred=True,
     )

@@ -92,6 +92,8 @@ def create_missing_search_keys() -> None:
         *(Place.id, Place.kind, Place.name, Place.street_address, Place.city, Place.state),
         *(Place.postcode, Place.prominence, Place.lat, Place.lng),
     ).where(~exists().where(SearchKey.place_id == Place.id))
+    # The sort completes the scan of search_keys before the loop starts to grow that table.
+    statement = statement.order_by(Place.kind, Place.id)
     result = db.session.execute(statement, execution_options={"yield_per": BATCH_SIZE})
     for places in result.partitions():
         copy_rows(

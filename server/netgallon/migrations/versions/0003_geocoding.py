@@ -24,14 +24,7 @@ def upgrade() -> None:
         sa.Column("lng", sa.Double(), nullable=False),
         sa.Column(
             "location",
-            Geography(
-                geometry_type="POINT",
-                dimension=2,
-                spatial_index=False,
-                from_text="ST_GeogFromText",
-                name="geography",
-                nullable=False,
-            ),
+            Geography("POINT", srid=4326, spatial_index=False),
             sa.Computed("ST_Point(lng, lat, 4326)::geography", persisted=True),
             nullable=False,
         ),
