@@ -10,6 +10,7 @@ from netgallon.core.clock import get_utc_now
 from netgallon.core.database import db
 from netgallon.core.errors import NotFoundError
 from netgallon.fleets.ledger import lock_fleet
+from netgallon.imports.station_ids import find_station_by_external_id
 from netgallon.notifications.models import NotificationEvent
 from netgallon.notifications.service import NotificationContent, notify_driver, notify_managers
 from netgallon.transactions.allowance import DECLINE_REASONS, Allowance, calculate_allowance
@@ -24,12 +25,7 @@ from netgallon.transactions.models import (
     Transaction,
     TransactionStatus,
 )
-from netgallon.transactions.records import (
-    build_purchase,
-    find_station,
-    find_transaction,
-    lock_card_fleet,
-)
+from netgallon.transactions.records import build_purchase, find_transaction, lock_card_fleet
 from netgallon.transactions.spending import HOLD_DURATION, IS_PENDING
 
 # A pump asks for this amount when it wants to know how much it may dispense.
@@ -38,7 +34,7 @@ NOMINAL_AMOUNT = Decimal(1)
 
 def authorize_purchase(request: AuthorizationRequest) -> AuthorizationDecision:
     """Hold as much of the request as the card allows. A repeated request gets the same answer."""
-    station = find_station(request.station_id)
+    station = find_station_by_external_id(request.station_id)
     try:
         fleet, card = lock_card_fleet(request.card_token)
     except NotFoundError as error:
@@ -63,7 +59,8 @@ def reverse_authorization(event: ReversalEvent) -> None:
     _, card = lock_card_fleet(event.card_token)
     purchase = find_transaction(card, event.purchase_id)
     if purchase is None:
-        purchase = build_purchase(event, card, find_station(event.station_id), get_utc_now())
+        station = find_station_by_external_id(event.station_id)
+        purchase = build_purchase(event, card, station, get_utc_now())
         purchase.status = TransactionStatus.REVERSED
         db.session.add(purchase)
     elif purchase.status is TransactionStatus.PENDING:

@@ -11,23 +11,19 @@ from netgallon.core.errors import ConflictError, InvalidFieldError
 from netgallon.core.money import format_money, round_to_cents
 from netgallon.fleets.ledger import post_balance_entry
 from netgallon.fleets.models import BalanceEntryKind, Fleet
+from netgallon.imports.station_ids import find_station_by_external_id
 from netgallon.stations.models import FuelPrice, Station
 from netgallon.stations.prices import find_cheapest_nearby_price, is_price_outdated
 from netgallon.transactions.issuer_schemas import CaptureEvent, RefundEvent
 from netgallon.transactions.models import Transaction, TransactionKind, TransactionStatus
-from netgallon.transactions.records import (
-    build_purchase,
-    find_station,
-    find_transaction,
-    lock_card_fleet,
-)
+from netgallon.transactions.records import build_purchase, find_transaction, lock_card_fleet
 from netgallon.transactions.review import find_review_flags
 from netgallon.transactions.rollups import add_to_rollups
 
 
 def capture_purchase(event: CaptureEvent) -> None:
     """Post the purchase in the caller's transaction. A rule that it breaks becomes a flag."""
-    station = find_station(event.station_id)
+    station = find_station_by_external_id(event.station_id)
     price = db.session.get(FuelPrice, (station.id, event.fuel)) if station else None
     fleet, card = lock_card_fleet(event.card_token)
     purchase = find_transaction(card, event.purchase_id)

@@ -18,7 +18,6 @@ from netgallon.transactions.models import Transaction, TransactionKind
 UNKNOWN_STATION_NAME = "Unlisted station"
 
 # These statements run on every authorization, so they are built once.
-_STATION = select(Station).where(Station.external_id == bindparam("external_id"))
 _CARD_FLEET_ID = select(Card.fleet_id).where(Card.issuer_token == bindparam("card_token"))
 _CARD = (
     select(Card)
@@ -34,10 +33,6 @@ _TRANSACTION = (
     )
     .execution_options(populate_existing=True)
 )
-
-
-def find_station(external_id: str) -> Station | None:
-    return db.session.scalar(_STATION, {"external_id": external_id})
 
 
 def lock_card_fleet(card_token: str) -> tuple[Fleet, Card]:
