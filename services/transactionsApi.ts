@@ -20,3 +20,10 @@ export function fetchTransaction(
     signal,
   });
 }
+
+export function searchDrivers(
+  search: string,
+  signal: AbortSignal,
+): Promise<Schema<'FleetUserPage'>> {
+  return sendRequest('get', '/users', { query: { search }, signal });
+}

@@ -1,3 +1,6 @@
+import { requireManager } from '@/components/navigation/requireManager';
 import type { ScreenMap } from '@/types/navigation';
 
-export const dashboardScreens: ScreenMap = {};
+import { DashboardScreen } from './DashboardScreen';
+
+export const dashboardScreens: ScreenMap = { Dashboard: requireManager(DashboardScreen) };

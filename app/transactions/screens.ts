@@ -1,3 +1,9 @@
 import type { ScreenMap } from '@/types/navigation';
 
-export const transactionScreens: ScreenMap = {};
+import { TransactionDetailScreen } from './TransactionDetailScreen';
+import { TransactionsScreen } from './TransactionsScreen';
+
+export const transactionScreens: ScreenMap = {
+  Transactions: TransactionsScreen,
+  TransactionDetail: TransactionDetailScreen,
+};

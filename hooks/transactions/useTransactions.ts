@@ -30,7 +30,8 @@ export function useRecentTransactions(
 ): UseQueryResult<Schema<'TransactionPage'>> {
   return useQuery({
     queryKey: ['transactions', 'recent', query],
-    queryFn: ({ signal }) => listTransactions({ ...query, limit: RECENT_TRANSACTION_COUNT }, signal),
+    queryFn: ({ signal }) =>
+      listTransactions({ ...query, limit: RECENT_TRANSACTION_COUNT }, signal),
     ...usePurchasePolling(),
   });
 }

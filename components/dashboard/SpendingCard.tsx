@@ -1,0 +1,57 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BarChart } from '@/components/charts/BarChart';
+import { SpendingFigures } from '@/components/transactions/SpendingFigures';
+import { Card, Divider, Text } from '@/components/ui';
+import { SPACING } from '@/constants/theme';
+import type { Schema } from '@/types/schema';
+import { formatDateOnly } from '@/utils/dates';
+import { formatMoney, formatWholeMoney } from '@/utils/money';
+
+type SpendingCardProps = Pick<Schema<'Dashboard'>, 'spending' | 'dailySpending'>;
+
+export function SpendingCard({ spending, dailySpending }: SpendingCardProps): ReactNode {
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const points = dailySpending.map(({ date, total }) => ({
+    label: formatDateOnly(date),
+    value: Number(total),
+  }));
+  const selectedPoint = selectedIndex === null ? undefined : points[selectedIndex];
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <View accessible>
+          <Text variant="label" color="textSecondary">
+            Spent in the last {points.length} days
+          </Text>
+          <Text variant="figure">{formatMoney(spending.total)}</Text>
+        </View>
+        {selectedPoint && (
+          <View accessible>
+            <Text variant="label" color="textSecondary" align="right">
+              {selectedPoint.label}
+            </Text>
+            <Text variant="rowTitle" color="accent" align="right" isTabular>
+              {formatMoney(selectedPoint.value)}
+            </Text>
+          </View>
+        )}
+      </View>
+      <BarChart
+        label="Spending by day"
+        points={points}
+        formatValue={formatWholeMoney}
+        selectedIndex={selectedIndex}
+        onSelect={setSelectedIndex}
+      />
+      <Divider />
+      <SpendingFigures totals={spending} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md },
+  header: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+});

@@ -1,0 +1,104 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card, DetailRow, Divider, ListRow, Text } from '@/components/ui';
+import type { ColorName } from '@/constants/colors';
+import { FUEL_LABELS } from '@/constants/fuels';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/useTheme';
+import type { Schema } from '@/types/schema';
+import { formatGallons, formatMoney, formatPricePerGallon } from '@/utils/money';
+
+interface PriceTileProps {
+  label: string;
+  price: string | null;
+  color?: ColorName;
+}
+
+function PriceTile({ label, price, color }: PriceTileProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View accessible style={styles.tile}>
+      <Text variant="caption" color="textSecondary">
+        {label}
+      </Text>
+      <Text variant="title" color={price ? color : 'textSecondary'} isTabular>
+        {price ? formatPricePerGallon(price) : 'Unknown'}
+      </Text>
+    </View>
+  );
+}
+
+/** How a posted purchase adds up, and where it would have cost less. */
+export function PriceBreakdown({
+  transaction,
+}: {
+  transaction: Schema<'TransactionDetail'>;
+}): ReactNode {
+  const styles = useStyles();
+  const { fuel, gallons, ppg, discount, netPpg, listedPpg, cheaperStation, cheaperNetPpg } =
+    transaction;
+  if (!fuel || !gallons || !ppg || !discount || !netPpg) return null;
+  const hasDiscount = Number(discount) > 0;
+  const isAboveListed = listedPpg !== null && Number(ppg) > Number(listedPpg);
+  return (
+    <>
+      <Card style={styles.card}>
+        <View style={styles.tiles}>
+          <PriceTile label="Listed per gallon" price={listedPpg} />
+          <PriceTile
+            label="Charged per gallon"
+            price={ppg}
+            color={isAboveListed ? 'danger' : 'text'}
+          />
+        </View>
+        <View>
+          <DetailRow
+            label="Discount"
+            value={hasDiscount ? `−${formatPricePerGallon(discount)}/gal` : 'None'}
+            color={hasDiscount ? 'success' : 'text'}
+          />
+          <DetailRow label="Net price" value={`${formatPricePerGallon(netPpg)}/gal`} />
+          <DetailRow label={FUEL_LABELS[fuel]} value={formatGallons(gallons)} />
+        </View>
+        <Divider />
+        <View>
+          <DetailRow label="Total" value={formatMoney(transaction.total)} isEmphasized />
+          {hasDiscount && (
+            <DetailRow
+              label="Discount saved"
+              value={formatMoney(transaction.discountTotal)}
+              color="success"
+            />
+          )}
+        </View>
+      </Card>
+      {cheaperStation && cheaperNetPpg && (
+        <ListRow
+          icon="trending-down"
+          tone="warning"
+          title={`${formatMoney(transaction.missedSavings)} less at ${cheaperStation.name}`}
+          subtitle={[
+            `${formatPricePerGallon(cheaperNetPpg)}/gal net at the time, within 5 mi`,
+            cheaperStation.address,
+          ]
+            .filter(Boolean)
+            .join('\n')}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+  tiles: { flexDirection: 'row', gap: SPACING.sm },
+  tile: {
+    flex: 1,
+    justifyContent: 'space-between',
+    gap: 2,
+    padding: SPACING.md,
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.muted,
+  },
+}));
