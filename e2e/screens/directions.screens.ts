@@ -1,0 +1,106 @@
+import { accounts, expect, test } from '../support';
+import {
+  getManeuverBanner,
+  getSteps,
+  openDirections,
+  STATION_BEHIND_LOW_BRIDGE,
+} from '../support/directions';
+import { allowPosition, choosePlace, waitForMap } from '../support/finder';
+
+test.describe('live', () => {
+  test.beforeEach(async ({ page, signIn, stack }) => {
+    await allowPosition(page, stack.samplePosition);
+    await signIn(accounts.driver, 'finder');
+  });
+
+  test('guidance', async ({ page, capture }) => {
+    await openDirections(page, STATION_BEHIND_LOW_BRIDGE);
+    await expect(getManeuverBanner(page)).toBeVisible();
+    await waitForMap(page);
+    await capture('guidance-overview');
+
+    await page.evaluate(() => window.simulator.approachManeuver(120));
+    await expect(page.getByRole('button', { name: 'Show whole route' })).toBeVisible();
+    await capture('guidance-turn');
+
+    await page.getByRole('button', { name: 'Show all steps' }).click();
+    await expect(page.getByRole('button', { name: 'Hide steps' })).toBeVisible();
+    await capture('guidance-steps');
+
+    await page.evaluate(() => window.simulator.drive(3000));
+    await expect(page.getByText('You’ve arrived')).toBeVisible({ timeout: 120_000 });
+    await waitForMap(page);
+    await capture('arrived');
+  });
+
+  test('problems on the way', async ({ page, network, stack, capture }) => {
+    await openDirections(page, STATION_BEHIND_LOW_BRIDGE);
+    await expect(getManeuverBanner(page)).toBeVisible();
+    await allowPosition(page, stack.samplePosition, 300);
+    await expect(page.getByText('Accurate to 0.2 mi. Steps are paused.')).toBeVisible();
+    await capture('poor-accuracy');
+
+    await page.evaluate(() => window.simulator.approachManeuver(60));
+    await network.setOffline(true);
+    await expect(page.getByText('Offline · Following the saved route')).toBeVisible();
+    await capture('guidance-offline');
+
+    await network.restore();
+    await network.fail('/route');
+    await page.evaluate(() => window.simulator.leaveRoute(-150));
+    await expect(page.getByText("Couldn't recalculate")).toBeVisible();
+    await capture('recalculation-failed');
+
+    await network.stall('/route');
+    await page.getByRole('button', { name: 'Retry' }).click();
+    await expect(page.getByText('Recalculating…')).toBeVisible();
+    await capture('recalculating');
+  });
+
+  test('no route', async ({ page, network, capture }) => {
+    await network.fail('/route');
+    await openDirections(page, STATION_BEHIND_LOW_BRIDGE);
+    await expect(page.getByText("Couldn't load the route")).toBeVisible();
+    await capture('error');
+
+    const reason =
+      'Every road there has a height, weight or truck limit that rules out this truck.';
+    await network.respond('/route', { code: 'no_truck_route', reason }, { status: 422 });
+    await page.getByRole('button', { name: 'Retry' }).click();
+    await expect(page.getByText('No route for this truck')).toBeVisible();
+    await capture('no-truck-route');
+
+    await page
+      .getByRole('button', { name: /^Vehicle:/ })
+      .last()
+      .click();
+    await page.getByLabel('Height, inches').fill('14');
+    await page.getByRole('button', { name: 'Save vehicle' }).click();
+    await capture('vehicle-truck');
+    await page.getByRole('tab', { name: 'Car or van' }).click();
+    await capture('vehicle-car');
+
+    await network.stall('/route');
+    await page.getByRole('button', { name: 'Save vehicle' }).click();
+    await expect(page.getByText('Finding the best route…')).toBeVisible();
+    await capture('loading');
+  });
+});
+
+test('typed start address', async ({ page, signIn, stack, capture }) => {
+  await page.context().grantPermissions([]);
+  await signIn(accounts.driver, 'finder');
+  await choosePlace(page, stack.sampleStartAddress, /^1120 Oak Street/);
+  await openDirections(page, 'Hilltop Gas & Grocery');
+  await expect(getSteps(page).first()).toBeVisible();
+  await waitForMap(page);
+  await capture('preview');
+
+  await page.getByRole('button', { name: 'Use my location' }).last().click();
+  await expect(page.getByText('Allow location for directions')).toBeVisible();
+  await capture('location-denied');
+
+  await page.evaluate(() => window.simulator.setPosition({ lat: 41.5, lng: -93.6 }));
+  await expect(page.getByText('No directions here yet')).toBeVisible();
+  await capture('outside-road-data');
+});
