@@ -40,7 +40,7 @@ test.describe('with a live position', () => {
     const map = page.getByTestId('map').last();
     await expect(map).toHaveAttribute('data-route-point-count', /^[1-9]\d+$/);
     await expect(getSteps(page)).toHaveCount(route.steps.length);
-    await expect(getSteps(page).first()).toContainText(/Oak Street.*\d (mi|ft)/);
+    await expect(getSteps(page).nth(1)).toContainText(/^Turn .*in [\d.]+ (mi|ft)$/);
     const offRoutePosition = offsetCoordinate(stack.samplePosition, 0, -150);
 
     const [response] = await Promise.all([
@@ -98,8 +98,8 @@ test.describe('with a live position', () => {
 });
 
 test('previews the route from a typed start address', async ({ page, signIn, stack }) => {
-  await page.context().grantPermissions([]);
   await signIn(accounts.driver, 'finder');
+  await page.getByRole('button', { name: 'Enter a start address' }).click();
   await choosePlace(page, stack.sampleStartAddress, /^1120 Oak Street/);
 
   await openDirections(page, STATION_BEHIND_LOW_BRIDGE);
@@ -109,7 +109,6 @@ test('previews the route from a typed start address', async ({ page, signIn, sta
 });
 
 test('the GPS simulator supplies a position without the browser', async ({ page, signIn }) => {
-  await page.context().grantPermissions([]);
   await signIn(accounts.driver, 'finder');
 
   await page.getByRole('button', { name: 'GPS simulator' }).click();

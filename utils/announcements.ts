@@ -14,6 +14,10 @@ export interface Announcement {
   text: string;
 }
 
+export function formatInstruction(step: MeasuredStep, destinationName: string): string {
+  return step.maneuver === 'arrive' ? `Arrive at ${destinationName}` : step.instruction;
+}
+
 /** Returns what the voice says at this point of the route. Faster roads get earlier warnings. */
 export function selectAnnouncement(
   route: MeasuredRoute,

@@ -70,7 +70,9 @@ describe('guidance', () => {
     await moveTo(4000, 200);
 
     expect(getBanner()).toHaveTextContent('350 ftTurn right onto US 20');
-    expect(getSteps().queryByText('Drive east on Oak Street')).toBeNull();
+    expect(screen.getByLabelText('Steps')).toHaveTextContent(
+      'Turn right onto US 20in 350 ftArrive at Longhaul Travel Centerin 1.2 mi',
+    );
     expect(screen.getByText('2 min')).toBeOnTheScreen();
   });
 

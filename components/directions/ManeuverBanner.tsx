@@ -6,6 +6,7 @@ import { Icon, Text } from '@/components/ui';
 import { MAP_COLORS } from '@/constants/map';
 import { GRADIENTS, RADIUS, SPACING } from '@/constants/theme';
 import type { ActiveRoute } from '@/hooks/directions/useGuidance';
+import { formatInstruction } from '@/utils/announcements';
 import { formatMeters } from '@/utils/distance';
 
 import { ManeuverIcon } from './ManeuverIcon';
@@ -47,7 +48,7 @@ export function ManeuverBanner({
       <BannerFrame
         gradient="blue"
         title={formatMeters(summary.metersToManeuver)}
-        message={step.maneuver === 'arrive' ? `Arrive at ${destinationName}` : step.instruction}
+        message={formatInstruction(step, destinationName)}
       >
         <ManeuverIcon maneuver={step.maneuver} size={ICON_SIZE} color="onHero" />
       </BannerFrame>

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MapButton } from '@/components/map/MapButton';
 import { MapSurface } from '@/components/map/MapSurface';
-import { SPACING } from '@/constants/theme';
+import { MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
 import type { ActiveRoute } from '@/hooks/directions/useGuidance';
 import { useGuidanceMap } from '@/hooks/directions/useGuidanceMap';
 import { toggleMute, useVoiceStore } from '@/stores/voiceStore';
@@ -19,6 +19,8 @@ const INITIAL_SUMMARY_HEIGHT = 112;
 const SHORT_WINDOW_HEIGHT = 700;
 /** Leaves the map credit visible below the buttons. */
 const BUTTON_MARGIN = 28;
+/** Moves the driver below the map's center, to show more of the road ahead. */
+const LOOKAHEAD_FRACTION = 0.4;
 
 interface RouteViewProps {
   active: ActiveRoute;
@@ -49,8 +51,18 @@ export function RouteView({
     SHEET_HANDLE_HEIGHT +
     summaryHeight +
     Math.max(visibleStepCount * STEP_ROW_HEIGHT, insets.bottom);
-  const padding = useMemo(() => ({ top, bottom, left: 0, right: 0 }), [top, bottom]);
   const map = useGuidanceMap(active, fix, destination, `${top},${bottom},${window.width}`);
+  const isFollowing = map.cameraMode === 'follow';
+  const lookaheadHeight = isFollowing ? (window.height - top - bottom) * LOOKAHEAD_FRACTION : 0;
+  const padding = useMemo(
+    () => ({
+      top: top + lookaheadHeight,
+      bottom,
+      left: 0,
+      right: isFollowing ? 0 : MIN_TOUCH_TARGET,
+    }),
+    [top, lookaheadHeight, bottom, isFollowing],
+  );
 
   return (
     <View style={styles.screen}>
@@ -72,7 +84,7 @@ export function RouteView({
             onPress={toggleMute}
           />
         )}
-        {fix && map.cameraMode !== 'follow' && (
+        {fix && !isFollowing && (
           <MapButton icon="navigate" label="Recenter" onPress={() => map.setCameraMode('follow')} />
         )}
         {map.cameraMode === (fix ? 'follow' : 'free') && (

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui';
 import { GUTTER, RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
+import { formatInstruction } from '@/utils/announcements';
 import { formatMeters } from '@/utils/distance';
 import type { MeasuredStep } from '@/utils/routeProgress';
 
@@ -13,26 +14,25 @@ export const STEP_ROW_HEIGHT = 60;
 
 interface StepRowProps {
   step: MeasuredStep;
-  /** The part of the step that is left to drive. */
-  meters: number;
-  isCurrent: boolean;
+  /** The drive that leads up to the maneuver, which the departure lacks. */
+  meters: number | null;
+  isNext: boolean;
   destinationName: string;
 }
 
-export function StepRow({ step, meters, isCurrent, destinationName }: StepRowProps): ReactNode {
+export function StepRow({ step, meters, isNext, destinationName }: StepRowProps): ReactNode {
   const styles = useStyles();
-  const isArrival = step.maneuver === 'arrive';
   return (
     <View accessible role="listitem" style={styles.row}>
-      <View style={[styles.tile, isCurrent && styles.currentTile]}>
-        <ManeuverIcon maneuver={step.maneuver} size={22} color={isCurrent ? 'accent' : 'text'} />
+      <View style={[styles.tile, isNext && styles.nextTile]}>
+        <ManeuverIcon maneuver={step.maneuver} size={22} color={isNext ? 'accent' : 'text'} />
       </View>
       <Text variant="rowTitle" style={styles.instruction}>
-        {isArrival ? `Arrive at ${destinationName}` : step.instruction}
+        {formatInstruction(step, destinationName)}
       </Text>
-      {!isArrival && (
-        <Text variant="label" color={isCurrent ? 'accent' : 'textSecondary'} isTabular>
-          {formatMeters(meters)}
+      {meters !== null && (
+        <Text variant="label" color={isNext ? 'accent' : 'textSecondary'} isTabular>
+          {`in ${formatMeters(meters)}`}
         </Text>
       )}
     </View>
@@ -58,6 +58,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.md,
     backgroundColor: colors.muted,
   },
-  currentTile: { backgroundColor: colors.accentTint },
+  nextTile: { backgroundColor: colors.accentTint },
   instruction: { flex: 1 },
 }));

@@ -36,7 +36,9 @@ export function StepSheet({
   const sheetRef = useRef<BottomSheet>(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const snapPoints = useMemo(() => [collapsedHeight, '100%'], [collapsedHeight]);
-  const { stepIndex, metersToManeuver } = active.summary;
+  const { steps } = active.route;
+  const { stepIndex } = active.summary;
+  const { traveledMeters } = active.progress;
   return (
     <BottomSheet
       ref={sheetRef}
@@ -59,15 +61,24 @@ export function StepSheet({
       </View>
       <BottomSheetScrollView>
         <View role="list" aria-label="Steps" style={{ paddingBottom: insets.bottom + SPACING.lg }}>
-          {active.route.steps.slice(stepIndex).map((step, offset) => (
-            <StepRow
-              key={stepIndex + offset}
-              step={step}
-              meters={offset === 0 ? metersToManeuver : step.endMeters - step.startMeters}
-              isCurrent={offset === 0}
-              destinationName={destinationName}
-            />
-          ))}
+          {steps.map((step, index) => {
+            // The departure stays listed while it is driven; any other maneuver is done by then.
+            if (stepIndex > 0 && index <= stepIndex) return null;
+            const approach = steps[index - 1];
+            return (
+              <StepRow
+                key={index}
+                step={step}
+                meters={
+                  approach
+                    ? approach.endMeters - Math.max(approach.startMeters, traveledMeters)
+                    : null
+                }
+                isNext={index === stepIndex + 1}
+                destinationName={destinationName}
+              />
+            );
+          })}
         </View>
       </BottomSheetScrollView>
     </BottomSheet>

@@ -83,13 +83,14 @@ test.describe('live', () => {
     await network.stall('/route');
     await page.getByRole('button', { name: 'Save vehicle' }).click();
     await expect(page.getByText('Finding the best route…')).toBeVisible();
+    await expect(page.getByRole('dialog', { name: 'Your vehicle' })).toBeHidden();
     await capture('loading');
   });
 });
 
 test('typed start address', async ({ page, signIn, stack, capture }) => {
-  await page.context().grantPermissions([]);
   await signIn(accounts.driver, 'finder');
+  await page.getByRole('button', { name: 'Enter a start address' }).click();
   await choosePlace(page, stack.sampleStartAddress, /^1120 Oak Street/);
   await openDirections(page, 'Hilltop Gas & Grocery');
   await expect(getSteps(page).first()).toBeVisible();
