@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { KeyboardAvoidingView, type LayoutChangeEvent, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type IconName, IconTile, Text } from '@/components/ui';
@@ -19,9 +19,9 @@ const SKY_COLORS = [
   BACKDROP_COLORS.skyMiddle,
   BACKDROP_COLORS.horizon,
 ] as const;
+const PLAIN_SKY_COLORS = [BACKDROP_COLORS.skyMiddle, BACKDROP_COLORS.ground] as const;
 const SCENE_ASPECT_RATIO = 390 / 190;
-/** Below this window height the scene is omitted, so that the form needs no scrolling. */
-const MIN_HEIGHT_FOR_SCENE = 700;
+const MIN_BRAND_HEIGHT = 84;
 
 interface AuthLayoutProps extends PropsWithChildren {
   title: string;
@@ -34,7 +34,14 @@ interface AuthLayoutProps extends PropsWithChildren {
 export function AuthLayout({ title, message, icon, tone, children }: AuthLayoutProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const hasScene = useWindowDimensions().height >= MIN_HEIGHT_FOR_SCENE;
+  const [hasScene, setHasScene] = useState(true);
+
+  // The scene yields its space to the card on a small phone and while the keyboard is open.
+  function handleSkyLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const sceneHeight = layout.width / SCENE_ASPECT_RATIO;
+    setHasScene(layout.height >= insets.top + MIN_BRAND_HEIGHT + sceneHeight);
+  }
+
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       {useIsFocused() && <StatusBar style="light" />}
@@ -43,7 +50,11 @@ export function AuthLayout({ title, message, icon, tone, children }: AuthLayoutP
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}
       >
-        <LinearGradient colors={SKY_COLORS} style={[styles.sky, { paddingTop: insets.top }]}>
+        <LinearGradient
+          colors={hasScene ? SKY_COLORS : PLAIN_SKY_COLORS}
+          onLayout={handleSkyLayout}
+          style={[styles.sky, { paddingTop: insets.top }]}
+        >
           <View style={styles.brand}>
             <View style={styles.wordmark}>
               <Logo size={34} />
