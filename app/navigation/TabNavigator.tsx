@@ -11,7 +11,7 @@ import { MEMBER_SCREENS } from './memberScreens';
 const Tabs = createBottomTabNavigator();
 
 export function TabNavigator(): ReactNode {
-  const tabs = TABS[useCurrentUser().role].filter(({ name }) => name in MEMBER_SCREENS);
+  const tabs = TABS[useCurrentUser().role];
   const unreadCount = useUnreadCount();
   return (
     <Tabs.Navigator
