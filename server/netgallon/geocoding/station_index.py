@@ -9,14 +9,8 @@ _CURRENT_STATIONS = """
     SELECT 'station|' || md5(row(id, name, address, state, lat, lng)::text) AS natural_key, *
     FROM stations WHERE accepts"""
 
-_DELETE_STALE_PLACES = f"""
-    WITH deleted AS (
-        DELETE FROM places WHERE kind = 'station' AND (
-            :retries_missing_cities AND city = '' OR NOT EXISTS (
-                SELECT FROM ({_CURRENT_STATIONS}) station WHERE natural_key = places.natural_key))
-        RETURNING id
-    )
-    DELETE FROM search_keys WHERE place_id IN (SELECT id FROM deleted)"""
+_IS_STALE = f"""
+    NOT EXISTS (SELECT FROM ({_CURRENT_STATIONS}) station WHERE natural_key = places.natural_key)"""
 
 _INSERT_MISSING_PLACES = f"""
     INSERT INTO places
@@ -35,11 +29,20 @@ _STREET_PATTERN = r"^(\d+\S* [^,]+)"
 _CITY_PATTERN = r"(?:^|, )([^,0-9]+), [A-Z]{2}(?:,? [0-9-]+)?$"
 
 
+def _delete_station_places(condition: str) -> None:
+    execute_sql(f"""
+        WITH deleted AS (DELETE FROM places WHERE kind = 'station' AND {condition} RETURNING id)
+        DELETE FROM search_keys WHERE place_id IN (SELECT id FROM deleted)""")
+
+
 def index_stations(*, retries_missing_cities: bool = False) -> None:
     """Make the accepting stations, and no others, searchable. The caller commits.
 
     Pass `retries_missing_cities` after loading towns, which can give more stations a city.
     """
-    execute_sql(_DELETE_STALE_PLACES, retries_missing_cities=retries_missing_cities)
+    # Joining the two conditions with OR would rescan the stations for every place.
+    _delete_station_places(_IS_STALE)
+    if retries_missing_cities:
+        _delete_station_places("city = ''")
     execute_sql(_INSERT_MISSING_PLACES, street_pattern=_STREET_PATTERN, city_pattern=_CITY_PATTERN)
     create_missing_search_keys()

@@ -226,4 +226,5 @@ def merge_stations(
             text(f"SELECT count(*) FROM stations WHERE {_IS_ACCEPTING_AND_ABSENT}")
         )
     index_stations()
+    execute_sql("ANALYZE places, search_keys")
     return summary
