@@ -76,11 +76,14 @@ describe('adding an account', () => {
     });
   });
 
-  it('shows a message beside each invalid number and sends nothing', async () => {
-    await fillForm('1234', '6789', '6798');
+  it.each([
+    ['1234', '6789', '6789', 'A routing number has 9 digits.'],
+    ['123456780', '678', '678', 'An account number has 4 to 17 digits.'],
+    ['123456780', '6789', '6798', "The account numbers don't match."],
+  ])('refuses %s, %s, %s with an inline message', async (routing, account, repeated, message) => {
+    await fillForm(routing, account, repeated);
     await pressButton('Save account');
-    expect(await screen.findByText('A routing number has 9 digits.')).toBeVisible();
-    expect(screen.getByText("The account numbers don't match.")).toBeVisible();
+    expect(await screen.findByText(message)).toBeVisible();
     expect(getRequests('post', '/payment-methods')).toHaveLength(0);
   });
 

@@ -1,7 +1,5 @@
 """A real API process dies after the processor took the money and before the result is committed."""
 
-import subprocess
-import sys
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
@@ -14,41 +12,22 @@ from netgallon.core.clock import get_utc_now
 from netgallon.core.database import db
 from tests.billing.support import build_payment_request, post_payment
 from tests.support.clients import create_token
-from tests.support.network import find_free_port, wait_until
-from tests.support.settings import build_environment
+from tests.support.network import wait_until
+from tests.support.processes import run_api
 
 KEY = "key-of-the-interrupted-request"
 
 
-def is_listening(url):
-    try:
-        httpx.get(url, timeout=60, trust_env=False)
-    except httpx.ConnectError:
-        return False
-    return True
-
-
 @pytest.fixture
 def interrupted_payment(manager, invoice, method, processor, settings):
-    port = find_free_port()
-    url = f"http://127.0.0.1:{port}"
     path, options = build_payment_request(invoice, method, "500.00", KEY)
     options["headers"]["Authorization"] = f"Bearer {create_token(manager)}"
-    command = [sys.executable, "-m", "flask", "--app", "netgallon.wsgi", "run", f"--port={port}"]
     processor.set_next_behavior("time_out")
 
-    with (
-        ThreadPoolExecutor() as executor,
-        subprocess.Popen(command, env=build_environment(settings)) as api_process,
-    ):
-        try:
-            wait_until(lambda: is_listening(url), timeout_seconds=180)
-            request = executor.submit(
-                httpx.post, url + path, timeout=60, trust_env=False, **options
-            )
-            [charge] = wait_until(processor.list_charges)
-        finally:
-            api_process.kill()
+    # Leaving run_api sends SIGKILL while the processor withholds its answer.
+    with ThreadPoolExecutor() as executor, run_api(settings) as (url, _):
+        request = executor.submit(httpx.post, url + path, timeout=60, trust_env=False, **options)
+        [charge] = wait_until(processor.list_charges)
 
     assert isinstance(request.exception(), httpx.TransportError)
     db.session.expire_all()
