@@ -1,7 +1,5 @@
 """Real API and worker processes whose connections to Redis and SMTP are cut."""
 
-from urllib.parse import urlsplit
-
 import httpx
 import pytest
 
@@ -10,21 +8,20 @@ from tests.support.clients import create_token
 from tests.support.factories import create_card
 from tests.support.network import wait_until
 from tests.support.processes import run_api, run_worker
-from tests.support.tcp_proxy import TcpProxy
+from tests.support.tcp_proxy import TcpProxy, create_redis_proxy
 
 TIMEOUT_SECONDS = 120
 
 
 @pytest.fixture
 def redis_proxy(settings):
-    address = urlsplit(settings.redis_url)
-    with TcpProxy(address.hostname, address.port or 6379) as proxy:
+    with create_redis_proxy(settings) as proxy:
         yield proxy
 
 
 @pytest.fixture
 def smtp_proxy(settings, sent_mail):
-    with TcpProxy(settings.smtp_host, settings.smtp_port) as proxy:
+    with TcpProxy((settings.smtp_host, settings.smtp_port)) as proxy:
         yield proxy
 
 

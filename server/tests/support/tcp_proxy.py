@@ -5,10 +5,13 @@ from contextlib import suppress
 from threading import Thread
 from urllib.parse import urlsplit
 
+import psycopg
+
 
 class TcpProxy:
-    def __init__(self, target_host, target_port):
-        self._target = (target_host, target_port)
+    def __init__(self, target):
+        """`target` is a (host, port) pair or the path of a Unix socket."""
+        self._target = target
         self._listener = socket.create_server(("127.0.0.1", 0))
         self._connections = []
         self._is_cut = False
@@ -48,11 +51,30 @@ class TcpProxy:
             self.refused_count += 1
             _shut_down(client)
             return
-        target = socket.create_connection(self._target)
+        client.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
+        target = _connect_to(self._target)
         self._connections += [client, target]
         for source, destination in [(client, target), (target, client)]:
-            source.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
             Thread(target=_copy_bytes, args=(source, destination), daemon=True).start()
+
+
+def create_redis_proxy(settings):
+    address = urlsplit(settings.redis_url)
+    return TcpProxy((address.hostname, address.port or 6379))
+
+
+def create_database_proxy(settings):
+    with psycopg.connect(settings.database_url) as connection:
+        host, port = connection.info.host, connection.info.port
+    return TcpProxy(f"{host}/.s.PGSQL.{port}" if host.startswith("/") else (host, port))
+
+
+def _connect_to(target):
+    if isinstance(target, tuple):
+        return socket.create_connection(target)
+    connection = socket.socket(socket.AF_UNIX)
+    connection.connect(target)
+    return connection
 
 
 def _copy_bytes(source, destination):
