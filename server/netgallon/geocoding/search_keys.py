@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterator
 from typing import Any, NamedTuple
 
-from sqlalchemy import Row, exists, select
+from sqlalchemy import ColumnElement, Row, exists, select
 
 from netgallon.core.bulk import copy_rows
 from netgallon.core.database import db
@@ -86,12 +86,12 @@ def _generate_key_rows(place: Row[*tuple[Any, ...]]) -> Iterator[tuple[object, .
             yield place.id, scope, search_text, *values
 
 
-def create_missing_search_keys() -> None:
-    """Create the keys of every place that has none."""
+def create_missing_search_keys(*conditions: ColumnElement[bool]) -> None:
+    """Create the keys of every place that has none and meets `conditions`."""
     statement = select(
         *(Place.id, Place.kind, Place.name, Place.street_address, Place.city, Place.state),
         *(Place.postcode, Place.prominence, Place.lat, Place.lng),
-    ).where(~exists().where(SearchKey.place_id == Place.id))
+    ).where(~exists().where(SearchKey.place_id == Place.id), *conditions)
     # The sort completes the scan of search_keys before the loop starts to grow that table.
     statement = statement.order_by(Place.kind, Place.id)
     result = db.session.execute(statement, execution_options={"yield_per": BATCH_SIZE})

@@ -1,12 +1,15 @@
 """Keeps the searchable copy of the stations equal to the stations table."""
 
+import uuid
+
 from netgallon.core.bulk import execute_sql
 from netgallon.geocoding.loading import build_nearest_town_query
+from netgallon.geocoding.models import Place
 from netgallon.geocoding.search_keys import create_missing_search_keys
 
 # The key covers every copied field, so a changed station is deleted and inserted again.
 _CURRENT_STATIONS = """
-    SELECT 'station|' || md5(row(id, name, address, state, lat, lng)::text) AS natural_key, *
+    SELECT 'station|' || id || md5(row(name, address, state, lat, lng)::text) AS natural_key, *
     FROM stations WHERE accepts"""
 
 _IS_STALE = f"""
@@ -25,14 +28,17 @@ _INSERT_MISSING_PLACES = f"""
     WHERE NOT EXISTS (SELECT FROM places WHERE natural_key = station.natural_key)"""
 
 # Both read an address such as "12 Main Street, Stowe, VT 05672".
-_STREET_PATTERN = r"^(\d+\S* [^,]+)"
-_CITY_PATTERN = r"(?:^|, )([^,0-9]+), [A-Z]{2}(?:,? [0-9-]+)?$"
+_ADDRESS_PATTERNS = {
+    "street_pattern": r"^(\d+\S* [^,]+)",
+    "city_pattern": r"(?:^|, )([^,0-9]+), [A-Z]{2}(?:,? [0-9-]+)?$",
+}
 
 
-def _delete_station_places(condition: str) -> None:
-    execute_sql(f"""
+def _delete_station_places(condition: str, **parameters: object) -> None:
+    statement = f"""
         WITH deleted AS (DELETE FROM places WHERE kind = 'station' AND {condition} RETURNING id)
-        DELETE FROM search_keys WHERE place_id IN (SELECT id FROM deleted)""")
+        DELETE FROM search_keys WHERE place_id IN (SELECT id FROM deleted)"""
+    execute_sql(statement, **parameters)
 
 
 def index_stations(*, retries_missing_cities: bool = False) -> None:
@@ -44,5 +50,13 @@ def index_stations(*, retries_missing_cities: bool = False) -> None:
     _delete_station_places(_IS_STALE)
     if retries_missing_cities:
         _delete_station_places("city = ''")
-    execute_sql(_INSERT_MISSING_PLACES, street_pattern=_STREET_PATTERN, city_pattern=_CITY_PATTERN)
+    execute_sql(_INSERT_MISSING_PLACES, **_ADDRESS_PATTERNS)
     create_missing_search_keys()
+
+
+def index_station(station_id: uuid.UUID) -> None:
+    """Update the searchable copy of one station, without a scan of the others."""
+    first_key, last_key = f"station|{station_id}", f"station|{station_id}~"
+    _delete_station_places("natural_key BETWEEN :first AND :last", first=first_key, last=last_key)
+    execute_sql(f"{_INSERT_MISSING_PLACES} AND id = :id", id=station_id, **_ADDRESS_PATTERNS)
+    create_missing_search_keys(Place.natural_key >= first_key, Place.natural_key <= last_key)

@@ -7,7 +7,7 @@ from sqlalchemy import distinct, func, select, update
 
 from netgallon.core.clock import get_utc_now
 from netgallon.core.database import db
-from netgallon.geocoding.station_index import index_stations
+from netgallon.geocoding.station_index import index_station
 from netgallon.stations.models import LocationReport, Station
 from netgallon.stations.schemas import LocationReportInput
 from netgallon.stations.service import get_station
@@ -67,7 +67,7 @@ def correct_station_location(station_id: uuid.UUID, lat: float, lng: float) -> N
     station.updated_at = get_utc_now()
     _resolve_reports(station)
     db.session.flush()
-    index_stations()
+    index_station(station_id)
     db.session.commit()
 
 

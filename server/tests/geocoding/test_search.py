@@ -8,7 +8,7 @@ from netgallon.geocoding.loading import PlaceRecord, load_places
 from netgallon.geocoding.models import PlaceKind
 from netgallon.geocoding.scopes import GLOBAL_KEY_LIMIT
 from netgallon.geocoding.service import search_places
-from netgallon.geocoding.station_index import index_stations
+from netgallon.geocoding.station_index import index_station, index_stations
 from tests.support.factories import create_station
 
 ELMTON = (44.0, -72.0)
@@ -145,6 +145,17 @@ def test_accepting_station_is_found_by_name_or_address(query):
     index_stations()
 
     assert find_labels(query) == ["7-Eleven, 40 Depot Rd, Elmton, VT"]
+
+
+def test_moved_station_is_found_at_its_new_position():
+    station = create_station(name="Zenith")
+    index_stations()
+    station.lat = 42.0
+    db.session.commit()
+
+    index_station(station.id)
+
+    assert [result.lat for result in search_places("zenith")] == [42.0]
 
 
 def test_station_that_stops_accepting_is_not_found():
