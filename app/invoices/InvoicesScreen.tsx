@@ -55,7 +55,7 @@ export function InvoicesScreen(): ReactNode {
       isScrollable={false}
       headerRight={
         <IconButton
-          icon="business-outline"
+          icon="wallet-outline"
           label="Payment methods"
           variant="muted"
           onPress={() => navigate('PaymentMethods')}

@@ -78,7 +78,13 @@ export function BillingOverview({ summary }: { summary: BillingSummary }): React
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { gap: SPACING.lg, padding: SPACING.xl, borderRadius: RADIUS.xl },
+  card: {
+    gap: SPACING.lg,
+    padding: SPACING.xl,
+    borderRadius: RADIUS.xl,
+    borderWidth: 1,
+    borderColor: colors.heroOverlay,
+  },
   figure: { gap: 2 },
   unbilled: {
     flexDirection: 'row',

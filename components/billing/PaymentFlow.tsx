@@ -43,13 +43,23 @@ export function PaymentFlow({ invoice }: { invoice: InvoiceDetail }): ReactNode 
       <PaymentOutcome invoice={invoice} payment={attempt.payment} onRestart={restartPayment} />
     );
   }
+  const wasSent = attempt.isSending || attempt.isOutcomeUnknown;
+  const discardGuard = <DiscardGuard hasChanges={form.formState.isDirty && !wasSent} />;
   if (order) {
     const changeOrder = (): void => {
       attempt.clearRefusal();
       editOrder();
     };
     return (
-      <PaymentConfirmation invoice={invoice} order={order} attempt={attempt} onEdit={changeOrder} />
+      <>
+        <PaymentConfirmation
+          invoice={invoice}
+          order={order}
+          attempt={attempt}
+          onEdit={changeOrder}
+        />
+        {discardGuard}
+      </>
     );
   }
   if (!attempt.isReady || toCents(invoice.amountPayable) === 0) {
@@ -62,7 +72,7 @@ export function PaymentFlow({ invoice }: { invoice: InvoiceDetail }): ReactNode 
   return (
     <>
       <PaymentEntry invoice={invoice} methodsQuery={methodsQuery} paymentForm={paymentForm} />
-      <DiscardGuard hasChanges={form.formState.isDirty} />
+      {discardGuard}
     </>
   );
 }

@@ -26,6 +26,10 @@ test('sample fleet', async ({ page, signIn, network, capture }) => {
   await pressButton(page, /INV-/);
   await expect(page.getByText(/gal at/).first()).toBeAttached();
   await capture('detail-open');
+  await page.mouse.move(160, 300);
+  await page.mouse.wheel(0, 400);
+  await capture('detail-lines');
+  await page.mouse.wheel(0, -400);
   await pressButton(page, 'Pay invoice');
   await expect(page.getByText('Prairie State Bank')).toBeVisible();
   await capture('pay-entry');
@@ -91,8 +95,9 @@ test('paying', async ({ page, signIn, fleet, devApi, processor, network, capture
   await pressButton(page, 'Done');
   await capture('detail-overdue');
   await processor.reportLatestCharge('returned');
-  await page.getByText('Payment returned').scrollIntoViewIfNeeded();
-  await page.getByText('Payment declined').scrollIntoViewIfNeeded();
+  await expect(page.getByText('Payment returned')).toBeVisible();
+  await page.mouse.move(160, 300);
+  await page.mouse.wheel(0, 340);
   await capture('detail-payments');
 });
 
