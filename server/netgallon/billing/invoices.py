@@ -77,10 +77,6 @@ def summarize_billing(fleet: Fleet) -> BillingSummary:
     )
 
 
-def calculate_unbilled_amount(fleet: Fleet) -> Decimal:
-    return summarize_billing(fleet).unbilled_amount
-
-
 def list_lines(invoice: Invoice, query: PageQuery) -> Page[InvoiceLine]:
     page = fetch_page(_select_lines(invoice), LINE_ORDER, query, descending=False)
     return Page([_build_line(transaction) for transaction in page.items], page.next_cursor)
