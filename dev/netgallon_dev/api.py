@@ -9,6 +9,7 @@ from werkzeug.serving import make_server
 
 from netgallon.app import create_app
 from netgallon.auth.access import Access, require_access
+from netgallon.chat.server import attach_chat_socket
 from netgallon_dev.routes import create_dev_blueprint
 
 
@@ -26,6 +27,7 @@ def create_dev_app(preview_origins: list[str]) -> Flask:
         if endpoint.startswith("dev."):
             require_access(Access.PUBLIC)(view)
     CORS(app, origins=preview_origins, expose_headers=["Content-Disposition", "Retry-After"])
+    attach_chat_socket(app, "threading", preview_origins)
     return app
 
 
