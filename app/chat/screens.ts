@@ -1,3 +1,6 @@
+import { requireManager } from '@/components/navigation/requireManager';
 import type { ScreenMap } from '@/types/navigation';
 
-export const chatScreens: ScreenMap = {};
+import { ChatScreen } from './ChatScreen';
+
+export const chatScreens: ScreenMap = { Chat: requireManager(ChatScreen) };

@@ -1,8 +1,9 @@
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card, Divider, type IconName, ListRow, SectionHeader } from '@/components/ui';
+import { Card, CountBadge, Divider, type IconName, ListRow, SectionHeader } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
+import { useChatUnreadCount } from '@/hooks/chat/useChatUnreadCount';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { RouteName, RouteParams } from '@/types/navigation';
@@ -81,16 +82,25 @@ const NOTIFICATION_ITEM: MenuItem = {
   subtitle: 'Push and email for each event',
 };
 
-function MenuSection({ title, items }: { title: string; items: MenuItem[] }): ReactNode {
+function MenuRow({ route, unreadCount, ...item }: MenuItem & { unreadCount: number }): ReactNode {
   const { navigate } = useAppNavigation();
+  const unreadProps = unreadCount > 0 && {
+    label: `${item.title}, ${unreadCount} unread`,
+    trailing: <CountBadge count={unreadCount} />,
+  };
+  return <ListRow isPlain {...item} {...unreadProps} onPress={() => navigate(route)} />;
+}
+
+function MenuSection({ title, items }: { title: string; items: MenuItem[] }): ReactNode {
+  const chatUnreadCount = useChatUnreadCount();
   return (
     <>
       <SectionHeader title={title} />
       <Card style={styles.card}>
-        {items.map(({ route, ...item }, index) => (
-          <Fragment key={route}>
+        {items.map((item, index) => (
+          <Fragment key={item.route}>
             {index > 0 && <Divider />}
-            <ListRow isPlain {...item} onPress={() => navigate(route)} />
+            <MenuRow {...item} unreadCount={item.route === 'Chat' ? chatUnreadCount : 0} />
           </Fragment>
         ))}
       </Card>

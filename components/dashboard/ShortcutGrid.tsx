@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, CountBadge, type IconName, IconTile, Text } from '@/components/ui';
 import type { Tone } from '@/constants/colors';
 import { SPACING } from '@/constants/theme';
+import { useChatUnreadCount } from '@/hooks/chat/useChatUnreadCount';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { RouteName } from '@/types/navigation';
 
@@ -24,7 +25,7 @@ const SHORTCUTS = [
 
 export function ShortcutGrid(): ReactNode {
   const { navigate } = useAppNavigation();
-  const chatUnreadCount = 0;
+  const chatUnreadCount = useChatUnreadCount();
   return (
     <View style={styles.grid}>
       {SHORTCUTS.map(({ route, label, icon, tone }) => {

@@ -1,0 +1,91 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { showOfflineToast } from '@/stores/toastStore';
+import type {
+  ChatHistory,
+  ChatRow,
+  ConnectionState,
+  NewMessage,
+  OutgoingMessage,
+} from '@/types/chat';
+import { buildChatRows } from '@/utils/chatRows';
+
+import { useChatConnection } from './useChatConnection';
+import { type EarlierMessages, useChatHistory } from './useChatHistory';
+import { useMarkChatRead } from './useChatUnreadCount';
+
+export interface Chat {
+  historyQuery: UseQueryResult<ChatHistory>;
+  earlier: EarlierMessages;
+  rows: ChatRow[];
+  connectionState: ConnectionState;
+  isAgentTyping: boolean;
+  hasFailedMessage: boolean;
+  sendMessage: (body: string) => void;
+  /** Reuses the message's id, so the server stores it once even if the first attempt arrived. */
+  resendMessage: (message: NewMessage) => void;
+  discardMessage: (message: NewMessage) => void;
+  sendTyping: () => void;
+}
+
+export function useChat(): Chat {
+  const user = useCurrentUser();
+  const isFocused = useIsFocused();
+  const { query, earlier, applyUpdate, announceSequence } = useChatHistory();
+  const connection = useChatConnection(applyUpdate, announceSequence);
+  const [attempts, setAttempts] = useState<OutgoingMessage[]>([]);
+  const lastSequence = query.data?.thread.lastSequence ?? 0;
+  useMarkChatRead(lastSequence, isFocused && connection.state === 'connected');
+
+  const stored = query.data?.items ?? [];
+  const storedIds = new Set(stored.map((message) => message.clientMessageId));
+  const outgoing = attempts.filter((attempt) => !storedIds.has(attempt.clientMessageId));
+  if (outgoing.length < attempts.length) setAttempts(outgoing);
+
+  function updateAttempt(clientMessageId: string, changes: Partial<OutgoingMessage>): void {
+    setAttempts((current) =>
+      current.map((attempt) =>
+        attempt.clientMessageId === clientMessageId ? { ...attempt, ...changes } : attempt,
+      ),
+    );
+  }
+
+  async function deliverMessage({ clientMessageId, body }: NewMessage): Promise<void> {
+    const result = await connection.sendMessage({ clientMessageId, body });
+    if ('message' in result) {
+      updateAttempt(clientMessageId, { status: 'sent' });
+      applyUpdate(result);
+    } else {
+      updateAttempt(clientMessageId, { status: 'failed', failureReason: result.error?.reason });
+    }
+  }
+
+  return {
+    historyQuery: query,
+    earlier,
+    rows: buildChatRows(stored, outgoing, user.id),
+    connectionState: connection.state,
+    isAgentTyping: connection.isAgentTyping,
+    hasFailedMessage: outgoing.some(({ status }) => status === 'failed'),
+    sendMessage(body) {
+      const message = { clientMessageId: randomUUID(), body, at: new Date().toISOString() };
+      setAttempts((current) => [...current, { ...message, status: 'sending' }]);
+      void deliverMessage(message);
+    },
+    resendMessage(message) {
+      if (connection.state === 'offline') return showOfflineToast();
+      updateAttempt(message.clientMessageId, { status: 'sending' });
+      void deliverMessage(message);
+    },
+    discardMessage({ clientMessageId }) {
+      setAttempts((current) =>
+        current.filter((other) => other.clientMessageId !== clientMessageId),
+      );
+    },
+    sendTyping: connection.sendTyping,
+  };
+}
