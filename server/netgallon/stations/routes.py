@@ -1,6 +1,7 @@
 import uuid
 
 from apiflask import APIBlueprint
+from flask import Response
 
 from netgallon.auth.access import Access, get_current_user, require_access
 from netgallon.core.rate_limits import limiter
@@ -23,13 +24,16 @@ blueprint = APIBlueprint("stations", __name__)
 @require_access(Access.MEMBER)
 @blueprint.input(StationSearchQuery, location="query")
 @blueprint.output(StationList)
-def list_stations(query_data: StationSearchQuery) -> StationList:
+def list_stations(query_data: StationSearchQuery) -> Response:
     """List the accepting stations within a radius, by net price or by total cost."""
     if query_data.sort == "totalCost" and query_data.gallons and query_data.mpg:
-        return total_cost.list_stations_by_total_cost(
+        stations = total_cost.list_stations_by_total_cost(
             query_data, query_data.gallons, query_data.mpg
         )
-    return service.list_stations(query_data)
+    else:
+        stations = service.list_stations(query_data)
+    # Serializes in one pass; returning the model would build dictionaries and then encode them.
+    return Response(stations.model_dump_json(by_alias=True), mimetype="application/json")
 
 
 @blueprint.get("/stations/along-route")

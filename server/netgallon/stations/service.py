@@ -26,13 +26,13 @@ from netgallon.stations.schemas import (
     StationSearchQuery,
     TripDistance,
 )
-from netgallon.stations.search import build_station_item, select_price_page
+from netgallon.stations.search import SORT_COLUMN_NAMES, build_station_item, prepare_price_page
 
 
 def list_stations(query: StationSearchQuery) -> StationList:
     """Return one page of the stations around `query.center`, cheapest first."""
-    boundary = decode_cursor(query.cursor, (float, float, uuid.UUID)) if query.cursor else None
-    rows = db.session.execute(select_price_page(query, boundary)).all()
+    boundary = decode_cursor(query.cursor, (float, float, uuid.UUID)) if query.cursor else ()
+    rows = db.session.execute(*prepare_price_page(query, boundary)).all()
     now = get_utc_now()
     items = [build_station_item(row, now) for row in rows[: query.limit]]
     if query.origin:
@@ -40,7 +40,7 @@ def list_stations(query: StationSearchQuery) -> StationList:
     next_cursor = None
     if len(rows) > query.limit:
         last_row = rows[query.limit - 1]
-        next_cursor = encode_cursor([last_row.sort_net, last_row.distance_miles, last_row.id])
+        next_cursor = encode_cursor([getattr(last_row, name) for name in SORT_COLUMN_NAMES])
     return StationList(
         items=items, next_cursor=next_cursor, total_count=rows[0].total_count if rows else 0
     )
