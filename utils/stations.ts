@@ -12,12 +12,11 @@ export function isPriceOutdated(price: StationPrice, now = Date.now()): boolean 
   return price.isOutdated || now - Date.parse(price.observedAt) > PRICE_MAX_AGE_MS;
 }
 
-function getCost({ totalCost, price }: Station): number {
-  return Number(totalCost ?? price?.net ?? Number.MAX_VALUE);
-}
-
 /** Cheapest first, by total cost where the search computed one. Ties keep their order. */
 function sortByCost(stations: Station[]): Station[] {
+  const hasTotalCosts = stations.some(({ totalCost }) => totalCost);
+  const getCost = ({ totalCost, price }: Station): number =>
+    Number((hasTotalCosts ? totalCost : price?.net) ?? Number.MAX_VALUE);
   return [...stations].sort((first, second) => getCost(first) - getCost(second));
 }
 

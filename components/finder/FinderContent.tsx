@@ -32,6 +32,8 @@ export const FinderContent = memo(function FinderContent({
   const search = useStationSearch(origin, criteria);
   const [panelIndex, setPanelIndex] = useState<number>(PANEL_INDEXES.split);
   const { snapPoints, mapPadding, hiddenHeight } = usePanelLayout(panelIndex);
+  // A covered screen can be laid out with no height, at which the panel would lose its snap point.
+  const [hasHeight, setHasHeight] = useState(true);
   const [selectedStation, setSelectedStation] = useState<Station | null>(null);
   const [isDetailOpen, setIsDetailOpen] = useState(false);
   const openStation = useCallback((station: Station) => {
@@ -43,7 +45,10 @@ export const FinderContent = memo(function FinderContent({
   if (needsStart && (isOnline || !search.results)) return <StartPrompt />;
 
   return (
-    <View style={styles.screen}>
+    <View
+      style={styles.screen}
+      onLayout={({ nativeEvent }) => setHasHeight(nativeEvent.layout.height > 0)}
+    >
       <FinderMap
         origin={origin}
         criteria={criteria}
@@ -53,19 +58,21 @@ export const FinderContent = memo(function FinderContent({
         onStationPress={openStation}
       />
       <FinderToolbar origin={origin} criteria={criteria} />
-      <ResultsPanel
-        index={panelIndex}
-        snapPoints={snapPoints}
-        onIndexChange={setPanelIndex}
-        header={<OriginCard origin={origin} start={criteria.start} />}
-      >
-        <StationList
-          search={search}
-          criteria={criteria}
-          bottomInset={hiddenHeight}
-          onStationPress={openStation}
-        />
-      </ResultsPanel>
+      {hasHeight && (
+        <ResultsPanel
+          index={panelIndex}
+          snapPoints={snapPoints}
+          onIndexChange={setPanelIndex}
+          header={<OriginCard origin={origin} start={criteria.start} />}
+        >
+          <StationList
+            search={search}
+            criteria={criteria}
+            bottomInset={hiddenHeight}
+            onStationPress={openStation}
+          />
+        </ResultsPanel>
+      )}
       {selectedStation && (
         <StationSheet
           key={selectedStation.id}

@@ -1,6 +1,5 @@
 import { type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MapButton } from '@/components/map/MapButton';
 import { type MapHandle, MapSurface } from '@/components/map/MapSurface';
@@ -36,7 +35,7 @@ export function FinderMap({
 }: FinderMapProps): ReactNode {
   const mapRef = useRef<MapHandle>(null);
   const { fix } = usePosition();
-  const visibleHeight = useSafeAreaFrame().height - padding.top - padding.bottom;
+  const visibleHeight = useWindowDimensions().height - padding.top - padding.bottom;
   const search = results?.firstPage.search;
   const { start, destination, isAlongRoute, radiusMiles } = search?.criteria ?? criteria;
   const center = destination ?? search?.origin ?? origin;

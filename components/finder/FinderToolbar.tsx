@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -29,6 +30,7 @@ export function FinderToolbar({ origin, criteria }: FinderToolbarProps): ReactNo
 
   return (
     <View style={[styles.toolbar, { paddingTop }]}>
+      <LinearGradient colors={MAP_COLORS.toolbarScrim} style={styles.scrim} />
       <View style={styles.row}>
         <View style={styles.field}>
           <Touchable
@@ -79,6 +81,7 @@ export function FinderToolbar({ origin, criteria }: FinderToolbarProps): ReactNo
 
 const styles = StyleSheet.create({
   toolbar: { gap: SPACING.xs, paddingHorizontal: GUTTER, pointerEvents: 'box-none' },
+  scrim: { position: 'absolute', inset: 0, bottom: -SPACING.md, pointerEvents: 'none' },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   field: {
     flex: 1,

@@ -7,8 +7,16 @@ import type { PinCluster } from '@/utils/pinClusters';
 import { DiscMarker, type DiscVariant } from './DiscMarker';
 import { PricePin } from './PricePin';
 
-const Z_INDEXES = { muted: 1, standard: 2, best: 4, selected: 5 };
-const DISC_Z_INDEX = 3;
+const Z_INDEXES = {
+  start: 1,
+  destination: 1,
+  muted: 2,
+  standard: 3,
+  position: 4,
+  heading: 4,
+  best: 5,
+  selected: 6,
+};
 
 export function buildClusterMarker(
   { leader, members }: PinCluster,
@@ -34,7 +42,7 @@ export function buildDiscMarker(
   coordinate: Coordinate,
 ): MapMarker {
   const content = <DiscMarker variant={variant} />;
-  return { key: variant, coordinate, content, label, anchor: 'center', zIndex: DISC_Z_INDEX };
+  return { key: variant, coordinate, content, label, anchor: 'center', zIndex: Z_INDEXES[variant] };
 }
 
 export function buildPositionMarker(fix: PositionFix): MapMarker {

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomClearance } from '@/hooks/useBottomClearance';
 import type { MapPadding } from '@/types/adapters/map';
@@ -8,6 +9,8 @@ export const PANEL_INDEXES = { collapsed: 0, split: 1, expanded: 2 } as const;
 export const PANEL_HEADER_HEIGHT = 72;
 
 const TOOLBAR_HEIGHT = 112;
+/** Keeps fitted pins clear of the map's buttons. */
+const MAP_BUTTON_INSET = 40;
 /** The part of the screen between the toolbar and the tab bar that the split panel takes. */
 const SPLIT_FRACTION = 0.58;
 
@@ -19,7 +22,7 @@ interface PanelLayout {
 }
 
 export function usePanelLayout(panelIndex: number): PanelLayout {
-  const { height } = useSafeAreaFrame();
+  const { height } = useWindowDimensions();
   const top = useSafeAreaInsets().top + TOOLBAR_HEIGHT;
   const clearance = useBottomClearance();
   const snapPoints = useMemo(() => {
@@ -30,7 +33,10 @@ export function usePanelLayout(panelIndex: number): PanelLayout {
 
   // The expanded panel hides the map, which keeps its split layout.
   const bottom = snapPoints[Math.min(panelIndex, PANEL_INDEXES.split)] ?? 0;
-  const mapPadding = useMemo(() => ({ top, right: 0, bottom, left: 0 }), [top, bottom]);
+  const mapPadding = useMemo(
+    () => ({ top, right: MAP_BUTTON_INSET, bottom, left: 0 }),
+    [top, bottom],
+  );
   const hiddenHeight = height - top - (snapPoints[panelIndex] ?? 0) + clearance;
   return { snapPoints, mapPadding, hiddenHeight };
 }

@@ -57,6 +57,8 @@ function PreviewMapView({
     instance.on('idle', () => setIsIdle(true));
     instance.on('moveend', () => reportZoom(instance.getZoom() + ZOOM_OFFSET));
     instance.on('dragstart', () => reportPan());
+    // The streets fail to load offline. The default handler's console.error would cover the app.
+    instance.on('error', ({ error }) => console.warn(error.message));
     return () => instance.remove();
   }, []);
 
