@@ -18,7 +18,7 @@ test('acceptance 8: disabling a card changes its status and sends card_status', 
   await signIn(fleet.manager, 'cards');
 
   await page.getByText(`•••• ${card.last4}`).click();
-  await page.getByRole('switch', { name: 'Card enabled' }).click();
+  await page.getByRole('switch', { name: 'Enable card' }).click();
 
   await expect(getCardVisual(page, 'Disabled')).toBeVisible();
   await pressButton(page, 'Back');
@@ -81,7 +81,12 @@ test('acceptance 10: replacing a stolen card disables it and orders one with the
   await pressButton(page, 'Back');
   await pressButton(page, /Lee Navarro.*Ordered/);
   await expect(getCardVisual(page, 'Ordered')).toBeVisible();
-  for (const limitText of ['Up to $200', '$0.00 of $500', '$0.00 of $4,000', 'Diesel']) {
+  for (const limitText of [
+    'Up to $200',
+    '$0.00 of $500 spent',
+    '$0.00 of $4,000 spent',
+    'Diesel',
+  ]) {
     await expect(page.getByText(limitText, { exact: true })).toBeVisible();
   }
 });

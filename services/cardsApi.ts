@@ -3,6 +3,7 @@ import type {
   CardDetail,
   CardLimits,
   CardOrderOptions,
+  CardSummary,
   DriverCard,
   LimitPreview,
 } from '@/types/cards';
@@ -50,7 +51,7 @@ export function fetchLimitPreview(
   });
 }
 
-export function applyCardAction(cardId: string, action: CardAction): Promise<CardDetail> {
+export function applyCardAction(cardId: string, action: CardAction): Promise<CardSummary> {
   return sendRequest('post', `/cards/{card_id}/${action}`, { path: { card_id: cardId } });
 }
 

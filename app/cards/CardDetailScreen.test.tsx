@@ -4,7 +4,7 @@ import { getRequests, renderApp, stubApi, stubRefusal } from '@/testing';
 import { buildCard, buildDisabledCard, buildOrderedCard } from '@/testing/cards';
 
 const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
-const getToggle = () => screen.getByRole('switch', { name: 'Card enabled' });
+const getToggle = () => screen.getByRole('switch', { name: 'Enable card' });
 
 async function openCard(card = buildCard()) {
   stubApi('get', '/cards/{card_id}', card);
@@ -34,8 +34,8 @@ function stubAction(action: 'activate' | 'cancel' | 'disable' | 'enable', result
 
 it('shows usage against each limit', async () => {
   await openCard();
-  expect(screen.getByText('$180.00 of $500')).toBeVisible();
-  expect(screen.getByText('$1,250.50 of $4,000')).toBeVisible();
+  expect(screen.getByText('$180.00 of $500 spent')).toBeVisible();
+  expect(screen.getByText('$1,250.50 of $4,000 spent')).toBeVisible();
   expect(screen.getByText('Up to $200')).toBeVisible();
 });
 
@@ -93,7 +93,7 @@ it('activates a delivered card', async () => {
   stubAction('activate');
   await openCard(buildOrderedCard('delivered'));
   pressButton('Activate card');
-  expect(await screen.findByRole('switch', { name: 'Card enabled' })).toBeChecked();
+  expect(await screen.findByRole('switch', { name: 'Enable card' })).toBeChecked();
 });
 
 it('cancels an order after a confirmation', async () => {

@@ -46,8 +46,8 @@ export function CardToggle({ card }: CardProps): ReactNode {
   return (
     <>
       <ToggleRow
-        title="Card enabled"
-        subtitle={isEnabled ? 'Turn off to stop purchases' : 'Every purchase is declined'}
+        title="Enable card"
+        subtitle={isEnabled ? 'On · Works at the pump' : 'Off · Declined at the pump'}
         icon={isEnabled ? 'lock-open-outline' : 'lock-closed-outline'}
         tone={isEnabled ? 'success' : 'danger'}
         value={isEnabled}

@@ -1,11 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Badge, Card, Icon, Text } from '@/components/ui';
 import { CARD_CHIP_GRADIENT, CARD_STATES } from '@/constants/cards';
 import { SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { createThemedStyles } from '@/hooks/useTheme';
 import type { CardSummary } from '@/types/cards';
 import { canPurchase, formatCardName } from '@/utils/cards';
 import { formatMoney, formatWholeMoney } from '@/utils/money';
@@ -13,6 +14,7 @@ import { formatMoney, formatWholeMoney } from '@/utils/money';
 import { UsageBar } from './UsageBar';
 
 export function CardRow({ card }: { card: CardSummary }): ReactNode {
+  const styles = useStyles();
   const { navigate } = useAppNavigation();
   const { label, tone, gradient } = CARD_STATES[card.state];
   return (
@@ -53,7 +55,7 @@ export function CardRow({ card }: { card: CardSummary }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   card: { gap: SPACING.md, padding: 14 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   thumbnail: {
@@ -63,6 +65,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     padding: 6,
     borderRadius: 7,
+    borderWidth: 1,
+    borderColor: colors.heroOverlay,
   },
   chip: {
     width: 11,
@@ -74,4 +78,4 @@ const styles = StyleSheet.create({
   text: { flex: 1, gap: 3 },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   usage: { gap: 6 },
-});
+}));

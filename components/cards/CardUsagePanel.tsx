@@ -17,7 +17,7 @@ interface PeriodUsageProps {
 }
 
 function PeriodUsage({ label, left, spent, limit }: PeriodUsageProps): ReactNode {
-  const usageText = `${formatMoney(spent)} of ${formatWholeMoney(limit)}`;
+  const usageText = `${formatMoney(spent)} of ${formatWholeMoney(limit)} spent`;
   return (
     <View style={styles.period}>
       <View accessible>
@@ -28,7 +28,7 @@ function PeriodUsage({ label, left, spent, limit }: PeriodUsageProps): ReactNode
           {formatMoney(left)}
         </Text>
       </View>
-      <UsageBar label={`${usageText} spent`} spent={spent} limit={limit} height={6} />
+      <UsageBar label={usageText} spent={spent} limit={limit} height={6} />
       <Text variant="caption" color="textSecondary">
         {usageText}
       </Text>

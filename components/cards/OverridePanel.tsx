@@ -58,6 +58,7 @@ function OverrideRequestPrompt(): ReactNode {
           name="note"
           label="Note (optional)"
           placeholder="Why you need it"
+          multiline
         />
         <Button label="Send request" needsNetwork isLoading={isSaving} onPress={submit} />
       </Sheet>

@@ -55,11 +55,11 @@ export function OverrideRequestCard({
         <>
           <View>
             <DetailRow
-              label="Today"
+              label="Spent today"
               value={`${formatMoney(usage.spentToday)} of ${formatWholeMoney(override.dailyLimit)}`}
             />
             <DetailRow
-              label="Month"
+              label="This month"
               value={`${formatMoney(usage.spentThisMonth)} of ${formatWholeMoney(override.monthlyLimit)}`}
             />
           </View>

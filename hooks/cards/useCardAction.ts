@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import { type ApiMutation, useApiMutation } from '@/hooks/useApiMutation';
 import { applyCardAction } from '@/services/cardsApi';
-import type { CardAction, CardDetail } from '@/types/cards';
+import type { CardAction, CardDetail, CardSummary } from '@/types/cards';
 
 /** The queries that show a card or depend on one. */
 export const CARD_QUERY_KEYS = [['cards'], ['my-card'], ['users'], ['stations']];
@@ -14,13 +14,17 @@ const SUCCESS_MESSAGES: Record<CardAction, string> = {
   enable: 'Card enabled',
 };
 
-export function useCardAction(cardId: string): ApiMutation<CardDetail, CardAction> {
+export function useCardAction(cardId: string): ApiMutation<CardSummary, CardAction> {
   const queryClient = useQueryClient();
   return useApiMutation({
     send: (action: CardAction) => applyCardAction(cardId, action),
     invalidates: CARD_QUERY_KEYS,
     successMessage: (_, action) => SUCCESS_MESSAGES[action],
-    onSuccess: (card) => queryClient.setQueryData(['cards', 'detail', card.id], card),
+    onSuccess: (card) =>
+      queryClient.setQueryData<CardDetail>(
+        ['cards', 'detail', card.id],
+        (detail) => detail && { ...detail, ...card },
+      ),
     // A refusal usually means that someone else changed the card.
     onError: () =>
       CARD_QUERY_KEYS.forEach((queryKey) => void queryClient.invalidateQueries({ queryKey })),

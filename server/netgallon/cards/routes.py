@@ -12,6 +12,7 @@ from netgallon.cards.schemas import (
     CardOrderOptions,
     CardPage,
     CardQuery,
+    CardSummary,
     DriverCard,
     IssuerCardEvent,
     LimitOverrideDetail,
@@ -84,10 +85,11 @@ def enable_card(card_id: uuid.UUID) -> CardDetail:
 
 @blueprint.post("/cards/<uuid:card_id>/activate")
 @require_access(Access.MEMBER)
-@blueprint.output(CardDetail)
-def activate_card(card_id: uuid.UUID) -> CardDetail:
+@blueprint.output(CardSummary)
+def activate_card(card_id: uuid.UUID) -> CardSummary:
     fleet = get_current_fleet()
-    return views.build_card_detail(fleet, service.activate_card(fleet, get_current_user(), card_id))
+    card = service.activate_card(fleet, get_current_user(), card_id)
+    return views.build_card_summary(fleet, card)
 
 
 @blueprint.post("/cards/<uuid:card_id>/cancel")

@@ -28,10 +28,13 @@ def build_card_page(fleet: Fleet, page: Page[Card]) -> CardPage:
     return CardPage(items=_build_summaries(fleet, page.items), next_cursor=page.next_cursor)
 
 
+def build_card_summary(fleet: Fleet, card: Card) -> CardSummary:
+    return _build_summaries(fleet, [card])[0]
+
+
 def build_card_detail(fleet: Fleet, card: Card) -> CardDetail:
-    [summary] = _build_summaries(fleet, [card])
     return CardDetail(
-        **dict(summary),
+        **dict(build_card_summary(fleet, card)),
         fleet_fuels=fleet.allowed_fuels,
         replaces=card.predecessor,
         is_replaced_card_enabled=card.working_predecessor is not None,
@@ -45,11 +48,10 @@ def build_driver_card(fleet: Fleet, user: User) -> DriverCard:
         return DriverCard(
             card=None, previous_card=None, limit_override=None, can_request_override=False
         )
-    [summary] = _build_summaries(fleet, [card])
     usable_card = card.working_predecessor or card
     recent_override = overrides.find_recent_override(card)
     return DriverCard(
-        card=summary,
+        card=build_card_summary(fleet, card),
         previous_card=card.working_predecessor,
         limit_override=recent_override,
         can_request_override=overrides.can_request_override(usable_card, recent_override),
@@ -114,7 +116,7 @@ def _calculate_usage(fleet: Fleet, cards: Sequence[Card]) -> dict[uuid.UUID, Car
         usage_by_card[card.id] = CardUsage(
             spent_today=spending.today,
             spent_this_month=spending.month,
-            left_today=remaining.today,
+            left_today=min(remaining.today, remaining.month),
             left_this_month=remaining.month,
         )
     return usage_by_card

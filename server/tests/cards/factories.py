@@ -2,13 +2,13 @@
 
 import uuid
 
-from netgallon_dev.gateway.issuer import build_card_event
 from sqlalchemy import select
 
 from netgallon.cards.models import Card
 from netgallon.config import get_settings
 from netgallon.core.database import db
 from netgallon.notifications.models import Notification
+from netgallon_dev.gateway.issuer import build_card_event
 from tests.support.clients import create_client
 
 LIMITS = {

@@ -2,8 +2,6 @@ import uuid
 
 import httpx
 import pytest
-from netgallon_dev.gateway.context import GatewaySettings
-from netgallon_dev.gateway.server import run_gateway
 from pydantic import SecretStr
 from sqlalchemy import select, update
 
@@ -13,6 +11,8 @@ from netgallon.core.clock import get_utc_now
 from netgallon.core.database import db
 from netgallon.outbox.models import OutboxMessage
 from netgallon.outbox.service import dispatch_due_messages
+from netgallon_dev.gateway.context import GatewaySettings
+from netgallon_dev.gateway.server import run_gateway
 from tests.cards.factories import (
     get_history,
     list_notifications,

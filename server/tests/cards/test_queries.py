@@ -84,6 +84,15 @@ def test_usage_counts_holds_and_follows_the_fleets_day(manager, card):
     }
 
 
+def test_amount_left_today_is_capped_by_the_month(driver, card):
+    with time_machine.travel(datetime(2026, 9, 8, 15, tzinfo=UTC)):
+        create_purchase(card, "2950.00", at=datetime(2026, 9, 2, 15, tzinfo=UTC))
+
+        usage = create_client(driver).get("/me/card").json["card"]["usage"]
+
+    assert (usage["spentToday"], usage["leftToday"]) == ("0.00", "50.00")
+
+
 def test_effective_fuels_are_limited_by_the_fleet(fleet, manager_client, card):
     fleet.allowed_fuels = [Fuel.DIESEL]
 

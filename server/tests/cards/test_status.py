@@ -1,4 +1,10 @@
-from tests.cards.factories import get_history, list_notifications, post_card_event
+from tests.cards.factories import (
+    get_history,
+    list_notifications,
+    load_card,
+    post_card_event,
+    post_replacement,
+)
 from tests.support.clients import create_client, run_concurrently
 from tests.support.factories import create_user
 
@@ -57,6 +63,16 @@ def test_driver_activates_their_delivered_card(driver_client, ordered_card):
 
     assert response.json["status"] == "active"
     assert ordered_card.activated_at is not None
+
+
+def test_activation_reveals_no_other_card(manager_client, driver_client, card):
+    new_card = load_card(post_replacement(manager_client, card, "lost"))
+    post_card_event(new_card, "delivered")
+
+    response = driver_client.post(f"/cards/{new_card.id}/activate")
+
+    assert response.status_code == 200
+    assert str(card.id) not in response.text
 
 
 def test_driver_cannot_activate_another_drivers_card(fleet, ordered_card):
