@@ -71,7 +71,7 @@ describe('guidance', () => {
 
     expect(getBanner()).toHaveTextContent('350 ftTurn right onto US 20');
     expect(screen.getByLabelText('Steps')).toHaveTextContent(
-      'Turn right onto US 20in 350 ftArrive at Longhaul Travel Centerin 1.2 mi',
+      'Turn right onto US 20in 350 ftArrive at Longhaul Travel Centerafter 1.2 mi',
     );
     expect(screen.getByText('2 min')).toBeOnTheScreen();
   });
@@ -159,7 +159,7 @@ describe('off the route', () => {
 
     await moveTo(1000, -150);
 
-    expect(screen.getByText('Recalculating…')).toBeOnTheScreen();
+    expect(screen.getByText('Recalculating')).toBeOnTheScreen();
   });
 
   it('shows the accuracy banner and sends no request for a fix with 300 m accuracy', async () => {

@@ -30,7 +30,7 @@ export function ManeuverBanner({
   const [step, followingStep] = route.steps.slice(summary.stepIndex + 1);
   if (isRecalculating) {
     return (
-      <BannerFrame gradient="slate" title="Recalculating…" message="Finding a new route">
+      <BannerFrame gradient="slate" title="Recalculating" message="Finding a new route">
         <ActivityIndicator size="large" color={MAP_COLORS.text} />
       </BannerFrame>
     );

@@ -30,7 +30,10 @@ export function OverviewLayout({
   const insets = useSafeAreaInsets();
   const [top, setTop] = useState(0);
   const [bottom, setBottom] = useState(0);
-  const origin = start ?? fix;
+  // Later fixes move the marker but not the camera, which the user may have panned.
+  const [firstFix, setFirstFix] = useState(fix);
+  if (fix && !firstFix) setFirstFix(fix);
+  const origin = start ?? firstFix;
   const padding = useMemo(() => ({ top, bottom, left: 0, right: 0 }), [top, bottom]);
   // `padding` is part of the object, so that the map fits again when the panels resize.
   const camera = useMemo(

@@ -32,7 +32,7 @@ export function StepRow({ step, meters, isNext, destinationName }: StepRowProps)
       </Text>
       {meters !== null && (
         <Text variant="label" color={isNext ? 'accent' : 'textSecondary'} isTabular>
-          {`in ${formatMeters(meters)}`}
+          {`${isNext ? 'in' : 'after'} ${formatMeters(meters)}`}
         </Text>
       )}
     </View>

@@ -53,7 +53,7 @@ test.describe('live', () => {
 
     await network.stall('/route');
     await page.getByRole('button', { name: 'Retry' }).click();
-    await expect(page.getByText('Recalculating…')).toBeVisible();
+    await expect(page.getByText('Recalculating')).toBeVisible();
     await capture('recalculating');
   });
 
@@ -74,9 +74,10 @@ test.describe('live', () => {
       .getByRole('button', { name: /^Vehicle:/ })
       .last()
       .click();
+    await capture('vehicle-truck');
     await page.getByLabel('Height, inches').fill('14');
     await page.getByRole('button', { name: 'Save vehicle' }).click();
-    await capture('vehicle-truck');
+    await capture('vehicle-invalid');
     await page.getByRole('tab', { name: 'Car or van' }).click();
     await capture('vehicle-car');
 
