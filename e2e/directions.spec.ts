@@ -10,7 +10,7 @@ import {
   readRemainingMiles,
   STATION_BEHIND_LOW_BRIDGE,
 } from './support/directions';
-import { allowPosition, choosePlace } from './support/finder';
+import { allowPosition, choosePlace, getStationCards } from './support/finder';
 
 function waitForRoute(page: Page): Promise<Response> {
   return page.waitForResponse(
@@ -115,5 +115,6 @@ test('the GPS simulator supplies a position without the browser', async ({ page,
   await page.getByLabel('Simulated address').fill('briarwood');
   await page.getByRole('button', { name: 'Go', exact: true }).click();
 
-  await expect(page.getByTestId('station-card').first()).toContainText('Briarwood');
+  await expect(page.getByText('At Briarwood, IA')).toBeVisible();
+  await expect(getStationCards(page).first()).toBeVisible();
 });

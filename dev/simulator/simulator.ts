@@ -1,7 +1,7 @@
 import { useGuidanceStore } from '@/stores/guidanceStore';
 import type { Coordinate } from '@/types/geo';
 import { METERS_PER_MILE, offsetCoordinate } from '@/utils/geo';
-import { locateOnRoute } from '@/utils/routeProgress';
+import { advanceProgress, locateOnRoute } from '@/utils/routeProgress';
 
 import { useSimulatedPosition } from './simulatedPosition';
 import type { Simulator } from './types';
@@ -59,9 +59,9 @@ export const simulator: Simulator = {
     if (!route) return;
     const { coordinate, headingDegrees } = locateOnRoute(route, progress.traveledMeters);
     const radians = (headingDegrees * Math.PI) / 180;
-    reportPosition(
-      offsetCoordinate(coordinate, meters * Math.cos(radians), -meters * Math.sin(radians)),
-      null,
-    );
+    const moveRight = (distance: number) =>
+      offsetCoordinate(coordinate, distance * Math.cos(radians), -distance * Math.sin(radians));
+    const isRightClear = advanceProgress(route, progress, moveRight(meters)).isOffRoute;
+    reportPosition(moveRight(isRightClear ? meters : -meters), null);
   },
 };

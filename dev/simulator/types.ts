@@ -7,7 +7,7 @@ export interface Simulator {
   drive(milesPerHour: number): void;
   /** Jumps to `meters` before the next maneuver that is at least that far ahead. */
   approachManeuver(meters: number): void;
-  /** Moves `meters` to the right of the route. */
+  /** Moves `meters` to the right of the route, or to the left where the route turns right. */
   leaveRoute(meters: number): void;
   stop(): void;
 }

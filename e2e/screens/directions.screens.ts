@@ -47,7 +47,7 @@ test.describe('live', () => {
 
     await network.restore();
     await network.fail('/route');
-    await page.evaluate(() => window.simulator.leaveRoute(-150));
+    await page.evaluate(() => window.simulator.leaveRoute(150));
     await expect(page.getByText("Couldn't recalculate")).toBeVisible();
     await capture('recalculation-failed');
 
