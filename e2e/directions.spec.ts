@@ -16,6 +16,8 @@ function waitForRoute(page: Page): Promise<Response> {
   return page.waitForResponse(
     (response) =>
       new URL(response.url()).pathname === '/route' && response.request().method() === 'GET',
+    // The wait spans every step that leads to the request, so the test's timeout applies.
+    { timeout: 0 },
   );
 }
 
