@@ -1,5 +1,5 @@
 import { type PropsWithChildren, type ReactNode, useMemo, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MapSurface } from '@/components/map/MapSurface';
@@ -28,6 +28,7 @@ export function OverviewLayout({
 }: OverviewLayoutProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const [top, setTop] = useState(0);
   const [bottom, setBottom] = useState(0);
   // Later fixes move the marker but not the camera, which the user may have panned.
@@ -35,10 +36,15 @@ export function OverviewLayout({
   if (fix && !firstFix) setFirstFix(fix);
   const origin = start ?? firstFix;
   const padding = useMemo(() => ({ top, bottom, left: 0, right: 0 }), [top, bottom]);
-  // `padding` is part of the object, so that the map fits again when the panels resize.
+  // `padding` and `height` are part of the object, so that the map fits again when they change.
   const camera = useMemo(
-    () => ({ kind: 'fit' as const, coordinates: [origin ?? destination, destination], padding }),
-    [origin, destination, padding],
+    () => ({
+      kind: 'fit' as const,
+      coordinates: [origin ?? destination, destination],
+      padding,
+      height,
+    }),
+    [origin, destination, padding, height],
   );
   return (
     <View style={styles.screen}>

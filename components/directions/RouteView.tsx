@@ -51,7 +51,7 @@ export function RouteView({
     SHEET_HANDLE_HEIGHT +
     summaryHeight +
     Math.max(visibleStepCount * STEP_ROW_HEIGHT, insets.bottom);
-  const map = useGuidanceMap(active, fix, destination, `${top},${bottom},${window.width}`);
+  const map = useGuidanceMap(active, fix, destination, `${top},${bottom},${window.height}`);
   const isFollowing = map.cameraMode === 'follow';
   const lookaheadHeight = isFollowing ? (window.height - top - bottom) * LOOKAHEAD_FRACTION : 0;
   const padding = useMemo(

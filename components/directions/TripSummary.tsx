@@ -28,14 +28,24 @@ export function TripSummary({
     <View style={styles.container}>
       <View style={styles.row}>
         <View accessible testID="trip-summary" style={styles.flexible}>
-          <Text variant="largeTitle" color="success" numberOfLines={1} isTabular>
+          <Text
+            variant="largeTitle"
+            color="success"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            isTabular
+          >
             {formatDuration(summary.remainingSeconds)}
           </Text>
           <Text color="textSecondary" isTabular>
             {`${formatMeters(summary.remainingMeters)} · ETA ${arrivalTime}`}
           </Text>
         </View>
-        <Button {...action} style={styles.action} />
+        <Button
+          {...action}
+          size={action.variant === 'danger' ? 'medium' : 'small'}
+          style={styles.action}
+        />
       </View>
       <View style={[styles.row, styles.chips]}>
         <VehicleChip />
@@ -55,5 +65,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.sm },
   chips: { flexWrap: 'wrap' },
   flexible: { flex: 1 },
-  action: { minWidth: 88, maxWidth: '45%' },
+  action: { minWidth: 88, maxWidth: '38%' },
 });
