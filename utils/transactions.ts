@@ -23,6 +23,17 @@ const APPEARANCES = {
   flagged: { label: 'Review', icon: 'flag', tone: 'warning' },
 } satisfies Record<string, Appearance>;
 
+const DECLINE_LABELS: Record<NonNullable<Transaction['declineCode']>, string> = {
+  card_not_activated: 'Not activated',
+  card_disabled: 'Card is off',
+  driver_inactive: 'Driver inactive',
+  station_not_accepting: 'Not accepted',
+  fuel_not_allowed: 'Wrong fuel',
+  per_txn_limit: 'Purchase limit',
+  daily_limit: 'Daily limit',
+  monthly_limit: 'Monthly limit',
+  credit_unavailable: 'Fleet account',
+};
 const LIMIT_DECLINE_CODES = ['per_txn_limit', 'daily_limit', 'monthly_limit'];
 const ROUNDED_GALLON_FORMAT = new Intl.NumberFormat('en-US', { maximumFractionDigits: 1 });
 
@@ -46,6 +57,11 @@ export function formatRoundedGallons(gallons: string): string {
 export function describeFuel({ fuel, gallons }: Transaction): string | null {
   if (!fuel || !gallons) return null;
   return `${formatRoundedGallons(gallons)} gal ${FUEL_LABELS[fuel].toLowerCase()}`;
+}
+
+/** The reason for a decline in two or three words. */
+export function describeDecline({ declineCode }: Transaction): string | null {
+  return declineCode && DECLINE_LABELS[declineCode];
 }
 
 export function isLimitDecline({ declineCode }: Transaction): boolean {

@@ -38,7 +38,7 @@ it('shows posted, pending and declined rows with the totals', async () => {
 
   expect(await screen.findByLabelText(/^Prairie Fuel, \$50.99, Lee Tran/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Prairie Fuel, \$200.00, Pending/)).toBeOnTheScreen();
-  expect(screen.getByLabelText(/^Prairie Fuel, Declined/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Prairie Fuel, Declined, Daily limit/)).toBeOnTheScreen();
   expect(screen.getByTestId('transaction-totals')).toHaveTextContent(/\$8,120.45.*42.*2,301.5/);
 });
 

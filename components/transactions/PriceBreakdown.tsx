@@ -45,9 +45,9 @@ export function PriceBreakdown({
     <>
       <Card style={styles.card}>
         <View style={styles.tiles}>
-          <PriceTile label="Listed per gallon" price={listedPpg} />
+          <PriceTile label="Listed price" price={listedPpg} />
           <PriceTile
-            label="Charged per gallon"
+            label="Charged price"
             price={ppg}
             color={isAboveListed ? 'danger' : 'text'}
           />
@@ -66,7 +66,7 @@ export function PriceBreakdown({
           <DetailRow label="Total" value={formatMoney(transaction.total)} isEmphasized />
           {hasDiscount && (
             <DetailRow
-              label="Discount saved"
+              label="Saved by discount"
               value={formatMoney(transaction.discountTotal)}
               color="success"
             />

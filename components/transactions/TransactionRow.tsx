@@ -8,7 +8,7 @@ import { useFleetTimeZone } from '@/hooks/useCurrentUser';
 import type { Schema } from '@/types/schema';
 import { formatCardName } from '@/utils/cards';
 import { formatDateTime, formatTime } from '@/utils/dates';
-import { describeFuel, formatAmount, getAppearance } from '@/utils/transactions';
+import { describeDecline, describeFuel, formatAmount, getAppearance } from '@/utils/transactions';
 
 interface TransactionRowProps {
   transaction: Schema<'TransactionItem'>;
@@ -32,8 +32,9 @@ export function TransactionRow({
   const time = (showsDate ? formatDateTime : formatTime)(at, timeZone);
   const holder = showsDriver && (driver?.name ?? formatCardName(card.last4));
   const fuel = describeFuel(transaction);
+  const decline = describeDecline(transaction);
   const hasBadge = status !== 'posted' || kind === 'refund' || needsReview;
-  const spokenParts = [stationName, amount, hasBadge && label, holder, time, fuel];
+  const spokenParts = [stationName, amount, hasBadge && label, decline, holder, time, fuel];
   return (
     <ListRow
       title={stationName}
@@ -48,11 +49,10 @@ export function TransactionRow({
               {amount}
             </Text>
           )}
-          {hasBadge ? (
-            <Badge label={label} tone={tone} />
-          ) : (
+          {hasBadge && <Badge label={label} tone={tone} />}
+          {(decline || !hasBadge) && (
             <Text variant="caption" color="textSecondary">
-              {fuel}
+              {decline ?? fuel}
             </Text>
           )}
         </View>
