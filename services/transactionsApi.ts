@@ -20,10 +20,3 @@ export function fetchTransaction(
     signal,
   });
 }
-
-export function searchDrivers(
-  search: string,
-  signal: AbortSignal,
-): Promise<Schema<'FleetUserPage'>> {
-  return sendRequest('get', '/users', { query: { search }, signal });
-}

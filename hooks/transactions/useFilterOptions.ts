@@ -2,7 +2,7 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 
 import { CARD_STATES } from '@/constants/cards';
 import { fetchCards } from '@/services/cardsApi';
-import { searchDrivers } from '@/services/transactionsApi';
+import { listUsers } from '@/services/usersApi';
 import { formatCardName } from '@/utils/cards';
 
 export type FilterSubject = 'cards' | 'drivers';
@@ -25,7 +25,7 @@ async function fetchCardOptions(search: string, signal: AbortSignal): Promise<Fi
 
 /** Managers are included, because they can hold a card too. */
 async function fetchDriverOptions(search: string, signal: AbortSignal): Promise<FilterOptions> {
-  const { items, nextCursor } = await searchDrivers(search, signal);
+  const { items, nextCursor } = await listUsers({ search, cursor: undefined }, signal);
   const options = items.map(({ id, name, email }) => ({
     value: id,
     label: name,
