@@ -10,12 +10,12 @@
 {% block content %}
 {% if purchases %}
 <table>
-  <tr><th>Station</th><th>Status</th><th>Pump display</th><th></th></tr>
+  <tr><th>Latest purchases</th><th></th></tr>
   {% for purchase in purchases[:5] %}
   <tr>
-    <td>{{ purchase.station.name or purchase.station.id }}</td>
-    <td><span class="badge">{{ purchase.state }}</span></td>
     <td>
+      <strong>{{ purchase.station.name or purchase.station.id }}</strong>
+      <span class="badge">{{ purchase.state }}</span><br />
       {% if purchase.state == "declined" %}{{ purchase.decision.reason }}
       {% elif purchase.state == "held" %}Approved up to ${{ purchase.decision.approvedAmount }}
       {% elif purchase.state == "reversed" %}No fuel dispensed
