@@ -31,6 +31,7 @@ WEBHOOK_ROUTES = {
 }
 ACCOUNT_ROUTES = {"GET /me", "POST /auth/logout", "PUT /me/password"}
 DRIVER_ROUTES = {
+    "DELETE /transactions/{transaction_id}/receipt",
     "GET /geocode",
     "GET /me/card",
     "GET /notification-preferences",
@@ -43,6 +44,7 @@ DRIVER_ROUTES = {
     "GET /stations/{station_id}/card-check",
     "GET /transactions",
     "GET /transactions/{transaction_id}",
+    "GET /transactions/{transaction_id}/receipt",
     "PATCH /notification-preferences",
     "POST /cards/{card_id}/activate",
     "POST /me/card/limit-overrides",
@@ -50,6 +52,7 @@ DRIVER_ROUTES = {
     "POST /notifications/{notification_id}/read",
     "POST /stations/{station_id}/location-reports",
     "PUT /me/push-token",
+    "PUT /transactions/{transaction_id}/receipt",
 }
 # Valid input, so that a request with another fleet's id reaches the lookup of that id.
 VALID_INPUT = {
@@ -59,6 +62,10 @@ VALID_INPUT = {
         "json": {"amount": "1.00", "paymentMethodId": str(uuid.uuid4())}
     },
     "PUT /cards/{card_id}/limits": {"json": LIMITS | {"version": 1}},
+    "PUT /transactions/{transaction_id}/receipt": {
+        "data": '--x\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n\r\n--x--',
+        "content_type": "multipart/form-data; boundary=x",
+    },
     "PUT /users/{user_id}": {"json": NEW_USER},
 }
 

@@ -20,6 +20,8 @@ from netgallon.core.database import Base, CreationTime, MoneyColumn, UuidKey, cr
 from netgallon.fleets.models import Fleet
 from netgallon.transactions.models import Transaction
 
+INVOICE_NUMBER_PREFIX = "INV-"
+
 
 class InvoiceKind(StrEnum):
     MONTHLY = "monthly"
@@ -92,7 +94,7 @@ class Invoice(Base):
 
     @property
     def number(self) -> str:
-        return f"INV-{self.serial_number}"
+        return f"{INVOICE_NUMBER_PREFIX}{self.serial_number}"
 
     @property
     def app_path(self) -> str:

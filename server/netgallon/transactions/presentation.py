@@ -20,13 +20,15 @@ def build_transaction_detail(transaction: Transaction, viewer: User) -> Transact
     detail = _build_response(TransactionDetail, transaction, viewer)
     if viewer.role is Role.MANAGER and transaction.flags:
         detail.review = TransactionReview(
-            flags=[
-                TransactionFlag(code=flag, reason=FLAG_REASONS[flag]) for flag in transaction.flags
-            ],
+            flags=describe_flags(transaction),
             reviewed_by=transaction.reviewed_by,
             reviewed_at=transaction.reviewed_at,
         )
     return detail
+
+
+def describe_flags(transaction: Transaction) -> list[TransactionFlag]:
+    return [TransactionFlag(code=flag, reason=FLAG_REASONS[flag]) for flag in transaction.flags]
 
 
 def _build_response[Item: TransactionItem](

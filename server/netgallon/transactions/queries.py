@@ -4,7 +4,7 @@ import uuid
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 
-from sqlalchemy import Select, select
+from sqlalchemy import ColumnElement, Select, select
 from sqlalchemy.orm import joinedload
 
 from netgallon.cards.models import Card
@@ -59,15 +59,20 @@ def build_filter(user: User, fleet: Fleet, query: TransactionFilterQuery) -> Tra
     )
 
 
+def build_conditions(selection: TransactionFilter) -> list[ColumnElement[bool]]:
+    column_values = selection.get_column_values()
+    return [
+        *(getattr(Transaction, name) == value for name, value in column_values.items()),
+        Transaction.at >= selection.starts_at,
+        Transaction.at < selection.ends_at,
+        Transaction.status.in_(LISTED_STATUSES),
+    ]
+
+
 def select_transactions(selection: TransactionFilter) -> Select[Transaction]:
     return (
         select(Transaction)
-        .filter_by(**selection.get_column_values())
-        .where(
-            Transaction.at >= selection.starts_at,
-            Transaction.at < selection.ends_at,
-            Transaction.status.in_(LISTED_STATUSES),
-        )
+        .where(*build_conditions(selection))
         .options(
             joinedload(Transaction.card).load_only(Card.last4),
             joinedload(Transaction.driver).load_only(User.name),

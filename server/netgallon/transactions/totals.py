@@ -4,10 +4,12 @@ A range is split into whole UTC months, days and hours, which are read from the 
 edges that remain, which are read from the transactions.
 """
 
+import uuid
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from decimal import Decimal
+from typing import Any
 
 from sqlalchemy import text
 
@@ -30,26 +32,26 @@ _MAX_BUCKET_DURATIONS = {
 
 # A segment with no level is read from the transactions.
 _SUMS_TEMPLATE = """
-    SELECT period_index, sum(purchase_count)::integer, sum(total), sum(gallons),
+    SELECT {group_column}, sum(purchase_count)::integer, sum(total), sum(gallons),
         sum(discount_total), sum(missed_savings)
     FROM unnest(
         CAST(:period_indexes AS integer[]), CAST(:levels AS text[]),
         CAST(:starts AS timestamptz[]), CAST(:ends AS timestamptz[])
     ) AS segment (period_index, level, starts_at, ends_at),
     LATERAL (
-        SELECT purchase_count, total, gallons, discount_total, missed_savings
+        SELECT driver_id, purchase_count, total, gallons, discount_total, missed_savings
         FROM spending_rollups AS bucket
         WHERE {conditions} AND bucket.level = segment.level
             AND bucket.starts_at >= segment.starts_at AND bucket.starts_at < segment.ends_at
         UNION ALL
-        SELECT (kind = 'purchase')::integer, total, coalesce(gallons, 0), pump_amount - total,
-            missed_savings
+        SELECT driver_id, (kind = 'purchase')::integer, total, coalesce(gallons, 0),
+            pump_amount - total, missed_savings
         FROM transactions
         WHERE {conditions} AND segment.level IS NULL AND status = 'posted'
             AND at >= segment.starts_at AND at < segment.ends_at
         OFFSET 0  -- Keeps the planner from flattening the subquery into a scan of the history.
     ) AS part
-    GROUP BY period_index
+    GROUP BY {group_column}
 """
 
 
@@ -72,6 +74,23 @@ def sum_spending_by_period(
 ) -> list[SpendingSums]:
     """Sum each of `periods`, which replace the time range of `selection`, in one query."""
     levels = CARD_LEVELS if selection.card_id or selection.driver_id else FLEET_LEVELS
+    sums = _query_sums(selection, periods, levels, group_column="period_index")
+    return [sums.get(period_index, SpendingSums()) for period_index in range(len(periods))]
+
+
+def sum_spending_by_driver(
+    fleet_id: uuid.UUID, period: Period
+) -> dict[uuid.UUID | None, SpendingSums]:
+    """The key None holds the purchases on unassigned cards."""
+    return _query_sums(TransactionFilter(fleet_id), [period], CARD_LEVELS, group_column="driver_id")
+
+
+def _query_sums(
+    selection: TransactionFilter,
+    periods: Sequence[Period],
+    levels: Sequence[RollupLevel],
+    group_column: str,
+) -> dict[Any, SpendingSums]:
     segments = [
         (period_index, *segment)
         for period_index, (start, end) in enumerate(periods)
@@ -83,10 +102,9 @@ def sum_spending_by_period(
     }
     column_values = selection.get_column_values()
     conditions = " AND ".join(f"{name} = :{name}" for name in column_values)
-    statement = text(_SUMS_TEMPLATE.format(conditions=conditions))
+    statement = text(_SUMS_TEMPLATE.format(conditions=conditions, group_column=group_column))
     rows = db.session.execute(statement, arrays | column_values)
-    sums = {period_index: SpendingSums(*values) for period_index, *values in rows}
-    return [sums.get(period_index, SpendingSums()) for period_index in range(len(periods))]
+    return {group_key: SpendingSums(*values) for group_key, *values in rows}
 
 
 def _split_range(
