@@ -7,6 +7,7 @@ import { links } from './links';
 import { location } from './location';
 import { map } from './map';
 import { network } from './network';
+import { photoPicker } from './photoPicker';
 import { push } from './push';
 import { secureStorage } from './secureStorage';
 import { speech } from './speech';
@@ -19,6 +20,7 @@ export const nativeAdapters: Adapters = {
   location,
   map,
   network,
+  photoPicker,
   push,
   secureStorage,
   speech,

@@ -10,7 +10,7 @@ export interface DateRangePreset extends DateRange {
   label: string;
 }
 
-function addDays(dateOnly: string, dayCount: number): string {
+export function addDays(dateOnly: string, dayCount: number): string {
   const date = new Date(dateOnly);
   date.setUTCDate(date.getUTCDate() + dayCount);
   return date.toISOString().slice(0, 10);

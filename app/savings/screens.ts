@@ -1,3 +1,10 @@
+import { requireManager } from '@/components/navigation/requireManager';
 import type { ScreenMap } from '@/types/navigation';
 
-export const savingsScreens: ScreenMap = {};
+import { ReviewScreen } from './ReviewScreen';
+import { SavingsScreen } from './SavingsScreen';
+
+export const savingsScreens: ScreenMap = {
+  Review: requireManager(ReviewScreen),
+  Savings: requireManager(SavingsScreen),
+};

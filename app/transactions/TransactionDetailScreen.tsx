@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { ReceiptCard } from '@/components/receipts/ReceiptCard';
 import { PriceBreakdown } from '@/components/transactions/PriceBreakdown';
 import { TransactionFacts } from '@/components/transactions/TransactionFacts';
 import { TransactionNotices } from '@/components/transactions/TransactionNotices';
@@ -19,6 +20,7 @@ export function TransactionDetailScreen({ route }: ScreenProps<'TransactionDetai
             <TransactionNotices transaction={transaction} />
             <PriceBreakdown transaction={transaction} />
             <TransactionFacts transaction={transaction} />
+            <ReceiptCard transaction={transaction} />
           </>
         )}
       </QueryView>

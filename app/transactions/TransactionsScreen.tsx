@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { ExportButton } from '@/components/transactions/ExportButton';
 import { FilterBar } from '@/components/transactions/FilterBar';
 import { TotalsCard } from '@/components/transactions/TotalsCard';
 import { TransactionListItem } from '@/components/transactions/TransactionListItem';
@@ -23,15 +24,18 @@ export function TransactionsScreen({ route }: ScreenProps<'Transactions'>): Reac
       title="Transactions"
       isScrollable={false}
       headerRight={
-        hasFilters && (
-          <Button
-            label="Clear"
-            aria-label="Clear filters"
-            variant="ghost"
-            size="small"
-            onPress={clearFilters}
-          />
-        )
+        <>
+          {hasFilters && (
+            <Button
+              label="Clear"
+              aria-label="Clear filters"
+              variant="ghost"
+              size="small"
+              onPress={clearFilters}
+            />
+          )}
+          {isManager && items.length > 0 && <ExportButton query={query} />}
+        </>
       }
       headerBottom={<FilterBar filters={filters} sample={items[0]} onChange={changeFilters} />}
     >

@@ -50,10 +50,15 @@ interface DateRangeChipProps {
   /** Undefined means all time. */
   value: DateRange | undefined;
   onChange: (range: DateRange | undefined) => void;
+  allowsAllTime?: boolean;
 }
 
 /** A chip that opens a sheet with preset and custom ranges of the fleet's days. */
-export function DateRangeChip({ value, onChange }: DateRangeChipProps): ReactNode {
+export function DateRangeChip({
+  value,
+  onChange,
+  allowsAllTime = true,
+}: DateRangeChipProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const today = toDateOnly(new Date(), useFleetTimeZone());
   const valueLabel = value && formatDateRange(value, today);
@@ -74,12 +79,14 @@ export function DateRangeChip({ value, onChange }: DateRangeChipProps): ReactNod
       />
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title="Dates">
         <View role="radiogroup" style={styles.presets}>
-          <Chip
-            role="radio"
-            label="All time"
-            isSelected={!value}
-            onPress={() => applyRange(undefined)}
-          />
+          {allowsAllTime && (
+            <Chip
+              role="radio"
+              label="All time"
+              isSelected={!value}
+              onPress={() => applyRange(undefined)}
+            />
+          )}
           {listDateRangePresets(today).map(({ label, ...range }) => (
             <Chip
               key={label}

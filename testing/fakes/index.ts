@@ -7,6 +7,7 @@ import { createFakeLinks } from './links';
 import { createFakeLocation } from './location';
 import { createFakeMap } from './map';
 import { createFakeNetwork } from './network';
+import { createFakePhotoPicker } from './photoPicker';
 import { createFakePush } from './push';
 import { createFakeSecureStorage } from './secureStorage';
 import { createFakeSpeech } from './speech';
@@ -20,6 +21,7 @@ export function createFakeAdapters(): Adapters {
     location: createFakeLocation(),
     map: createFakeMap(),
     network: createFakeNetwork(),
+    photoPicker: createFakePhotoPicker(),
     push: createFakePush(),
     secureStorage: createFakeSecureStorage(),
     speech: createFakeSpeech(),

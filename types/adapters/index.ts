@@ -5,6 +5,7 @@ import type { LinksAdapter } from './links';
 import type { LocationAdapter } from './location';
 import type { MapAdapter } from './map';
 import type { NetworkAdapter } from './network';
+import type { PhotoPickerAdapter } from './photoPicker';
 import type { PushAdapter } from './push';
 import type { SecureStorageAdapter } from './secureStorage';
 import type { SpeechAdapter } from './speech';
@@ -18,6 +19,7 @@ export interface Adapters {
   location: LocationAdapter;
   map: MapAdapter;
   network: NetworkAdapter;
+  photoPicker: PhotoPickerAdapter;
   push: PushAdapter;
   secureStorage: SecureStorageAdapter;
   speech: SpeechAdapter;

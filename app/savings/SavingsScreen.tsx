@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+
+import { DateRangeChip } from '@/components/dates/DateRangeChip';
+import { DriverRanking } from '@/components/savings/DriverRanking';
+import { SavingsChart } from '@/components/savings/SavingsChart';
+import { SavingsSummary } from '@/components/savings/SavingsSummary';
+import { ExportButton } from '@/components/transactions/ExportButton';
+import { ChipRow, EmptyState, QueryView, Screen } from '@/components/ui';
+import { useSavingsReport } from '@/hooks/savings/useSavingsReport';
+
+export function SavingsScreen(): ReactNode {
+  const { query, range, setRange } = useSavingsReport();
+  return (
+    <Screen
+      title="Savings"
+      onRefresh={query.refetch}
+      headerRight={<ExportButton query={range} />}
+      headerBottom={
+        <ChipRow>
+          <DateRangeChip value={range} onChange={setRange} allowsAllTime={false} />
+        </ChipRow>
+      }
+    >
+      <QueryView query={query}>
+        {(report) =>
+          report.driverCount === 0 ? (
+            <EmptyState
+              icon="trending-up-outline"
+              title="No purchases on these dates"
+              message="Choose other dates, or come back after your drivers have bought fuel."
+            />
+          ) : (
+            <>
+              <SavingsSummary totals={report.totals} />
+              <SavingsChart key={`${range.startDate}/${range.endDate}`} report={report} />
+              <DriverRanking report={report} />
+            </>
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { accounts, expect, test } from '../support';
+import { buyFuel, createPumpCard } from '../support/purchases';
+import { attachReceiptPhoto } from '../support/receipts';
+
+test('savings report', async ({ page, signIn, network, capture }) => {
+  await signIn(accounts.manager, 'savings');
+  await expect(page.getByText('Discounts earned')).toBeVisible();
+  await capture('report-filled');
+
+  await page
+    .getByRole('button', { name: /missed/ })
+    .last()
+    .scrollIntoViewIfNeeded();
+  await capture('report-drivers');
+
+  await network.stall('/savings');
+  await page.reload();
+  await expect(page.getByText('Last 30 days')).toBeVisible();
+  await capture('report-loading');
+
+  await network.fail('/savings');
+  await page.reload();
+  await expect(page.getByRole('button', { name: /Try again|Retry/ })).toBeVisible();
+  await capture('report-error');
+});
+
+test('review queue', async ({ page, signIn, network, capture }) => {
+  await signIn(accounts.manager, 'review');
+  await expect(page.getByText('Mark reviewed').first()).toBeVisible();
+  await capture('review-filled');
+
+  await page.getByRole('button', { name: 'Disable card' }).first().click();
+  await capture('review-confirm');
+
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await network.setOffline(true);
+  await capture('review-offline');
+});
+
+test('empty report and queue', async ({ page, signIn, stack, capture }) => {
+  await signIn(accounts.emptyFleetManager, 'savings');
+  await expect(page.getByText('No purchases on these dates')).toBeVisible();
+  await capture('report-empty');
+
+  await page.goto(`${stack.previewUrl}/review`);
+  await expect(page.getByText('Nothing to review')).toBeVisible();
+  await capture('review-empty');
+});
+
+test('receipt', async ({
+  page,
+  signIn,
+  createFleet,
+  createApiClient,
+  devApi,
+  gateway,
+  capture,
+}) => {
+  const fleet = await createFleet();
+  const card = await createPumpCard(devApi, { fleetId: fleet.id, driverId: fleet.driver.id });
+  await buyFuel(gateway, { cardToken: card.cardToken });
+  const api = await createApiClient(fleet.driver);
+  const [purchase] = (await (await api.get('/transactions')).json()).items;
+  await signIn(fleet.driver, `transactions/${purchase.id}`);
+  await page.getByRole('button', { name: 'Choose photo' }).scrollIntoViewIfNeeded();
+  await capture('receipt-empty');
+
+  await attachReceiptPhoto(page);
+  await page.getByRole('button', { name: 'Remove photo' }).scrollIntoViewIfNeeded();
+  await capture('receipt-filled');
+});
