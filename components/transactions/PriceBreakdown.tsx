@@ -46,11 +46,7 @@ export function PriceBreakdown({
       <Card style={styles.card}>
         <View style={styles.tiles}>
           <PriceTile label="Listed price" price={listedPpg} />
-          <PriceTile
-            label="Charged price"
-            price={ppg}
-            color={isAboveListed ? 'danger' : 'text'}
-          />
+          <PriceTile label="Charged price" price={ppg} color={isAboveListed ? 'danger' : 'text'} />
         </View>
         <View>
           <DetailRow

@@ -13,6 +13,8 @@ from netgallon.stations.models import Station
 from netgallon_dev.seed.context import SeedContext
 
 HISTORY_DURATION = timedelta(days=365)
+# Drivers fuel three times as often today as a year ago, which also keeps the replay short.
+YEARLY_GROWTH = 2
 SATURDAY = 5
 FAVORITE_STATION_COUNT = 4
 MILES_PER_GALLON = {Fuel.DIESEL: 7, Fuel.REGULAR: 16}
@@ -60,7 +62,8 @@ def _plan_routine(
     odometer = random.randint(30_000, 240_000)
     day = get_local_date(max(card.activated_at, context.now - HISTORY_DURATION), time_zone)
     while True:
-        day += timedelta(days=random.randint(2, 7))
+        age_fraction = (context.now.date() - day) / HISTORY_DURATION
+        day += timedelta(days=round(random.uniform(2, 7) * (1 + YEARLY_GROWTH * age_fraction)))
         if day.weekday() >= SATURDAY and random.random() < 0.5:
             day += timedelta(days=2)
         at = get_day_start(day, time_zone) + timedelta(minutes=random.randint(5 * 60, 20 * 60))
