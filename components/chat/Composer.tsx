@@ -47,6 +47,7 @@ export function Composer({ chat }: { chat: Chat }): ReactNode {
       <View style={styles.pill}>
         <TextInput
           multiline
+          numberOfLines={draft ? undefined : 1}
           aria-label="Message"
           aria-disabled={!isEditable}
           editable={isEditable}

@@ -29,7 +29,7 @@ export function ThreadStatus({ thread, isAgentTyping }: ThreadStatusProps): Reac
   }
   return (
     <Text variant="caption" color="textSecondary" align="center">
-      Need more help? Send a message to start a new chat.
+      Send a message to start a new chat.
     </Text>
   );
 }

@@ -20,7 +20,7 @@ REPORTS = {
         lat=41.0062, lng=-90.0041, note="The pumps are across the highway, past the overpass."
     ),
     "Jo Whitfield": LocationReportInput(lat=41.0059, lng=-90.0044),
-    "Sam Okafor": LocationReportInput(note="The pin is in a corn field."),
+    "Kit Delgado": LocationReportInput(note="The pin is in a corn field."),
 }
 
 blueprint = Blueprint("chat", __name__)
