@@ -237,23 +237,23 @@ describe('position', () => {
   });
 
   it('asks for a start address after 10 s without a fix', async () => {
-    jest.useFakeTimers();
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
     await renderFinder(createFakeLocation());
 
-    await act(() => jest.advanceTimersByTimeAsync(9_900));
+    act(() => jest.advanceTimersByTime(9_900));
     expect(screen.queryByText('Where are you starting?')).toBeNull();
-    await act(() => jest.advanceTimersByTimeAsync(100));
+    act(() => jest.advanceTimersByTime(100));
     expect(screen.getByText('Where are you starting?')).toBeOnTheScreen();
   });
 
   it('keeps a typed start when a fix arrives at 12 s', async () => {
-    jest.useFakeTimers();
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
     const start = buildPlace('Corvin');
     const { location } = await renderFinder(createFakeLocation());
-    await act(() => jest.advanceTimersByTimeAsync(11_000));
+    act(() => jest.advanceTimersByTime(11_000));
     act(() => setStart(start));
 
-    await act(() => jest.advanceTimersByTimeAsync(1_000));
+    act(() => jest.advanceTimersByTime(1_000));
     await act(async () => location.emitFix(POSITION));
 
     expect(screen.getByText('Corvin')).toBeOnTheScreen();
