@@ -16,7 +16,12 @@ export const MAP_COLORS = {
   searchAreaFill: 'rgba(96, 165, 250, 0.05)',
   searchAreaStroke: 'rgba(96, 165, 250, 0.25)',
   destination: '#DC2626',
-  toolbarScrim: ['rgba(11, 17, 32, 0.95)', 'rgba(11, 17, 32, 0.8)', 'rgba(11, 17, 32, 0)'],
+  toolbarScrim: [
+    'rgba(11, 17, 32, 0.95)',
+    'rgba(11, 17, 32, 0.9)',
+    'rgba(11, 17, 32, 0.8)',
+    'rgba(11, 17, 32, 0)',
+  ],
   panel: 'rgba(30, 41, 59, 0.95)',
   panelBorder: 'rgba(255, 255, 255, 0.12)',
   text: '#FFFFFF',

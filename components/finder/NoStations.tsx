@@ -15,7 +15,7 @@ export function NoStations({ criteria }: { criteria: SearchCriteria }): ReactNod
     ? undefined
     : WIDER_RADII_MILES.find((miles) => miles > radiusMiles);
   const hasAmenityFilter = amenities.length > 0;
-  const hint = widerMiles ? 'Try a wider search.' : 'Try another start or destination.';
+  const hint = widerMiles ? '' : ' Try another start or destination.';
   return (
     <Card style={styles.card}>
       <Text role="heading" variant="heading" align="center">
@@ -24,7 +24,7 @@ export function NoStations({ criteria }: { criteria: SearchCriteria }): ReactNod
       <Text color="textSecondary" align="center" style={styles.message}>
         {hasAmenityFilter
           ? 'None here has every amenity you picked.'
-          : `None here accepts your card. ${hint}`}
+          : `None here accepts your card.${hint}`}
       </Text>
       {widerMiles && (
         <Button
@@ -44,6 +44,6 @@ export function NoStations({ criteria }: { criteria: SearchCriteria }): ReactNod
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm, padding: SPACING.xl },
+  card: { gap: SPACING.sm, marginTop: SPACING.xs },
   message: { marginBottom: SPACING.xs },
 });

@@ -55,31 +55,38 @@ export function ResultsControls({ criteria, page }: ResultsControlsProps): React
           />
         </View>
       )}
-      <View style={styles.row}>
-        <View accessible aria-live="polite" style={styles.summary}>
-          {page && (
-            <>
-              <Text variant="rowTitle">{formatCount(page.totalCount, 'station')}</Text>
-              <Text variant="caption" color="textSecondary">
-                {describeArea(page)}
-              </Text>
-            </>
+      {page?.totalCount !== 0 && (
+        <View style={styles.row}>
+          <View accessible aria-live="polite" style={styles.summary}>
+            {page && (
+              <>
+                <Text variant="rowTitle">{formatCount(page.totalCount, 'station')}</Text>
+                <Text variant="caption" color="textSecondary">
+                  {describeArea(page)}
+                </Text>
+              </>
+            )}
+          </View>
+          {isAlongRoute ? (
+            <VehicleChip />
+          ) : (
+            <View role="radiogroup" aria-label="Sort by" style={styles.sort}>
+              <Chip
+                role="radio"
+                label="Net price"
+                isSelected={!fillUp}
+                onPress={() => updateFinderPreferences({ sort: 'netPrice' })}
+              />
+              <Chip
+                role="radio"
+                label="Total cost"
+                isSelected={!!fillUp}
+                onPress={sortByTotalCost}
+              />
+            </View>
           )}
         </View>
-        {isAlongRoute ? (
-          <VehicleChip />
-        ) : (
-          <View role="radiogroup" aria-label="Sort by" style={styles.sort}>
-            <Chip
-              role="radio"
-              label="Net price"
-              isSelected={!fillUp}
-              onPress={() => updateFinderPreferences({ sort: 'netPrice' })}
-            />
-            <Chip role="radio" label="Total cost" isSelected={!!fillUp} onPress={sortByTotalCost} />
-          </View>
-        )}
-      </View>
+      )}
       {fillUp && (
         <ChipRow>
           <Chip

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { Banner, EmptyState, QueryView, Text } from '@/components/ui';
+import { Banner, QueryView, Text } from '@/components/ui';
 import { FUEL_LABELS } from '@/constants/fuels';
 import type { StationSearchState } from '@/hooks/finder/useStationSearch';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { ApiError, getErrorMessage } from '@/services/apiError';
-import { setIsAlongRoute } from '@/stores/tripStore';
 import type { SearchCriteria } from '@/types/finder';
 import { formatDateTime } from '@/utils/dates';
 import { hasOnlyDirectDistances } from '@/utils/stations';
@@ -27,15 +26,18 @@ export function ResultsStatus({ search, criteria }: ResultsStatusProps): ReactNo
   const { query, results, isEarlierSearch, updatedAt } = search;
   const error = query.isFetchNextPageError ? null : query.error;
 
-  if (criteria.isAlongRoute && !results && error instanceof ApiError && error.status === 422) {
-    return (
-      <EmptyState
-        icon="trail-sign-outline"
-        tone="warning"
-        title="No route to search along"
+  // A banner, because a full error state would put its button under the tab bar.
+  if (!results && error && isOnline && !query.isFetching) {
+    const hasNoRoute = criteria.isAlongRoute && error instanceof ApiError && error.status === 422;
+    return hasNoRoute ? (
+      <Banner tone="warning" title="No route to search along" message={getErrorMessage(error)} />
+    ) : (
+      <Banner
+        tone="danger"
+        title="Stations didn't load"
         message={getErrorMessage(error)}
-        actionLabel="Search near destination"
-        onAction={() => setIsAlongRoute(false)}
+        actionLabel="Try again"
+        onAction={() => void query.refetch()}
       />
     );
   }

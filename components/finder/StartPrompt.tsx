@@ -42,7 +42,7 @@ export function StartPrompt(): ReactNode {
           Where are you starting?
         </Text>
         <Text color="textSecondary" align="center" style={styles.message}>
-          {cause} Enter a start address to see the cheapest fuel around it.
+          {cause} Enter a start address to find the cheapest fuel nearby.
         </Text>
         <Button
           label="Enter a start address"

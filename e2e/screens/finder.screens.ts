@@ -79,6 +79,7 @@ test.describe('with a position', () => {
     await capture('destination');
     await page.getByRole('tab', { name: 'Along the route' }).click();
     await expect(getStationCards(page).first()).toContainText('ahead');
+    await waitForMap(page);
     await capture('along-route');
   });
 

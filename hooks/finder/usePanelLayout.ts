@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SPACING } from '@/constants/theme';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
 import type { MapPadding } from '@/types/adapters/map';
 
@@ -13,6 +14,8 @@ const TOOLBAR_HEIGHT = 112;
 const MAP_BUTTON_INSET = 40;
 /** The part of the screen between the toolbar and the tab bar that the split panel takes. */
 const SPLIT_FRACTION = 0.58;
+/** The header, the controls and one station. */
+const MIN_SPLIT_HEIGHT = 250;
 
 interface PanelLayout {
   snapPoints: number[];
@@ -27,14 +30,15 @@ export function usePanelLayout(panelIndex: number): PanelLayout {
   const clearance = useBottomClearance();
   const snapPoints = useMemo(() => {
     const availableHeight = height - top - clearance;
-    const heights = [PANEL_HEADER_HEIGHT, availableHeight * SPLIT_FRACTION, availableHeight];
+    const splitHeight = Math.max(availableHeight * SPLIT_FRACTION, MIN_SPLIT_HEIGHT);
+    const heights = [PANEL_HEADER_HEIGHT, splitHeight, availableHeight];
     return heights.map((panelHeight) => Math.round(panelHeight + clearance));
   }, [height, top, clearance]);
 
   // The expanded panel hides the map, which keeps its split layout.
   const bottom = snapPoints[Math.min(panelIndex, PANEL_INDEXES.split)] ?? 0;
   const mapPadding = useMemo(
-    () => ({ top, right: MAP_BUTTON_INSET, bottom, left: 0 }),
+    () => ({ top, right: MAP_BUTTON_INSET, bottom, left: SPACING.md }),
     [top, bottom],
   );
   const hiddenHeight = height - top - (snapPoints[panelIndex] ?? 0) + clearance;

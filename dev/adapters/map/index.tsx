@@ -80,7 +80,8 @@ function PreviewMapView({
   );
 
   useEffect(() => {
-    libreMap?.setPadding({ top, right, bottom, left });
+    // The padding changes with the window, before MapLibre has observed the new size.
+    libreMap?.resize().setPadding({ top, right, bottom, left });
   }, [libreMap, top, right, bottom, left]);
 
   useEffect(() => {
