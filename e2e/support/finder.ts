@@ -27,6 +27,8 @@ export async function readStationCards(page: Page): Promise<string[]> {
 /** Scrolls the list until the station's card is mounted, and opens its detail. */
 export async function openStation(page: Page, name: string): Promise<Locator> {
   const card = getStationCards(page).filter({ hasText: name }).first();
+  await page.getByRole('button', { name: 'Show list' }).click();
+  await expect(getStationCards(page).nth(3)).toBeInViewport({ ratio: 1 });
   await getStationCards(page).first().hover();
   await expect(async () => {
     if ((await card.count()) === 0) await page.mouse.wheel(0, 400);
