@@ -1,6 +1,6 @@
-import { SAMPLE_ROUTE } from '@/testing/routes';
+import { buildRouteResponse, locatePoint, SAMPLE_ROUTE } from '@/testing/routes';
 
-import { selectAnnouncement } from './announcements';
+import { formatInstruction, selectAnnouncement } from './announcements';
 import { measureRoute, summarizeProgress } from './routeProgress';
 
 it('announces the departure, each turn ahead and at the turn, and the arrival', () => {
@@ -26,5 +26,19 @@ it('announces the departure, each turn ahead and at the turn, and the arrival', 
     'In a half mile, You will arrive at your destination.',
     'You will arrive at your destination.',
     'You have arrived.',
+  ]);
+});
+
+it('shortens a written instruction to its maneuver, and names the destination', () => {
+  const instruction = 'Bear right onto St. Johnsbury Road/US 2. Continue on US 2';
+  const { steps } = measureRoute(
+    buildRouteResponse(locatePoint(0), [
+      { maneuver: 'slight_right', instruction, end: locatePoint(500) },
+    ]),
+  );
+
+  expect(steps.map((step) => formatInstruction(step, 'Old Mill Fuel'))).toEqual([
+    'Bear right onto St. Johnsbury Road/US 2',
+    'Arrive at Old Mill Fuel',
   ]);
 });

@@ -14,8 +14,10 @@ export interface Announcement {
   text: string;
 }
 
+/** Omits a trailing ". Continue on VT 100", which is too much to read while driving. */
 export function formatInstruction(step: MeasuredStep, destinationName: string): string {
-  return step.maneuver === 'arrive' ? `Arrive at ${destinationName}` : step.instruction;
+  if (step.maneuver === 'arrive') return `Arrive at ${destinationName}`;
+  return step.instruction.replace(/\. Continue on .*/, '');
 }
 
 /** Returns what the voice says at this point of the route. Faster roads get earlier warnings. */

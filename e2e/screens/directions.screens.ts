@@ -29,6 +29,7 @@ test.describe('live', () => {
 
     await page.evaluate(() => window.simulator.drive(3000));
     await expect(page.getByText('You’ve arrived')).toBeVisible({ timeout: 120_000 });
+    await page.evaluate(() => window.simulator.stop());
     await waitForMap(page);
     await capture('arrived');
   });
