@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildRouteResponse, type Leg, locatePoint, SAMPLE_ROUTE } from '@/testing/routes';
 import type { Coordinate } from '@/types/geo';
