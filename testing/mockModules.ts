@@ -7,6 +7,8 @@ jest.mock(
 );
 // The compiled build imports a development menu module that Jest lacks.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
+// The test renderer has no native views, and a sheet warns when its scroll view has no handle.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 // The default build sends requests through jest-expo's fetch stub.
 jest.mock('axios', () => jest.requireActual('axios/dist/node/axios.cjs'));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
