@@ -11,7 +11,7 @@ export const PANEL_HEADER_HEIGHT = 72;
 
 const TOOLBAR_HEIGHT = 112;
 /** Keeps fitted pins clear of the map's buttons. */
-const MAP_BUTTON_INSET = 40;
+const MAP_BUTTON_INSET = 68;
 /** The part of the screen between the toolbar and the tab bar that the split panel takes. */
 const SPLIT_FRACTION = 0.58;
 /** The header, the controls and one station. */
