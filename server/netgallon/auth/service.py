@@ -81,7 +81,7 @@ def find_user_by_email(email: str) -> User | None:
 def _join_fleet(user: User, fleet_id: uuid.UUID) -> None:
     db.session.refresh(user, with_for_update=True)
     invitation = db.session.get(FleetInvitation, (fleet_id, user.id))
-    if invitation is None:
+    if invitation is None or user.fleet_id is not None:
         raise links.create_expired_link_error(LinkKind.INVITE)
     user.fleet_id, user.name, user.role = fleet_id, invitation.name, invitation.role
     db.session.execute(delete(FleetInvitation).where(FleetInvitation.user_id == user.id))

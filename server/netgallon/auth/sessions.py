@@ -4,7 +4,6 @@ import uuid
 from datetime import timedelta
 
 import jwt
-from blinker import Signal
 from sqlalchemy import ColumnElement, bindparam, delete, select
 from sqlalchemy.orm import joinedload
 
@@ -18,9 +17,6 @@ from netgallon.users.models import User
 SESSION_LIFETIME = timedelta(days=30)
 PASSWORD_RESET_PERIOD = timedelta(hours=1)
 TOKEN_ALGORITHM = "HS256"
-
-# Sent with `session_ids` inside the transaction that revokes sessions or changes their role.
-session_access_changed = Signal()
 
 _SELECT_SESSION = (
     select(UserSession)
@@ -62,22 +58,11 @@ def authenticate_token(token: str) -> UserSession:
 
 def revoke_sessions(*conditions: ColumnElement[bool]) -> None:
     """Delete the sessions that match `conditions`, in the caller's transaction."""
-    statement = delete(UserSession).where(*conditions).returning(UserSession.id)
-    _announce_access_change(list(db.session.scalars(statement)))
-
-
-def announce_role_change(user: User) -> None:
-    statement = select(UserSession.id).where(UserSession.user_id == user.id)
-    _announce_access_change(list(db.session.scalars(statement)))
+    db.session.execute(delete(UserSession).where(*conditions))
 
 
 def _load_signing_key() -> jwt.Key:
     return jwt.Key.from_secret(get_settings().secret_key.get_secret_value(), TOKEN_ALGORITHM)
-
-
-def _announce_access_change(session_ids: list[uuid.UUID]) -> None:
-    if session_ids:
-        session_access_changed.send(session_ids=session_ids)
 
 
 def _create_session_error(message: str) -> UnauthenticatedError:

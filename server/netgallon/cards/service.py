@@ -136,6 +136,9 @@ def assign_driver_card(manager: User, user: User, card_id: uuid.UUID | None) -> 
         return
     new_card = _get_assignable_card(manager, card_id) if card_id else None
     if old_card:
+        # The driver may still carry the card, which an unassigned state would let buy again.
+        if not user.active and old_card.can_purchase:
+            _disable_and_notify(old_card, manager, "Its driver was deactivated")
         _change_driver(old_card, manager, None)
         # The unique index on a driver's current card is checked after each statement.
         db.session.flush()

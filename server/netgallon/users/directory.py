@@ -5,7 +5,8 @@ from collections.abc import Sequence
 
 from sqlalchemy import Select, or_, select, union_all
 
-from netgallon.cards.models import CURRENT_STATUSES, Card
+from netgallon.cards.models import Card
+from netgallon.cards.queries import find_current_cards
 from netgallon.core.database import db
 from netgallon.core.errors import NotFoundError
 from netgallon.core.paging import fetch_page
@@ -48,11 +49,7 @@ def describe_user(fleet_id: uuid.UUID, user: User) -> FleetUser:
 
 
 def describe_users(fleet_id: uuid.UUID, users: Sequence[User]) -> list[FleetUser]:
-    user_ids = [user.id for user in users]
-    cards = db.session.scalars(
-        select(Card).where(Card.driver_id.in_(user_ids), Card.status.in_(CURRENT_STATUSES))
-    )
-    card_by_user_id = {card.driver_id: card for card in cards}
+    card_by_user_id = find_current_cards([user.id for user in users])
     invitations = db.session.scalars(select(FleetInvitation).filter_by(fleet_id=fleet_id))
     invitation_by_user_id = {invitation.user_id: invitation for invitation in invitations}
     return [

@@ -2,12 +2,12 @@
 
 import uuid
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 
 from netgallon.auth.access import Access, check_user_access
 from netgallon.auth.links import create_invite_link, revoke_links
 from netgallon.auth.models import SignInLink, UserSession
-from netgallon.auth.sessions import announce_role_change, revoke_sessions
+from netgallon.auth.sessions import revoke_sessions
 from netgallon.cards.service import assign_driver_card
 from netgallon.core.database import db
 from netgallon.core.errors import ConflictError, ForbiddenError, InvalidFieldError
@@ -69,8 +69,6 @@ def _apply_details(fleet: Fleet, manager: User, user: User, details: UserInput) 
 
 def _update_member(fleet: Fleet, manager: User, user: User, details: UserInput) -> None:
     _check_manager_remains(user, details)
-    if details.role is not user.role:
-        announce_role_change(user)
     user.name, user.role, user.active = details.name, details.role, details.active
     if details.email != user.email:
         _change_email(fleet, manager, user, details.email)
@@ -103,11 +101,12 @@ def _update_invitation(invitation: FleetInvitation, details: UserInput) -> Fleet
 def _check_manager_remains(user: User, details: UserInput) -> None:
     if details.role is Role.MANAGER and details.active:
         return
-    other_manager = exists().where(
-        User.fleet_id == user.fleet_id, User.role == Role.MANAGER, User.active, User.id != user.id
+    managers = db.session.scalars(
+        select(User).filter_by(fleet_id=user.fleet_id, role=Role.MANAGER, active=True)
     )
-    if not db.session.scalar(select(other_manager)):
-        reason = "Your fleet needs an active manager. Make someone else a manager first."
+    # An invite may have gone to a wrong address, so an invited manager does not count.
+    if not any(other.id != user.id and has_accepted_invite(other) for other in managers.all()):
+        reason = "Your fleet needs an active manager. Another manager has to join first."
         raise ConflictError(
             f"user_id={user.id} is the last active manager",
             code="last_manager",

@@ -123,6 +123,16 @@ def test_second_fleets_invite_cannot_move_a_joined_account(
     assert accept_invite(other_token).status_code == 410
 
 
+def test_invite_that_overlapped_a_join_cannot_move_the_account(
+    manager_client, fleetless_user, fetch_invite_token
+):
+    add_user(manager_client, email=fleetless_user.email)
+    token = fetch_invite_token()
+    fleetless_user.fleet = create_fleet()
+
+    assert accept_invite(token).status_code == 410
+
+
 def test_deactivating_an_invited_account_withdraws_only_the_invite(
     manager_client, fleetless_user, fetch_invite_token
 ):

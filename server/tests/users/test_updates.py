@@ -26,7 +26,15 @@ def test_card_is_unassigned(fleet, driver, manager_client):
 
     update_user(manager_client, driver, cardId=None)
 
-    assert card.driver_id is None
+    assert (card.driver_id, card.status) == (None, "active")
+
+
+def test_card_taken_from_a_deactivated_driver_is_disabled(fleet, driver, manager_client):
+    card = create_card(fleet, driver)
+
+    update_user(manager_client, driver, active=False, cardId=None)
+
+    assert (card.driver_id, card.status) == (None, "disabled")
 
 
 def test_deactivated_users_next_request_is_refused(driver, driver_client, manager_client):
@@ -56,6 +64,12 @@ def test_last_active_manager_is_kept(fleet, manager, manager_client, change):
     create_user(fleet, Role.MANAGER, active=False)
 
     assert update_user(manager_client, manager, **change).json["code"] == "last_manager"
+
+
+def test_invited_manager_does_not_count_as_a_remaining_manager(manager, manager_client):
+    add_user(manager_client, role="manager")
+
+    assert update_user(manager_client, manager, active=False).json.get("code") == "last_manager"
 
 
 def test_manager_deactivates_themselves_when_another_remains(fleet, manager, manager_client):
