@@ -105,10 +105,13 @@ def _find_period_start(fleet: Fleet) -> date | None:
     )
     if latest_invoice is None:
         return month_start
-    if latest_invoice.kind is InvoiceKind.ON_DEMAND:
-        # It covers only part of its last day.
-        return max(month_start, latest_invoice.period_end)
-    return max(month_start, latest_invoice.period_end + ONE_DAY)
+    # An on-demand invoice covers only part of its last day. After a change of time zone, that day
+    # can lie in a month that already has its monthly invoice.
+    billed_month_end = db.session.scalar(
+        select(func.max(Invoice.period_end)).filter_by(fleet_id=fleet.id, kind=InvoiceKind.MONTHLY)
+    )
+    next_month_start = billed_month_end + ONE_DAY if billed_month_end else month_start
+    return max(month_start, latest_invoice.period_end, next_month_start)
 
 
 def _is_unbilled(fleet: Fleet) -> ColumnElement[bool]:

@@ -9,6 +9,7 @@ from netgallon.billing.models import Invoice, Reminder
 from netgallon.billing.notices import send_reminder
 from netgallon.core.clock import get_utc_now
 from netgallon.core.database import db
+from netgallon.core.jobs import isolate_fleet_failure
 from netgallon.fleets.ledger import lock_fleet
 
 DUE_SOON_DAYS = 3
@@ -25,13 +26,18 @@ def send_due_reminders() -> None:
         )
     )
     for invoice in candidates.all():
-        lock_fleet(invoice.fleet_id)
-        db.session.refresh(invoice)
-        reminder = _choose_reminder(invoice)
-        if reminder is not None and reminder is not invoice.last_reminder:
-            invoice.last_reminder = reminder
-            send_reminder(invoice, reminder)
-        db.session.commit()
+        with isolate_fleet_failure(invoice.fleet_id):
+            _send_due_reminder(invoice)
+
+
+def _send_due_reminder(invoice: Invoice) -> None:
+    lock_fleet(invoice.fleet_id)
+    db.session.refresh(invoice)
+    reminder = _choose_reminder(invoice)
+    if reminder is not None and reminder is not invoice.last_reminder:
+        invoice.last_reminder = reminder
+        send_reminder(invoice, reminder)
+    db.session.commit()
 
 
 def _choose_reminder(invoice: Invoice) -> Reminder | None:

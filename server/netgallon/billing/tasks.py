@@ -1,27 +1,20 @@
 """Scheduled billing jobs. Each works from stored state, so it catches up after downtime."""
 
-import logging
 from datetime import timedelta
 
 from sqlalchemy import select
 
 from netgallon.billing import generation, payments, reminders
 from netgallon.core.database import db
-from netgallon.core.jobs import run_periodically
+from netgallon.core.jobs import isolate_fleet_failure, run_periodically
 from netgallon.fleets.models import Fleet
-
-logger = logging.getLogger(__name__)
 
 
 @run_periodically(timedelta(minutes=15))
 def generate_monthly_invoices() -> None:
     for fleet_id in db.session.scalars(select(Fleet.id)).all():
-        try:
+        with isolate_fleet_failure(fleet_id):
             generation.issue_monthly_invoices(db.session.get_one(Fleet, fleet_id))
-        except Exception:
-            # One fleet's failure must not leave the fleets after it unbilled.
-            db.session.rollback()
-            logger.exception("Invoice generation failed for fleet_id=%s", fleet_id)
 
 
 @run_periodically(timedelta(minutes=15))

@@ -1,6 +1,9 @@
 """The Celery application. Requests never publish to it: they write to the outbox instead."""
 
-from collections.abc import Callable
+import logging
+import uuid
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
 from datetime import timedelta
 from typing import Any
 
@@ -8,6 +11,9 @@ from celery import Celery, Task
 from flask import Flask
 
 from netgallon.config import Settings
+from netgallon.core.database import db
+
+logger = logging.getLogger(__name__)
 
 _periodic_jobs: dict[str, tuple[Callable[[], object], timedelta]] = {}
 
@@ -20,6 +26,16 @@ def run_periodically[Job: Callable[[], object]](interval: timedelta) -> Callable
         return job
 
     return register_job
+
+
+@contextmanager
+def isolate_fleet_failure(fleet_id: uuid.UUID) -> Iterator[None]:
+    """Roll back and log an exception, so that a job continues with the next fleet."""
+    try:
+        yield
+    except Exception:
+        db.session.rollback()
+        logger.exception("A scheduled job failed for fleet_id=%s", fleet_id)
 
 
 def create_celery(app: Flask, settings: Settings) -> Celery:

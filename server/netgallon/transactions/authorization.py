@@ -9,6 +9,7 @@ from netgallon.cards.override_usage import release_override, use_override
 from netgallon.core.clock import get_utc_now
 from netgallon.core.database import db
 from netgallon.core.errors import NotFoundError
+from netgallon.core.jobs import isolate_fleet_failure
 from netgallon.fleets.ledger import lock_fleet
 from netgallon.imports.station_ids import find_station_by_external_id
 from netgallon.notifications.models import NotificationEvent
@@ -71,13 +72,14 @@ def expire_holds() -> None:
     is_expired = IS_PENDING & (Transaction.at <= get_utc_now() - HOLD_DURATION)
     fleet_ids = db.session.scalars(select(Transaction.fleet_id).where(is_expired).distinct()).all()
     for fleet_id in fleet_ids:
-        lock_fleet(fleet_id)
-        holds = db.session.scalars(
-            select(Transaction).where(Transaction.fleet_id == fleet_id, is_expired)
-        )
-        for hold in holds.all():
-            _release_hold(hold, TransactionStatus.EXPIRED)
-        db.session.commit()
+        with isolate_fleet_failure(fleet_id):
+            lock_fleet(fleet_id)
+            holds = db.session.scalars(
+                select(Transaction).where(Transaction.fleet_id == fleet_id, is_expired)
+            )
+            for hold in holds.all():
+                _release_hold(hold, TransactionStatus.EXPIRED)
+            db.session.commit()
 
 
 def _record_hold(purchase: Transaction, requested_amount: Decimal, allowance: Allowance) -> None:

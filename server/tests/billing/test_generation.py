@@ -5,6 +5,7 @@ from functools import partial
 import time_machine
 from sqlalchemy import select
 
+from netgallon.billing.generation import issue_invoice_now
 from netgallon.billing.models import Invoice
 from netgallon.billing.tasks import generate_monthly_invoices
 from netgallon.core.database import db
@@ -207,3 +208,15 @@ def test_monthly_invoice_covers_the_rest_of_the_day_of_invoice_now(manager, card
         (1, 31, 10),
         (31, 31, 30),
     ]
+
+
+def test_generation_continues_after_a_zone_change_returns_to_a_billed_month(card, fleet):
+    create_purchase(card, "10.00", at=parse_time("2026-03-10T12:00"))
+    generate_at("2026-04-01T05:00")
+    fleet.time_zone = "America/Los_Angeles"
+    with time_machine.travel(parse_time("2026-04-01T05:30"), tick=False):
+        create_purchase(card, "20.00")
+        issue_invoice_now(fleet)
+        create_purchase(card, "30.00")
+
+    assert [invoice.amount for invoice in generate_at("2026-05-01T12:00")] == [10, 20, 30]

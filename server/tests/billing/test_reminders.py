@@ -6,6 +6,7 @@ import time_machine
 from netgallon.billing.tasks import send_due_reminders
 from tests.billing.factories import create_invoice
 from tests.billing.support import list_notifications
+from tests.support.factories import create_card, create_fleet, save_row
 
 
 @pytest.fixture
@@ -43,3 +44,13 @@ def test_covered_invoice_gets_no_reminder(invoice, column):
     setattr(invoice, column, invoice.amount)
 
     assert send_reminders_at("2026-03-30T12:00Z", "2026-04-02T12:00Z") == []
+
+
+def test_one_fleets_failure_does_not_stop_the_other_reminders(card, manager):
+    broken_fleet = create_fleet()
+    create_invoice(create_card(broken_fleet), due_date=date(2026, 3, 30))
+    create_invoice(card, due_date=date(2026, 3, 31))
+    broken_fleet.time_zone = "Invalid/Zone"
+    save_row(broken_fleet)
+
+    assert send_reminders_at("2026-03-30T12:00Z") == ["$500.00 is due Mar 31, 2026."]

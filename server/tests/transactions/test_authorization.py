@@ -1,6 +1,7 @@
 from datetime import UTC, datetime, timedelta
 from decimal import Decimal
 from functools import partial
+from unittest.mock import Mock
 
 import pytest
 from sqlalchemy import select
@@ -11,11 +12,12 @@ from netgallon.core.database import db
 from netgallon.core.fuels import Fuel
 from netgallon.notifications.models import Notification, NotificationEvent
 from netgallon.outbox.models import OutboxMessage
+from netgallon.transactions import authorization
 from netgallon.transactions.models import TransactionStatus
 from netgallon.transactions.spending import sum_holds
 from netgallon.transactions.tasks import expire_holds
 from tests.support.clients import run_concurrently
-from tests.support.factories import create_card
+from tests.support.factories import create_card, create_fleet
 from tests.transactions.factories import create_hold, create_purchase, create_refund
 from tests.transactions.issuer import Pump, count_transactions, get_purchase
 
@@ -230,6 +232,16 @@ def test_hold_with_no_capture_expires_after_24_hours(clock, pump, age, expected_
     expire_holds()
 
     assert get_purchase().status == expected_status
+
+
+def test_one_fleets_failure_does_not_stop_the_other_expiries(clock, card, monkeypatch):
+    holds = [create_hold(card), create_hold(create_card(create_fleet()))]
+    clock.shift(timedelta(hours=24))
+    monkeypatch.setattr(authorization, "release_override", Mock(side_effect=[RuntimeError, None]))
+
+    expire_holds()
+
+    assert sorted(hold.status for hold in holds) == ["expired", "pending"]
 
 
 def test_old_hold_stops_counting_even_when_the_job_has_not_run(clock, fleet, pump):
