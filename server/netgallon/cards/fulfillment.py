@@ -27,6 +27,14 @@ def record_rejection(order_id: uuid.UUID, reason: str) -> None:
         close_order(card, None, f"was refused by the card issuer. {reason}", reason)
 
 
+def report_failed_submission(order_id: uuid.UUID) -> None:
+    """The order stays open, so that an operator's retry can still deliver it."""
+    card = _lock_order(order_id).card
+    if card.status is CardStatus.ORDERED and card.issuer_token is None:
+        predicate = "couldn't be sent to the card issuer. A manager can cancel it and order again."
+        notify_card_status(card, "Card order failed", predicate)
+
+
 def process_card_event(event: IssuerCardEvent) -> None:
     """Record a shipment or delivery. Events can repeat and can arrive in either order."""
     order = _lock_order(event.order_id)

@@ -9,7 +9,7 @@ from netgallon.core.database import db
 from netgallon.outbox.service import register_handler
 
 
-@register_handler(SUBMIT_CARD_ORDER)
+@register_handler(SUBMIT_CARD_ORDER, on_failure=fulfillment.report_failed_submission)
 def submit_card_order(order_id: uuid.UUID) -> None:
     order = db.session.get_one(CardOrder, order_id)
     if order.card.status is CardStatus.CANCELLED:

@@ -23,21 +23,27 @@ MAX_ATTEMPT_COUNT = 300  # About three days at MAX_RETRY_DELAY.
 BATCH_SIZE = 200
 
 _handlers: dict[str, Callable[..., None]] = {}
+_failure_handlers: dict[str, Callable[..., None]] = {}
 
 
 class PermanentDeliveryError(Exception):
     """A failure that no retry can fix."""
 
 
-def register_handler[Handler: Callable[..., None]](kind: str) -> Callable[[Handler], Handler]:
+def register_handler[Handler: Callable[..., None]](
+    kind: str, *, on_failure: Callable[..., None] | None = None
+) -> Callable[[Handler], Handler]:
     """Deliver messages of `kind` with a function whose keyword arguments are the payload.
 
     The dispatcher commits the handler's changes when it returns and rolls them back when it
-    raises. Stored messages name `kind`, so it must not change between releases.
+    raises. Stored messages name `kind`, so it must not change between releases. `on_failure`
+    receives the same arguments, in the transaction that marks the message as failed.
     """
 
     def add_handler(handler: Handler) -> Handler:
         _handlers[kind] = validate_call(handler)
+        if on_failure:
+            _failure_handlers[kind] = validate_call(on_failure)
         return handler
 
     return add_handler
@@ -121,6 +127,8 @@ def _record_failure(message: OutboxMessage, error: Exception) -> None:
     message.last_error = repr(error)
     if isinstance(error, PermanentDeliveryError) or message.attempt_count >= MAX_ATTEMPT_COUNT:
         message.status = OutboxStatus.FAILED
+        if on_failure := _failure_handlers.get(message.kind):
+            on_failure(**message.payload)
     else:
         message.next_attempt_at = get_utc_now() + calculate_retry_delay(message.attempt_count)
     db.session.commit()

@@ -10,7 +10,7 @@ from netgallon.cards.orders import SUBMIT_CARD_ORDER
 from netgallon.core.clock import get_utc_now
 from netgallon.core.database import db
 from netgallon.outbox.models import OutboxMessage
-from netgallon.outbox.service import dispatch_due_messages
+from netgallon.outbox.service import MAX_ATTEMPT_COUNT, dispatch_due_messages
 from netgallon_dev.gateway.context import GatewaySettings
 from netgallon_dev.gateway.server import run_gateway
 from tests.cards.factories import (
@@ -71,6 +71,21 @@ def test_failed_submission_is_retried(issuer_url, settings, ordered_card):
 
     assert get_submission().status == "done"
     assert ordered_card.last4 is not None
+
+
+@pytest.mark.parametrize(
+    ("attempt_count", "expected_title"),
+    [(0, "Card ordered"), (MAX_ATTEMPT_COUNT - 1, "Card order failed")],
+)
+def test_managers_are_told_only_when_the_last_submission_fails(
+    issuer_url, settings, monkeypatch, manager, ordered_card, attempt_count, expected_title
+):
+    monkeypatch.setattr(settings, "issuer_api_key", SecretStr("revoked"))
+    get_submission().attempt_count = attempt_count
+
+    dispatch_due_messages()
+
+    assert list_notifications(manager)[-1].title == expected_title
 
 
 def test_rejected_order_is_cancelled_with_the_issuers_reason(issuer_url, manager, manager_client):
