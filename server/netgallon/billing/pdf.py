@@ -7,7 +7,13 @@ from tempfile import TemporaryDirectory
 from netgallon.billing.invoices import list_all_lines, sum_lines_by_card
 from netgallon.billing.models import Invoice, Payment, PaymentStatus
 from netgallon.billing.notices import format_date
-from netgallon.billing.pdf_document import ACCENT_COLOR, SECONDARY_COLOR, Column, Document
+from netgallon.billing.pdf_document import (
+    ACCENT_COLOR,
+    MISSING_GLYPH_MARK,
+    SECONDARY_COLOR,
+    Column,
+    Document,
+)
 from netgallon.billing.schemas import InvoiceLine
 from netgallon.core.clock import get_local_date
 from netgallon.core.money import format_money
@@ -15,6 +21,11 @@ from netgallon.transactions.models import TransactionKind
 
 # A longer invoice shows one total per card, which keeps the download within the app's timeout.
 MAX_ITEMIZED_LINE_COUNT = 2000
+
+MISSING_GLYPH_NOTE = (
+    f'A "{MISSING_GLYPH_MARK}" in a name stands for a character that this PDF can\'t print. '
+    "The app shows the full name."
+)
 
 LINE_COLUMNS = (
     Column("Date", 58),
@@ -48,6 +59,10 @@ def render_invoice_pdf(invoice: Invoice) -> bytes:
         _write_figures(document, invoice)
         _write_payments(document, invoice)
         _write_lines(document, invoice)
+        if document.has_missing_glyph:
+            document.ln(26)
+            document.set_style(8, color=SECONDARY_COLOR)
+            document.write_paragraph(MISSING_GLYPH_NOTE, 12)
         return bytes(document.output())
 
 

@@ -5,7 +5,6 @@ from dataclasses import dataclass
 from pathlib import Path
 from typing import Literal
 
-import noto_cjk_sans_jp_regular  # type: ignore[import-untyped]
 import pymupdf_fonts  # type: ignore[import-untyped]
 from fpdf import FPDF
 
@@ -20,7 +19,7 @@ MUTED_COLOR = "#F3F4F6"
 # FiraGO covers Latin, Greek, Cyrillic, Arabic, Hebrew, Devanagari, Georgian and Thai.
 FONT_FAMILY = "FiraGO"
 FONT_CODES = {"": "figo", "B": "figbo"}
-CJK_FONT_FAMILY = "NotoSansCJK"
+MISSING_GLYPH_MARK = "?"
 
 type Alignment = Literal["L", "C", "R"]
 
@@ -37,6 +36,7 @@ class Document(FPDF):
         """`font_directory` receives the font files, and must exist until `output` returns."""
         super().__init__(unit="pt", format="letter")
         self.footer_text = title
+        self.has_missing_glyph = False
         for style, font_code in FONT_CODES.items():
             font_path = font_directory / f"{font_code}.ttf"
             font_path.write_bytes(pymupdf_fonts.myfont(font_code))
@@ -62,13 +62,13 @@ class Document(FPDF):
 
     def write_cell(self, text: str, width: float, height: float, align: Alignment = "L") -> None:
         """Write `text` literally on one line, with an ellipsis if it exceeds `width`."""
-        self._prepare_fonts(text)
+        text = self._prepare_text(text)
         while len(text) > 1 and self.get_string_width(text) > width - 2 * self.c_margin:
             text = text[:-2] + "…"
         self.cell(width, height, text, align=align)
 
     def write_paragraph(self, text: str, height: float) -> None:
-        self._prepare_fonts(text)
+        text = self._prepare_text(text)
         self.multi_cell(self.epw, height, text, align="L", new_x="LMARGIN")
 
     def write_table(
@@ -99,11 +99,14 @@ class Document(FPDF):
         self.ln(ROW_HEIGHT)
         self.line(self.l_margin, self.y, self.l_margin + self.epw, self.y)
 
-    def _prepare_fonts(self, text: str) -> None:
-        """Use text shaping and the 16 MB CJK font only for text that needs them: both are slow."""
+    def _prepare_text(self, text: str) -> str:
+        """Mark each character that the font lacks. Shaping is slow, so ASCII text skips it."""
         self.set_text_shaping(not text.isascii())
+        if text.isascii():
+            return text
         glyphs = self.fonts[FONT_FAMILY.lower()].cmap  # type: ignore[union-attr]
-        is_covered = text.isascii() or all(ord(character) in glyphs for character in text)
-        if not is_covered and CJK_FONT_FAMILY.lower() not in self.fonts:
-            self.add_font(CJK_FONT_FAMILY, fname=noto_cjk_sans_jp_regular.FONT_PATH)
-            self.set_fallback_fonts([CJK_FONT_FAMILY], exact_match=False)
+        marked_text = "".join(
+            character if ord(character) in glyphs else MISSING_GLYPH_MARK for character in text
+        )
+        self.has_missing_glyph |= marked_text != text
+        return marked_text

@@ -12,9 +12,7 @@ from tests.transactions.factories import create_purchase, create_refund
 def download_pages(client, invoice):
     response = client.get(f"/invoices/{invoice.id}/pdf")
     assert response.mimetype == "application/pdf"
-    # pypdf puts a NUL before each character of the CJK font.
-    pages = PdfReader(BytesIO(response.data)).pages
-    return [page.extract_text().replace("\x00", "") for page in pages]
+    return [page.extract_text() for page in PdfReader(BytesIO(response.data)).pages]
 
 
 def test_pdf_shows_lines_payments_and_amount_owed(manager_client, card, method, processor):
@@ -36,14 +34,26 @@ def test_pdf_shows_lines_payments_and_amount_owed(manager_client, card, method, 
         "**Lee** (\\) {nb}",
         "Nguyễn Łukasz",
         "Олена Ковальчук",
-        "王伟",
-        "김민준",
     ],
 )
 def test_names_stay_text(manager_client, driver, invoice, name):
     driver.name = name
 
     assert name in download_pages(manager_client, invoice)[0]
+
+
+@pytest.mark.parametrize(("name", "expected"), [("Wei 王伟", "Wei ??"), ("Lee 🚚", "Lee ?")])
+def test_missing_glyph_is_marked_and_explained(manager_client, driver, invoice, name, expected):
+    driver.name = name
+
+    [text] = download_pages(manager_client, invoice)
+
+    assert expected in text
+    assert pdf.MISSING_GLYPH_NOTE in text
+
+
+def test_printable_invoice_has_no_missing_glyph_note(manager_client, invoice):
+    assert pdf.MISSING_GLYPH_NOTE not in download_pages(manager_client, invoice)[0]
 
 
 @pytest.mark.parametrize("name", ["محمد علي", "हरप्रीत सिंह", "Lee 🚚", "W" * 100])
