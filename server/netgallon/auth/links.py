@@ -11,8 +11,8 @@ from netgallon.auth.models import LinkKind, SignInLink
 from netgallon.core.clock import get_utc_now
 from netgallon.core.database import db
 from netgallon.core.errors import GoneError
-from netgallon.core.mail import MailContent, send_mail
 from netgallon.fleets.models import Fleet
+from netgallon.outbox.mail import MailContent, send_mail
 from netgallon.outbox.service import enqueue_message, register_handler
 from netgallon.users.models import User
 

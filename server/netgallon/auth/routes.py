@@ -16,7 +16,7 @@ from netgallon.auth.schemas import (
 )
 from netgallon.auth.sessions import encode_token
 from netgallon.config import get_settings
-from netgallon.core.rate_limits import limiter
+from netgallon.core.rate_limits import limit_by_address, limiter
 from netgallon.core.schemas import normalize_email
 
 blueprint = APIBlueprint("auth", __name__)
@@ -37,11 +37,6 @@ def _is_refusal(response: Response) -> bool:
 
 def _get_account_rate_limit() -> str:
     return get_settings().sign_in_rate_limit
-
-
-limit_by_address = limiter.shared_limit(
-    lambda: get_settings().sign_in_address_rate_limit, scope="sign_in"
-)
 
 
 @blueprint.post("/auth/login")

@@ -6,14 +6,13 @@ from flask.typing import ResponseReturnValue
 from flask_limiter import RateLimitExceeded
 
 from netgallon.auth.access import Access, require_access
-from netgallon.auth.routes import limit_by_address
 from netgallon.auth.schemas import PasswordSignIn
 from netgallon.config import get_settings
 from netgallon.console import agents
 from netgallon.console.schemas import read_input
 from netgallon.console.security import SESSION_ID_KEY
 from netgallon.core.errors import RefusalError
-from netgallon.core.rate_limits import limiter
+from netgallon.core.rate_limits import limit_by_address, limiter
 from netgallon.core.schemas import normalize_email
 
 blueprint = APIBlueprint("auth", __name__, enable_openapi=False)

@@ -6,11 +6,11 @@ from sqlalchemy import select
 
 from netgallon.auth.models import UserSession
 from netgallon.core.database import db
-from netgallon.core.mail import MailContent, send_mail
 from netgallon.notifications.models import Notification, PushToken
 from netgallon.notifications.preferences import get_preference
 from netgallon.notifications.push import PushDelivery, enqueue_pushes
 from netgallon.notifications.service import FAN_OUT_NOTIFICATIONS
+from netgallon.outbox.mail import MailContent, send_mail
 from netgallon.outbox.service import enqueue_message, register_handler
 
 SEND_NOTIFICATION_MAIL = "send_notification_mail"

@@ -2,8 +2,8 @@ import httpx
 import pytest
 from exponent_server_sdk import DeviceNotRegisteredError, PushClient, PushMessage
 
-from netgallon.core.mail import MailContent, send_mail
 from netgallon.core.webhooks import SIGNATURE_HEADER, TIMESTAMP_HEADER, sign_webhook
+from netgallon.outbox.mail import MailContent, send_mail
 from netgallon_dev.gateway.app import create_gateway_app
 from netgallon_dev.gateway.context import GatewaySettings, post_webhook
 from netgallon_dev.gateway.server import run_gateway
