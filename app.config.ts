@@ -6,10 +6,17 @@ const BRAND_COLOR = '#2563EB';
 const APPLICATION_ID = 'com.netgallon.app';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-const isProductionBuild = process.env.EAS_BUILD_PROFILE === 'production';
+const buildProfile = process.env.EAS_BUILD_PROFILE;
+const buildPlatform = process.env.EAS_BUILD_PLATFORM;
 
-if (isProductionBuild && !apiUrl?.startsWith('https://')) {
-  throw new Error(`EXPO_PUBLIC_API_URL=${apiUrl} must be an https:// URL in a production build`);
+if (buildProfile && buildProfile !== 'development' && !apiUrl?.startsWith('https://')) {
+  throw new Error(`EXPO_PUBLIC_API_URL=${apiUrl} must be an https:// URL in a release build`);
+}
+
+// Without its key, the map view crashes on Android and is not linked on iOS.
+const mapsKeyName = buildPlatform && `GOOGLE_MAPS_${buildPlatform.toUpperCase()}_API_KEY`;
+if (mapsKeyName && !process.env[mapsKeyName]) {
+  throw new Error(`${mapsKeyName} must be set when EAS_BUILD_PLATFORM=${buildPlatform}`);
 }
 
 const config: ExpoConfig = {
@@ -41,9 +48,11 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: BRAND_COLOR,
     },
+    // WRITE_EXTERNAL_STORAGE stays, because the camera requires it on Android 9 and older.
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQuery } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { AppState } from 'react-native';
 
 import { QueryView, Text } from '@/components/ui';
@@ -142,5 +143,16 @@ it('offers a restart after a screen throws', async () => {
   shouldThrow = false;
   fireEvent.press(await screen.findByRole('button', { name: 'Restart' }));
   expect(await screen.findByText('Recovered')).toBeVisible();
+  consoleError.mockRestore();
+});
+
+it('hides the splash screen when the first screen throws', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  jest.mocked(hideSplashScreen).mockClear();
+  function FaultyScreen(): never {
+    throw new Error('render failed');
+  }
+  await renderWithProviders(<FaultyScreen />);
+  expect(hideSplashScreen).toHaveBeenCalledTimes(1);
   consoleError.mockRestore();
 });

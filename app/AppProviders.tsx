@@ -1,4 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -23,6 +24,11 @@ export function AppProviders({
   const isRestored = useStoredSession(adapters.secureStorage);
   const user = useSessionStore((state) => state.session?.user ?? null);
   const accessKey = useSessionStore(selectAccessKey);
+
+  // Above the error boundary, so that the splash screen never covers its message.
+  useEffect(() => {
+    if (isRestored) hideSplashScreen();
+  }, [isRestored]);
 
   // Cached data that makes a screen throw would otherwise make it throw again after the restart.
   async function discardCachedData(): Promise<void> {

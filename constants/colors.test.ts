@@ -1,4 +1,7 @@
+import { BACKDROP_COLORS } from './backdrop';
+import { CARD_STATES } from './cards';
 import { type ColorName, DARK_COLORS, LIGHT_COLORS, TONES } from './colors';
+import { MAP_COLORS, PIN_COLORS } from './map';
 import { GRADIENTS } from './theme';
 
 const MIN_TEXT_CONTRAST = 4.5;
@@ -27,6 +30,8 @@ const TEXT_PAIRS = [
   ...listPairs(['text', 'textSecondary'], ['background', 'surface', 'muted', ...TINTS]),
   ...listPairs(['textHint', ...TONES], ['background', 'surface']),
   ...TONES.flatMap((tone) => listPairs([tone], [`${tone}Tint`])),
+  ...listPairs(['success', 'danger'], ['muted']),
+  ...listPairs(['warning'], ['accentTint']),
   ...listPairs(['onPrimary'], ['primary']),
   ...listPairs(['onFill'], ['accentFill', 'dangerFill']),
 ];
@@ -49,7 +54,33 @@ describe.each([
   });
 });
 
-it.each(Object.values(GRADIENTS).flat())('hero text on %s meets WCAG AA', (fill) => {
-  const contrast = calculateContrast(LIGHT_COLORS.onHeroSecondary, fill);
-  expect(contrast).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+/** The opaque colour of `rgbaColor` drawn over `hexColor`. */
+function blendColor(rgbaColor: string, hexColor: string) {
+  const [red, green, blue, alpha] = rgbaColor.match(/[\d.]+/g)!.map(Number);
+  const channels = [red!, green!, blue!].map((channel, index) => {
+    const base = parseInt(hexColor.slice(1 + index * 2, 3 + index * 2), 16);
+    return Math.round(channel * alpha! + base * (1 - alpha!))
+      .toString(16)
+      .padStart(2, '0');
+  });
+  return `#${channels.join('')}`;
+}
+
+const HERO_FILLS = new Set([
+  ...Object.values(GRADIENTS).flat(),
+  ...Object.values(CARD_STATES).flatMap(({ gradient }) => gradient),
+  BACKDROP_COLORS.skyTop,
+  BACKDROP_COLORS.skyMiddle,
+  blendColor(MAP_COLORS.panel, MAP_COLORS.highway),
+]);
+
+it.each([
+  ...[...HERO_FILLS].map((fill) => [LIGHT_COLORS.onHeroSecondary, fill]),
+  ...[MAP_COLORS.selected, MAP_COLORS.routeCasing].map((fill) => [LIGHT_COLORS.onHero, fill]),
+  ...Object.values(PIN_COLORS).map(({ text, fill }) => [text, fill]),
+  [MAP_COLORS.text, MAP_COLORS.clusterCount],
+  [MAP_COLORS.roadLabel, MAP_COLORS.land],
+  [MAP_COLORS.townLabel, MAP_COLORS.land],
+])('in both themes, %s on %s meets WCAG AA', (text, fill) => {
+  expect(calculateContrast(text, fill)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
 });

@@ -8,6 +8,12 @@ export const CONTROL_HEIGHT = 52;
 export const DISABLED_OPACITY = 0.5;
 export const TAB_BAR = { height: 66, bottomMargin: 12 } as const;
 
+/** At large text sizes, moves a row's trailing figure below its text instead of narrowing it. */
+export const WRAPPING_ROW = {
+  row: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  text: { minWidth: '50%' },
+} as const;
+
 export const SHADOWS = {
   card: { boxShadow: '0 2px 8px rgba(15, 23, 42, 0.04)' },
   raised: { boxShadow: '0 6px 18px rgba(15, 23, 42, 0.14)' },

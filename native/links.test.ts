@@ -1,8 +1,12 @@
-import { addEventListener, getLinkingURL } from 'expo-linking';
+import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 
 import { links } from './links';
 
-jest.mock('expo-linking', () => ({ addEventListener: jest.fn(), getLinkingURL: jest.fn() }));
+jest.mock('expo-linking', () => ({
+  addEventListener: jest.fn(),
+  clearInitialURL: jest.fn(),
+  getLinkingURL: jest.fn(),
+}));
 
 function subscribe(launchUrl: string | null) {
   const listener = jest.fn();
@@ -23,4 +27,10 @@ it('reports a link that arrives while the app runs', () => {
 
 it('ignores another scheme', () => {
   expect(subscribe('exp+netgallon://expo-development-client/')).not.toHaveBeenCalled();
+});
+
+it('clears the launch link, so that a later mount does not report it again', () => {
+  jest.mocked(clearInitialURL).mockClear();
+  subscribe('netgallon://invite?token=abc');
+  expect(clearInitialURL).toHaveBeenCalledTimes(1);
 });

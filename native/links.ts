@@ -1,4 +1,4 @@
-import { addEventListener, getLinkingURL } from 'expo-linking';
+import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 
 import type { LinksAdapter } from '@/types/adapters/links';
 
@@ -7,6 +7,8 @@ const URL_PREFIX = 'netgallon://';
 export const links: LinksAdapter = {
   subscribe(listener) {
     function reportUrl(url: string | null): void {
+      // Android can mount the app again in the same process, which would reopen this link.
+      clearInitialURL();
       if (url?.startsWith(URL_PREFIX)) listener(url.slice(URL_PREFIX.length));
     }
     reportUrl(getLinkingURL());

@@ -1,4 +1,5 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { AppState } from 'react-native';
 
 import { network } from './network';
 
@@ -41,4 +42,12 @@ it('removes its listener on unsubscribe', () => {
   const { unsubscribe, remove } = subscribe(Promise.resolve({}));
   unsubscribe();
   expect(remove).toHaveBeenCalled();
+});
+
+it('reads the state again when the app returns to the foreground', async () => {
+  const { listener, emitState } = subscribe(Promise.resolve({ isConnected: true }));
+  emitState({ isConnected: false });
+  jest.mocked(AppState.addEventListener).mock.lastCall![1]('active');
+  await Promise.resolve();
+  expect(listener.mock.calls).toEqual([[false], [true]]);
 });

@@ -4,6 +4,7 @@ import {
   buildUser,
   fillField,
   getRequests,
+  mockBackButton,
   pressButton,
   renderApp,
   stubApi,
@@ -83,6 +84,17 @@ describe('magic link request', () => {
     await pressButton('Email me a sign-in link');
     expect(await screen.findByText('Check your email')).toBeVisible();
     expect(getRequests('post', '/auth/magic')[0]?.body).toEqual({ email: 'pat@example.com' });
+  });
+
+  it("returns to the form on Android's back button", async () => {
+    const pressBack = mockBackButton();
+    stubApi('post', '/auth/magic', undefined);
+    await renderApp({ role: null });
+    await fillField('Email', 'pat@example.com');
+    await pressButton('Email me a sign-in link');
+    await screen.findByText('Check your email');
+    await pressBack();
+    expect(screen.getByText('Sign in to your fleet')).toBeVisible();
   });
 
   it('rejects a malformed email inline', async () => {

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { AuthLayout } from '@/components/auth/AuthLayout';
 import { Banner, Button, EmailField, PasswordField } from '@/components/ui';
 import { useSignIn } from '@/hooks/auth/useSignIn';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useSessionStore } from '@/stores/sessionStore';
 import { showToast } from '@/stores/toastStore';
 
@@ -14,6 +15,7 @@ export function SignInScreen(): ReactNode {
       if (linkRecipient) showToast({ tone: 'success', title: 'We sent a new link' });
       setLinkRecipient(email);
     });
+  useBackButton(linkRecipient !== null, () => setLinkRecipient(null));
   const errorBanner = errorMessage && <Banner tone="danger" message={errorMessage} />;
 
   if (linkRecipient) {

@@ -13,8 +13,10 @@ export function ScreenStack({
   screens: ScreenMap & { Tabs?: ComponentType };
 }): ReactNode {
   const animation = useReducedMotion() ? 'none' : 'default';
+  // From iOS 26 the default back gesture starts anywhere, and would take drags on maps and charts.
+  const screenOptions = { headerShown: false, animation, fullScreenGestureEnabled: false } as const;
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+    <Stack.Navigator screenOptions={screenOptions}>
       {Object.entries(screens).map(([name, component]) => (
         // ScreenMap has already matched each component's props to its route name.
         <Stack.Screen key={name} name={name} component={component as ComponentType} />

@@ -6,6 +6,7 @@ import { RADIUS, SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFleetTimeZone } from '@/hooks/useCurrentUser';
 import { useTheme } from '@/hooks/useTheme';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 import type { InvoiceDetail, Payment } from '@/types/billing';
 import { formatDateTime } from '@/utils/dates';
 import { describeAccount } from '@/utils/invoices';
@@ -33,6 +34,7 @@ export function PaymentOutcome({ invoice, payment, onRestart }: PaymentOutcomePr
   const { goBack } = useAppNavigation();
   const timeZone = useFleetTimeZone();
   const { title, tone, icon } = PAYMENT_APPEARANCES[payment.status];
+  useVoiceOverAnnouncement(title);
   const canRestart = payment.status === 'failed' || payment.status === 'returned';
   // Until the invoice is refetched, its amount owed predates this payment.
   const isInvoiceCurrent = invoice.payments.some(

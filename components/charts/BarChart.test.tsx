@@ -47,3 +47,13 @@ it.each([
 
   expect(onSelect).toHaveBeenCalledWith(expectedIndex);
 });
+
+it("selects the previous bar on a screen reader's adjust gesture", async () => {
+  const onSelect = await renderChart([1, 2, 3]);
+
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'decrement' },
+  });
+
+  expect(onSelect).toHaveBeenCalledWith(1);
+});

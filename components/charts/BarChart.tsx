@@ -56,7 +56,8 @@ export function BarChart({
       <View style={styles.plot}>
         <View
           accessible
-          role="slider"
+          // iOS derives no adjustable trait from role="slider".
+          accessibilityRole="adjustable"
           aria-label={label}
           aria-valuetext={activePoint && `${activePoint.label}, ${formatValue(activePoint.value)}`}
           accessibilityActions={ADJUST_ACTIONS}

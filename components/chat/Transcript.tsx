@@ -4,6 +4,7 @@ import { ActivityIndicator, FlatList, View } from 'react-native';
 import { Badge, Banner, Text } from '@/components/ui';
 import { GUTTER, SPACING } from '@/constants/theme';
 import type { Chat } from '@/hooks/chat/useChat';
+import { useReplyAnnouncement } from '@/hooks/chat/useReplyAnnouncement';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 import { getErrorMessage } from '@/services/apiError';
 import type { ChatRow, ChatThread } from '@/types/chat';
@@ -22,6 +23,7 @@ export function Transcript({ chat, thread }: { chat: Chat; thread: ChatThread })
   const { rows, earlier } = chat;
 
   const newestRow = rows[0];
+  useReplyAnnouncement(newestRow);
   const newestOwnKey = newestRow?.type === 'own' ? newestRow.key : null;
   useEffect(() => {
     if (newestOwnKey) listRef.current?.scrollToOffset({ offset: 0 });

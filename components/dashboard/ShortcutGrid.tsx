@@ -6,6 +6,7 @@ import type { Tone } from '@/constants/colors';
 import { SPACING } from '@/constants/theme';
 import { useChatUnreadCount } from '@/hooks/chat/useChatUnreadCount';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { RouteName } from '@/types/navigation';
 
 const SHORTCUTS = [
@@ -26,6 +27,7 @@ const SHORTCUTS = [
 export function ShortcutGrid(): ReactNode {
   const { navigate } = useAppNavigation();
   const chatUnreadCount = useChatUnreadCount();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.grid}>
       {SHORTCUTS.map(({ route, label, icon, tone }) => {
@@ -35,7 +37,7 @@ export function ShortcutGrid(): ReactNode {
             key={route}
             label={unreadCount > 0 ? `${label}, ${unreadCount} unread` : label}
             onPress={() => navigate(route)}
-            style={styles.tile}
+            style={[styles.tile, isLargeText && styles.wideTile]}
           >
             <View>
               <IconTile icon={icon} tone={tone} size={40} />
@@ -61,5 +63,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     paddingHorizontal: SPACING.xs,
   },
+  wideTile: { flexBasis: '45%' },
   badge: { position: 'absolute', top: -6, right: -8 },
 });

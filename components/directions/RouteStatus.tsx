@@ -7,6 +7,7 @@ import type { Tone } from '@/constants/colors';
 import { SPACING } from '@/constants/theme';
 import type { Guidance } from '@/hooks/directions/useGuidance';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 import { ApiError, getErrorMessage } from '@/services/apiError';
 import type { Coordinate } from '@/types/geo';
 import type { IconName } from '@/types/icon';
@@ -126,9 +127,10 @@ interface ProblemProps extends PropsWithChildren {
 }
 
 function Problem({ icon, tone, title, message, children }: ProblemProps): ReactNode {
+  useVoiceOverAnnouncement(title);
   return (
     <>
-      <View accessible role="alert" style={styles.row}>
+      <View accessible role="alert" aria-live="polite" style={styles.row}>
         <IconTile icon={icon} tone={tone} size={48} />
         <View style={styles.text}>
           <Text variant="heading">{title}</Text>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '@/constants/theme';
 import type { ActiveRoute } from '@/hooks/directions/useGuidance';
+import { useBackButton } from '@/hooks/useBackButton';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { StepRow } from './StepRow';
@@ -35,6 +36,7 @@ export function StepSheet({
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   const [isExpanded, setIsExpanded] = useState(false);
+  useBackButton(isExpanded, () => sheetRef.current?.snapToIndex(0));
   const snapPoints = useMemo(() => [collapsedHeight, '100%'], [collapsedHeight]);
   const { steps } = active.route;
   const { stepIndex } = active.summary;

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow, SegmentedControl, Text } from '@/components/ui';
 import { VehicleChip } from '@/components/vehicle/VehicleChip';
 import { SPACING } from '@/constants/theme';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 import {
   updateFinderPreferences,
   useFinderPreferencesStore,
@@ -37,6 +38,8 @@ export function ResultsControls({ criteria, page }: ResultsControlsProps): React
   const { destination, isAlongRoute, fillUp } = criteria;
   const hasSavedFillUp = useFinderPreferencesStore((preferences) => preferences.fillUp !== null);
   const [isFillUpOpen, setIsFillUpOpen] = useState(false);
+  const countText = page && formatCount(page.totalCount, 'station');
+  useVoiceOverAnnouncement(countText);
 
   function sortByTotalCost(): void {
     if (hasSavedFillUp) updateFinderPreferences({ sort: 'totalCost' });
@@ -60,7 +63,7 @@ export function ResultsControls({ criteria, page }: ResultsControlsProps): React
           <View accessible aria-live="polite" style={styles.summary}>
             {page && (
               <>
-                <Text variant="rowTitle">{formatCount(page.totalCount, 'station')}</Text>
+                <Text variant="rowTitle">{countText}</Text>
                 <Text variant="caption" color="textSecondary">
                   {describeArea(page)}
                 </Text>

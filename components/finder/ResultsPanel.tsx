@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui';
 import { GUTTER, RADIUS, SPACING } from '@/constants/theme';
 import { PANEL_HEADER_HEIGHT, PANEL_INDEXES } from '@/hooks/finder/usePanelLayout';
+import { useBackButton } from '@/hooks/useBackButton';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 interface ResultsPanelProps extends PropsWithChildren {
@@ -37,6 +38,7 @@ export function ResultsPanel({
 }: ResultsPanelProps): ReactNode {
   const styles = useStyles();
   const isExpanded = index === PANEL_INDEXES.expanded;
+  useBackButton(isExpanded, () => onIndexChange(PANEL_INDEXES.split));
   const handleContent = (
     <>
       {header}

@@ -2,7 +2,8 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Avatar, Badge, Card, Icon, Text } from '@/components/ui';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { RADIUS, SPACING, WRAPPING_ROW } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { Station } from '@/types/finder';
 import { formatRelativeTime } from '@/utils/dates';
@@ -26,6 +27,7 @@ export const StationCard = memo(function StationCard({
   onPress,
 }: StationCardProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { name, address, price, isOpen, totalCost, tripDistance } = station;
   const street = tripDistance ? undefined : address?.split(',')[0];
   return (
@@ -34,9 +36,9 @@ export const StationCard = memo(function StationCard({
       onPress={() => onPress(station)}
       style={[styles.card, isBest && styles.bestCard]}
     >
-      <View style={styles.row}>
+      <View style={[styles.row, isLargeText && WRAPPING_ROW.row]}>
         <Avatar name={name} size={40} tone={isBest ? 'success' : 'neutral'} />
-        <View style={styles.fill}>
+        <View style={[styles.fill, isLargeText && WRAPPING_ROW.text]}>
           <Text variant="rowTitle" numberOfLines={2}>
             {name}
           </Text>

@@ -1,11 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import type { ComponentProps } from 'react';
+import { type ComponentProps, createRef } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { renderWithProviders } from '@/testing';
 import { createFakeMap } from '@/testing/fakes/map';
 import type { MapPin } from '@/types/adapters/map';
 
-import { MapSurface } from './MapSurface';
+import { type MapHandle, MapSurface } from './MapSurface';
+
+jest.mock('react-native-reanimated', () => ({
+  ...jest.requireActual('react-native-reanimated'),
+  __esModule: true,
+  useReducedMotion: jest.fn(),
+}));
 
 const PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 const PINS: MapPin[] = [
@@ -57,4 +64,17 @@ it('draws the position with its accuracy circle and heading', async () => {
     circles: [{ radiusMeters: 80 }],
     markers: [{ label: 'Your position', headingDegrees: 90 }],
   });
+});
+
+it.each([
+  [false, 500],
+  [true, 1],
+])('with reduced motion %s, moves the camera in %d ms', async (isReduced, expectedDurationMs) => {
+  jest.mocked(useReducedMotion).mockReturnValue(isReduced);
+  const ref = createRef<MapHandle>();
+  const map = await renderMap({ ref });
+
+  ref.current?.moveTo({ kind: 'fit', coordinates: PINS });
+
+  expect(map.getLastDurationMs()).toBe(expectedDurationMs);
 });

@@ -9,6 +9,7 @@ import {
   useState,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { Text } from '@/components/ui';
 import { MAP_COLORS } from '@/constants/map';
@@ -81,25 +82,29 @@ export function MapSurface({
   const [isReady, setIsReady] = useState(false);
   const [zoom, setZoom] = useState<number | null>(null);
   const hasMoved = useRef(false);
+  const isMotionReduced = useReducedMotion();
 
   const moveTo = useCallback(
-    (target: MapCamera, durationMs = CAMERA_DURATION_MS) => {
+    (target: MapCamera, isAnimated = true) => {
+      const durationMs =
+        isAnimated && !isMotionReduced ? CAMERA_DURATION_MS : IMMEDIATE_DURATION_MS;
       if (target.kind === 'follow') view?.follow(target, durationMs);
       else view?.fitBounds(calculateBounds(target.coordinates), durationMs);
     },
-    [view],
+    [view, isMotionReduced],
   );
 
   useEffect(() => {
     if (!isReady || !camera) return;
-    moveTo(camera, hasMoved.current ? CAMERA_DURATION_MS : IMMEDIATE_DURATION_MS);
+    moveTo(camera, hasMoved.current);
     hasMoved.current = true;
   }, [isReady, camera, moveTo, padding.top, padding.bottom]);
 
   useImperativeHandle(ref, () => ({
     moveTo,
     zoomBy(levelCount) {
-      if (zoom !== null) view?.setZoom(zoom + levelCount, ZOOM_DURATION_MS);
+      const durationMs = isMotionReduced ? IMMEDIATE_DURATION_MS : ZOOM_DURATION_MS;
+      if (zoom !== null) view?.setZoom(zoom + levelCount, durationMs);
     },
   }));
 

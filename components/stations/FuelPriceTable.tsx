@@ -11,6 +11,8 @@ import { formatPricePerGallon } from '@/utils/money';
 import { isPriceOutdated } from '@/utils/stations';
 
 const COLUMN_TITLES = ['Posted', 'Discount', 'Net'];
+/** At large text sizes a price would otherwise wrap between its digits. */
+const SHRINK_TO_FIT = { numberOfLines: 1, adjustsFontSizeToFit: true };
 
 interface FuelPriceTableProps {
   prices: Schema<'StationPrice'>[];
@@ -28,7 +30,13 @@ export function FuelPriceTable({ prices, selectedFuel, onSelect }: FuelPriceTabl
           Per gallon
         </Text>
         {COLUMN_TITLES.map((title) => (
-          <Text key={title} variant="micro" color="textSecondary" style={styles.amount}>
+          <Text
+            key={title}
+            variant="micro"
+            color="textSecondary"
+            {...SHRINK_TO_FIT}
+            style={styles.amount}
+          >
             {title}
           </Text>
         ))}
@@ -55,13 +63,13 @@ export function FuelPriceTable({ prices, selectedFuel, onSelect }: FuelPriceTabl
                 {age}
               </Text>
             </View>
-            <Text color="textSecondary" isTabular style={styles.amount}>
+            <Text color="textSecondary" isTabular {...SHRINK_TO_FIT} style={styles.amount}>
               {posted}
             </Text>
-            <Text color="textSecondary" isTabular style={styles.amount}>
+            <Text color="textSecondary" isTabular {...SHRINK_TO_FIT} style={styles.amount}>
               {Number(price.discount) > 0 ? discount : '–'}
             </Text>
-            <Text variant="rowTitle" isTabular style={styles.amount}>
+            <Text variant="rowTitle" isTabular {...SHRINK_TO_FIT} style={styles.amount}>
               {net}
             </Text>
           </Touchable>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/constants/colors';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 import type { IconName } from '@/types/icon';
 
 import { Icon } from './Icon';
@@ -36,6 +37,7 @@ export function Banner({
   onAction,
 }: BannerProps): ReactNode {
   const backgroundColor = useTheme().colors[`${tone}Tint`];
+  useVoiceOverAnnouncement(tone === 'danger' ? `${title ?? ''} ${message}`.trim() : undefined);
   return (
     <View style={[styles.banner, { backgroundColor }]}>
       <Icon name={icon} color={tone} />

@@ -3,6 +3,7 @@ import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 
 import { Card } from './Card';
 import { Text } from './Text';
@@ -23,6 +24,7 @@ interface FieldFrameProps extends PropsWithChildren {
 
 /** A control with its label above it, and its error or hint below. */
 export function FieldFrame({ label, hint, errorMessage, children }: FieldFrameProps): ReactNode {
+  useVoiceOverAnnouncement(errorMessage);
   return (
     <View style={styles.field}>
       {!!label && <Text variant="label">{label}</Text>}

@@ -2,7 +2,8 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
-import { MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
+import { MIN_TOUCH_TARGET, SPACING, WRAPPING_ROW } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { IconName } from '@/types/icon';
 
 import { Card } from './Card';
@@ -38,11 +39,12 @@ export function ListRow({
   isPlain = false,
   children,
 }: ListRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const content = (
-    <View style={styles.row}>
+    <View style={[styles.row, isLargeText && WRAPPING_ROW.row]}>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
-      <View style={styles.text}>
-        <Text variant="rowTitle" numberOfLines={2}>
+      <View style={[styles.text, isLargeText && WRAPPING_ROW.text]}>
+        <Text variant="rowTitle" numberOfLines={isLargeText ? 4 : 2}>
           {title}
         </Text>
         {!!subtitle && (

@@ -99,5 +99,7 @@ const styles = StyleSheet.create({ fill: { flex: 1 } });
 const PICKER_STYLES = StyleSheet.create({
   viewContainer: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
   headlessAndroidContainer: { flex: 1 },
+  // TalkBack skips a view whose opacity is 0, which is the library's default.
+  headlessAndroidPicker: { opacity: 0.01 },
   inputWeb: { flex: 1, opacity: 0 },
 });

@@ -4,12 +4,15 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, RADIUS, SPACING } from '@/constants/theme';
+import { useBackButton } from '@/hooks/useBackButton';
 import { createThemedStyles } from '@/hooks/useTheme';
+import { registerOpenSheet } from '@/stores/sheetStore';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -31,19 +34,23 @@ export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresented = useRef(false);
-  const closeOnBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  useBackButton(isOpen, onClose);
+
+  // A link or a push can open another screen, which the sheet would otherwise cover.
+  const isScreenCovered = !useIsFocused();
+  const closeSheet = useEffectEvent(onClose);
+  useEffect(() => {
+    if (isOpen && isScreenCovered) closeSheet();
+  }, [isOpen, isScreenCovered]);
 
   useEffect(() => {
     if (!isOpen) return;
     const modal = modalRef.current;
     isPresented.current = true;
     modal?.present();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', closeOnBackPress);
+    const unregisterSheet = registerOpenSheet();
     return () => {
-      subscription.remove();
+      unregisterSheet();
       Keyboard.dismiss();
       if (isPresented.current) modal?.dismiss();
       isPresented.current = false;

@@ -14,7 +14,7 @@ import { IconTile } from './IconTile';
 import { Text } from './Text';
 
 const DURATION_MS = 4_000;
-const ERROR_DURATION_MS = 12_000;
+const LONG_DURATION_MS = 12_000;
 
 export function ToastHost(): ReactNode {
   const styles = useStyles();
@@ -26,7 +26,7 @@ export function ToastHost(): ReactNode {
     AccessibilityInfo.announceForAccessibility(`${toast.title} ${toast.message ?? ''}`);
     const timer = setTimeout(
       dismissToast,
-      toast.tone === 'danger' ? ERROR_DURATION_MS : DURATION_MS,
+      toast.tone === 'danger' || toast.action ? LONG_DURATION_MS : DURATION_MS,
     );
     return () => clearTimeout(timer);
   }, [toast]);

@@ -1,7 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, renderHook, screen } from '@testing-library/react-native';
+import type { PropsWithChildren } from 'react';
 import { AppState, type AppStateStatus, Text } from 'react-native';
 
+import { AdaptersContext } from '@/hooks/useAdapters';
 import { renderWithProviders } from '@/testing';
+import { createFakeAdapters } from '@/testing/fakes';
 import { createFakeLocation, type FakeLocation } from '@/testing/fakes/location';
 
 import { POSITION_TIMEOUT_MS, useDevicePosition } from './useDevicePosition';
@@ -64,4 +67,25 @@ it('does not prompt while disabled', async () => {
   await renderStatus(location, false);
 
   expect(location.requestAccess).not.toHaveBeenCalled();
+});
+
+it('prompts again on a retry, but not on a return to the screen', async () => {
+  const location = createFakeLocation({ access: 'denied' });
+  const adapters = { ...createFakeAdapters(), location };
+  const { result, rerender } = renderHook(
+    (isEnabled: boolean) => useDevicePosition('search', isEnabled),
+    {
+      initialProps: true,
+      wrapper: ({ children }: PropsWithChildren) => (
+        <AdaptersContext value={adapters}>{children}</AdaptersContext>
+      ),
+    },
+  );
+
+  await act(async () => rerender(false));
+  await act(async () => rerender(true));
+  expect(location.requestAccess).toHaveBeenCalledTimes(1);
+
+  await act(async () => result.current.retry());
+  expect(location.requestAccess).toHaveBeenCalledTimes(2);
 });

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { useAdapters } from '@/hooks/useAdapters';
@@ -25,11 +25,16 @@ export function useDevicePosition(purpose: LocationPurpose, isEnabled = true): D
   const [access, setAccess] = useState<LocationAccess | null>(null);
   const [fix, setFix] = useState<PositionFix | null>(null);
   const [hasTimedOut, setHasTimedOut] = useState(false);
+  const promptedAttempt = useRef<number>(null);
   const isPermitted = access === 'granted' || access === 'approximate';
 
   useEffect(() => {
     if (!isEnabled) return;
-    location.requestAccess().then(setAccess, () => setAccess('denied'));
+    // Android would prompt on each return to the screen, and a second refusal is permanent.
+    const hasPrompted = promptedAttempt.current === attempt;
+    promptedAttempt.current = attempt;
+    const pendingAccess = hasPrompted ? location.getAccess() : location.requestAccess();
+    pendingAccess.then(setAccess, () => setAccess('denied'));
     // The user can change the access in the system settings and then return.
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') void location.getAccess().then(setAccess);

@@ -1,4 +1,5 @@
 import { memo, type ReactNode, useEffect, useState } from 'react';
+import { View } from 'react-native';
 import { Marker } from 'react-native-maps';
 
 import type { MapMarker } from '@/types/adapters/map';
@@ -31,7 +32,8 @@ export const GoogleMarker = memo(function GoogleMarker({
       tracksViewChanges={isTracking}
       onPress={() => marker.onPress?.()}
     >
-      {marker.content}
+      {/* Android sizes the bitmap to the first native child, so the content must have one root. */}
+      <View collapsable={false}>{marker.content}</View>
     </Marker>
   );
 });

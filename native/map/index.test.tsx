@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { Text } from 'react-native';
+import { Dimensions, Text } from 'react-native';
 import NativeMapView, { Circle, Marker, Polyline } from 'react-native-maps';
 
 import type { MapMarker, MapViewHandle, MapViewProps } from '@/types/adapters/map';
@@ -100,21 +100,26 @@ it('draws circles and the route', () => {
   expect(screen.UNSAFE_getAllByType(Polyline)[0]?.props.coordinates).toEqual([LAT_LNG]);
 });
 
-it('fits bounds as a region', () => {
+it('fits bounds as a region, a frame after the padding is sent', () => {
+  jest.useFakeTimers();
   const animateToRegion = jest.spyOn(NativeMapView.prototype, 'animateToRegion').mockReturnValue();
   const { ref } = renderReadyMap();
 
   ref.current?.fitBounds({ north: 43, south: 41, east: -91, west: -95 }, 500);
+  expect(animateToRegion).not.toHaveBeenCalled();
+  act(() => jest.runOnlyPendingTimers());
 
   const region = { ...LAT_LNG, latitudeDelta: 2, longitudeDelta: 4 };
   expect(animateToRegion).toHaveBeenCalledWith(region, 500);
 });
 
 it('follows a center with a zoom and a heading', () => {
+  jest.useFakeTimers();
   const animateCamera = jest.spyOn(NativeMapView.prototype, 'animateCamera').mockReturnValue();
   const { ref } = renderReadyMap();
 
   ref.current?.follow({ kind: 'follow', center: COORDINATE, zoom: 16, headingDegrees: 90 }, 500);
+  act(() => jest.runOnlyPendingTimers());
 
   const camera = { center: LAT_LNG, zoom: 16, heading: 90 };
   expect(animateCamera).toHaveBeenCalledWith(camera, { duration: 500 });
@@ -128,4 +133,27 @@ it('reports the zoom when the camera comes to rest', async () => {
   fireEvent(screen.UNSAFE_getByType(NativeMapView), 'regionChangeComplete');
 
   await waitFor(() => expect(onZoomChange).toHaveBeenCalledWith(11.5));
+});
+
+it('reports no zoom when the camera is unreadable', async () => {
+  jest.spyOn(NativeMapView.prototype, 'getCamera').mockRejectedValue(new Error('no map view'));
+  const { onZoomChange } = renderReadyMap();
+
+  await getMapProps().onRegionChangeComplete();
+
+  expect(onZoomChange).not.toHaveBeenCalled();
+});
+
+it('leaves a viewport when the padding is as high as the window', () => {
+  const { height } = Dimensions.get('window');
+  renderReadyMap({ padding: { ...PADDING, top: height / 2, bottom: height / 2 } });
+
+  const { top, bottom } = getMapProps().mapPadding;
+  expect(height - top - bottom).toBeCloseTo(80);
+});
+
+it("gives a marker's content one native root", () => {
+  renderReadyMap({ markers: [MARKER] });
+
+  expect(screen.UNSAFE_getByType(Marker).props.children.props.collapsable).toBe(false);
 });

@@ -1,5 +1,5 @@
 import { type ReactNode, useImperativeHandle, useMemo, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import NativeMapView, { Circle, Polyline, PROVIDER_GOOGLE, type Region } from 'react-native-maps';
 
 import { MAP_COLORS, ROUTE_CASING_WIDTH, ROUTE_WIDTH } from '@/constants/map';
@@ -8,6 +8,7 @@ import type { MapAdapter, MapBounds, MapViewProps } from '@/types/adapters/map';
 import { GoogleMarker } from './GoogleMarker';
 import { toLatLng } from './latLng';
 import { MAP_STYLE } from './mapStyle';
+import { limitPadding } from './padding';
 
 const ROUTE_LINES = [
   { color: MAP_COLORS.routeCasing, width: ROUTE_CASING_WIDTH },
@@ -35,18 +36,26 @@ function GoogleMapView({
 }: MapViewProps): ReactNode {
   const mapRef = useRef<NativeMapView>(null);
   const [isReady, setIsReady] = useState(false);
+  const { height } = useWindowDimensions();
   const routeCoordinates = useMemo(() => route?.map(toLatLng), [route]);
 
-  useImperativeHandle(
-    ref,
-    () => ({
-      fitBounds: (bounds, duration) => mapRef.current?.animateToRegion(toRegion(bounds), duration),
+  useImperativeHandle(ref, () => {
+    // Android runs a frame's commands before its prop updates, and a padding update cancels the
+    // camera's animation. Waiting for the next frame lets the padding apply first.
+    function moveCamera(sendCommand: (nativeMap: NativeMapView) => void): void {
+      requestAnimationFrame(() => mapRef.current && sendCommand(mapRef.current));
+    }
+    return {
+      fitBounds: (bounds, duration) =>
+        moveCamera((nativeMap) => nativeMap.animateToRegion(toRegion(bounds), duration)),
       follow: ({ center, zoom, headingDegrees: heading }, duration) =>
-        mapRef.current?.animateCamera({ center: toLatLng(center), zoom, heading }, { duration }),
-      setZoom: (zoom, duration) => mapRef.current?.animateCamera({ zoom }, { duration }),
-    }),
-    [],
-  );
+        moveCamera((nativeMap) =>
+          nativeMap.animateCamera({ center: toLatLng(center), zoom, heading }, { duration }),
+        ),
+      setZoom: (zoom, duration) =>
+        moveCamera((nativeMap) => nativeMap.animateCamera({ zoom }, { duration })),
+    };
+  }, []);
 
   function handleMapReady(): void {
     setIsReady(true);
@@ -54,7 +63,8 @@ function GoogleMapView({
   }
 
   async function reportZoom(): Promise<void> {
-    const camera = await mapRef.current?.getCamera();
+    // The call rejects when the map has been unmounted since the event.
+    const camera = await mapRef.current?.getCamera().catch(() => undefined);
     if (camera?.zoom !== undefined) onZoomChange(camera.zoom);
   }
 
@@ -66,7 +76,7 @@ function GoogleMapView({
       provider={PROVIDER_GOOGLE}
       customMapStyle={MAP_STYLE}
       // Android rejects padding until its map exists.
-      mapPadding={isReady ? padding : undefined}
+      mapPadding={isReady ? limitPadding(padding, height) : undefined}
       paddingAdjustmentBehavior="never"
       loadingEnabled
       loadingBackgroundColor={MAP_COLORS.land}

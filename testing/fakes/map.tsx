@@ -8,6 +8,7 @@ type RecordedCamera = FollowCamera | { kind: 'fit'; bounds: MapBounds };
 export interface FakeMap extends MapAdapter {
   getLastProps(): MapViewProps | undefined;
   getLastCamera(): RecordedCamera | undefined;
+  getLastDurationMs(): number | undefined;
   simulatePan(): void;
 }
 
@@ -15,6 +16,12 @@ export interface FakeMap extends MapAdapter {
 export function createFakeMap(zoom = 16): FakeMap {
   let lastProps: MapViewProps | undefined;
   let lastCamera: RecordedCamera | undefined;
+  let lastDurationMs: number | undefined;
+
+  function recordMove(camera: RecordedCamera, durationMs: number): void {
+    lastCamera = camera;
+    lastDurationMs = durationMs;
+  }
 
   function FakeMapView(props: MapViewProps): ReactNode {
     const { ref, markers, onReady, onZoomChange } = props;
@@ -29,8 +36,8 @@ export function createFakeMap(zoom = 16): FakeMap {
     useImperativeHandle(
       ref,
       () => ({
-        fitBounds: (bounds) => (lastCamera = { kind: 'fit', bounds }),
-        follow: (camera) => (lastCamera = camera),
+        fitBounds: (bounds, durationMs) => recordMove({ kind: 'fit', bounds }, durationMs),
+        follow: recordMove,
         setZoom: onZoomChange,
       }),
       [onZoomChange],
@@ -50,6 +57,7 @@ export function createFakeMap(zoom = 16): FakeMap {
     MapView: FakeMapView,
     getLastProps: () => lastProps,
     getLastCamera: () => lastCamera,
+    getLastDurationMs: () => lastDurationMs,
     simulatePan: () => lastProps?.onUserPan?.(),
   };
 }
