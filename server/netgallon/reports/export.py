@@ -71,7 +71,9 @@ def _escape_formula(text: SQLColumnExpression[Any]) -> SQLColumnExpression[Any]:
     return case((starts_like_formula, "'" + text), else_=text)
 
 
-def _stream_rows(engine: Engine, statement: Select[Any], header: list[str]) -> Iterator[str]:
+def _stream_rows(
+    engine: Engine, statement: Select[*tuple[Any, ...]], header: list[str]
+) -> Iterator[str]:
     yield BYTE_ORDER_MARK + _format_rows([header])
     with engine.connect() as connection:
         result = connection.execute(statement, execution_options={"yield_per": BATCH_SIZE})

@@ -2,15 +2,16 @@ from datetime import timedelta
 from decimal import Decimal
 
 import pytest
-from sqlalchemy import func, select
+from sqlalchemy import func, select, update
 
 from netgallon.core.clock import get_utc_now
 from netgallon.core.database import db
 from netgallon.notifications.models import Notification, NotificationEvent
+from netgallon.stations.models import FuelPrice
 from netgallon.transactions.models import TransactionStatus
 from netgallon.transactions.spending import sum_holds
 from tests.support.clients import run_concurrently
-from tests.support.factories import create_card, create_price, create_station
+from tests.support.factories import create_card, create_price, create_station, create_user
 from tests.transactions.issuer import Pump, count_transactions, get_purchase
 
 # One degree of latitude is 69 miles.
@@ -83,6 +84,23 @@ def test_late_capture_keeps_the_time_of_its_authorization(clock, pump):
     pump.capture()
 
     assert (get_purchase().at, get_purchase().posted_at) == (authorized_at, get_utc_now())
+
+
+def test_posted_total_is_not_recomputed_after_a_price_change(fleet, pump):
+    pump.buy_fuel()
+    db.session.execute(update(FuelPrice).values(discount=Decimal("0.500")))
+
+    assert pump.capture().status_code == 204
+    assert (get_purchase().total, fleet.balance) == (Decimal("50.99"), Decimal("50.99"))
+
+
+def test_purchase_stays_with_its_driver_when_the_card_is_reassigned(fleet, driver, card, pump):
+    pump.authorize()
+    card.driver = create_user(fleet)
+
+    pump.capture()
+
+    assert (get_purchase().status, get_purchase().driver_id) == ("posted", driver.id)
 
 
 def test_capture_dated_in_the_future_counts_now(pump):
