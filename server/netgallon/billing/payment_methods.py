@@ -1,4 +1,4 @@
-"""A fleet's bank accounts. A fleet that has any has exactly one default."""
+"""A fleet's bank accounts. Exactly one of them is the default."""
 
 import logging
 import uuid
