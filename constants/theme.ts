@@ -21,7 +21,7 @@ export const SHADOWS = {
 
 /** Fills for hero cards, the same in both themes. Text on them is `onHero` or `onHeroSecondary`. */
 export const GRADIENTS = {
-  slate: ['#27364D', '#0F172A'],
+  slate: ['#2A3E63', '#19243F'],
   blue: ['#2360E6', '#1D4ED8'],
   green: ['#047857', '#065F46'],
 } as const;

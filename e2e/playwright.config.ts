@@ -22,7 +22,13 @@ export default defineConfig({
   },
   projects: [
     { name: 'tests', testMatch: '*.spec.ts' },
-    { name: 'screens', testMatch: 'screens/*.screens.ts', teardown: 'contact-sheets' },
+    {
+      name: 'screens',
+      testMatch: 'screens/*.screens.ts',
+      teardown: 'contact-sheets',
+      // Sheets and toasts reach their final position at once, so none is captured in transition.
+      use: { contextOptions: { reducedMotion: 'reduce' } },
+    },
     { name: 'contact-sheets', testMatch: 'support/contactSheets.teardown.ts' },
   ],
 });

@@ -2,6 +2,7 @@ import {
   formatDateOnly,
   formatDateTime,
   formatDayHeading,
+  formatRecentTime,
   formatRelativeTime,
   toDateOnly,
 } from './dates';
@@ -37,4 +38,13 @@ it.each([
   ['2026-01-07T12:00:00Z', '3 days ago'],
 ])('describes %s as %s', (instant, expected) => {
   expect(formatRelativeTime(instant, '2026-01-10T12:00:00Z')).toBe(expected);
+});
+
+it.each([
+  [7, /^9:23\sPM$/],
+  [8, /^Sep 7, 9:23\sPM$/],
+])('formatRecentTime of Sep 7 on Sep %i matches %s', (day, expected) => {
+  expect(formatRecentTime(new Date(2026, 8, 7, 21, 23), new Date(2026, 8, day, 23))).toMatch(
+    expected,
+  );
 });

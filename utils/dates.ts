@@ -50,6 +50,11 @@ export function toDateOnly(instant: Instant, timeZone?: string): string {
   return `${year}-${month}-${day}`;
 }
 
+/** "9:23 PM" on the device's current day, and "Sep 7, 9:23 PM" on any other. */
+export function formatRecentTime(instant: Instant, now: Instant = Date.now()): string {
+  return toDateOnly(instant) === toDateOnly(now) ? formatTime(instant) : formatDateTime(instant);
+}
+
 /** "2026-03-31" as "Mar 31", in every time zone. */
 export function formatDateOnly(dateOnly: string, { hasYear = false } = {}): string {
   return formatInstant(dateOnly, hasYear ? 'date' : 'monthDay', 'UTC');

@@ -39,7 +39,7 @@ describe('parseMoney', () => {
 });
 
 it.each([
-  [formatMoney, '-1200.5', '-$1,200.50'],
+  [formatMoney, '-1200.5', '−$1,200.50'],
   [formatWholeMoney, '10000.00', '$10,000'],
   [formatWholeMoney, '500.25', '$500.25'],
   [formatPricePerGallon, '3.400', '$3.400'],

@@ -18,8 +18,9 @@ const GALLON_FORMAT = new Intl.NumberFormat('en-US', { minimumFractionDigits: 3 
 /** Commas are accepted only as thousands separators, so that "12,50" is never read as 1250. */
 const MONEY_PATTERN = /^\$?\s*(\d*|[1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d{0,2}))?$/;
 
+/** Uses the minus sign (U+2212), which is as wide as a tabular digit, for a negative `amount`. */
 export function formatMoney(amount: Decimal): string {
-  return CENT_FORMAT.format(Number(amount));
+  return CENT_FORMAT.format(Number(amount)).replace('-', '−');
 }
 
 /** Omits the cents when they are zero: "$500", but "$500.25". */

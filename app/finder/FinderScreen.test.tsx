@@ -139,7 +139,7 @@ describe('results', () => {
   it('offers a retry after a timeout', async () => {
     stubFailure('get', '/stations', 'timeout');
     await renderFinder();
-    const retryButton = await screen.findByRole('button', { name: 'Try again' });
+    const retryButton = await screen.findByRole('button', { name: 'Retry' });
 
     stubStations(buildStation());
     fireEvent.press(retryButton);

@@ -81,7 +81,7 @@ it('links a refund to its purchase', async () => {
     buildTransaction({ kind: 'refund', total: '-9.83', gallons: null, purchaseId: 'purchase-1' }),
   );
 
-  expect(screen.getByText('-$9.83')).toBeOnTheScreen();
+  expect(screen.getByText('−$9.83')).toBeOnTheScreen();
   expect(screen.getByText('Original purchase')).toBeOnTheScreen();
 });
 

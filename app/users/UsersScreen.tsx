@@ -18,7 +18,6 @@ export function UsersScreen(): ReactNode {
   return (
     <Screen
       title="Users"
-      isLargeTitle
       isScrollable={false}
       headerRight={<IconButton icon="add" label="Add user" variant="primary" onPress={addUser} />}
       headerBottom={

@@ -34,7 +34,7 @@ const FLEET_ITEMS: MenuItem[] = [
   },
   {
     route: 'LimitOverrides',
-    icon: 'speedometer-outline',
+    icon: 'hand-left-outline',
     title: 'Limit requests',
     subtitle: 'One-time extras that drivers ask for',
   },

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { Button, ConfirmDialog, Text } from '@/components/ui';
+import { Badge, Button, ConfirmDialog, Text } from '@/components/ui';
 import { GRADIENTS, RADIUS, SPACING } from '@/constants/theme';
 import { useInvoiceNow } from '@/hooks/billing/useInvoiceNow';
 import { createThemedStyles } from '@/hooks/useTheme';
@@ -53,13 +53,15 @@ export function BillingOverview({ summary }: { summary: BillingSummary }): React
         <Text variant="label" color="onHeroSecondary">
           Owed on invoices
         </Text>
-        <Text variant="largeTitle" color="onHero" isTabular>
+        <Text variant="hero" color="onHero" numberOfLines={1} adjustsFontSizeToFit>
           {formatMoney(amountOwed)}
         </Text>
         {toCents(amountOverdue) > 0 && (
-          <Text variant="label" color="onHero">
-            {`${formatMoney(amountOverdue)} is overdue`}
-          </Text>
+          <Badge
+            tone="danger"
+            icon="alert-circle"
+            label={`${formatMoney(amountOverdue)} is overdue`}
+          />
         )}
       </View>
       <View style={styles.unbilled}>

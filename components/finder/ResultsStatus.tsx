@@ -36,7 +36,7 @@ export function ResultsStatus({ search, criteria }: ResultsStatusProps): ReactNo
         tone="danger"
         title="Stations didn't load"
         message={getErrorMessage(error)}
-        actionLabel="Try again"
+        actionLabel="Retry"
         onAction={() => void query.refetch()}
       />
     );

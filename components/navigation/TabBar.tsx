@@ -1,11 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { CountBadge, Icon, Text, Touchable } from '@/components/ui';
 import type { Tab } from '@/constants/tabs';
 import { RADIUS, SHADOWS, SPACING, TAB_BAR } from '@/constants/theme';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 
 interface TabItemProps {
   tab: Tab;
@@ -50,6 +51,19 @@ function TabItem({ tab, isSelected, badgeCount, onPress }: TabItemProps): ReactN
   );
 }
 
+/** Fades out the content that scrolls behind the bar, and hides it in the margin below. */
+function Scrim({ height }: { height: number }): ReactNode {
+  const styles = useStyles();
+  const { background } = useTheme().colors;
+  return (
+    <LinearGradient
+      colors={[`${background}00`, background]}
+      locations={[0, 0.4]}
+      style={[styles.scrim, { height }]}
+    />
+  );
+}
+
 /** `tabs` is in the order of the navigator's routes. */
 export function TabBar({
   tabs,
@@ -59,33 +73,35 @@ export function TabBar({
   insets,
 }: BottomTabBarProps & { tabs: Tab[] }): ReactNode {
   const styles = useStyles();
+  const bottom = Math.max(insets.bottom, TAB_BAR.bottomMargin);
   return (
-    <View
-      role="tablist"
-      style={[styles.bar, { bottom: Math.max(insets.bottom, TAB_BAR.bottomMargin) }]}
-    >
-      {state.routes.map(({ key, name }, index) => {
-        const tab = tabs[index];
-        return (
-          tab && (
-            <TabItem
-              key={key}
-              tab={tab}
-              isSelected={index === state.index}
-              badgeCount={Number(descriptors[key]?.options.tabBarBadge ?? 0)}
-              onPress={() => {
-                navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-                if (index !== state.index) navigation.navigate(name);
-              }}
-            />
-          )
-        );
-      })}
-    </View>
+    <>
+      <Scrim height={bottom + TAB_BAR.height + SPACING.md} />
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        {state.routes.map(({ key, name }, index) => {
+          const tab = tabs[index];
+          return (
+            tab && (
+              <TabItem
+                key={key}
+                tab={tab}
+                isSelected={index === state.index}
+                badgeCount={Number(descriptors[key]?.options.tabBarBadge ?? 0)}
+                onPress={() => {
+                  navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+                  if (index !== state.index) navigation.navigate(name);
+                }}
+              />
+            )
+          );
+        })}
+      </View>
+    </>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  scrim: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: SPACING.md,

@@ -10,7 +10,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { getErrorMessage } from '@/services/apiError';
 
 import { Banner } from './Banner';
-import { QueryView } from './QueryView';
+import { QueryPlaceholder, StaleDataBanner } from './QueryView';
 
 interface PagedListProps<Response extends Page> {
   query: PagedQuery<Response>;
@@ -33,6 +33,7 @@ export function PagedList<Response extends Page>({
   const paddingBottom = useBottomClearance() + SPACING.xxl;
   const pullToRefresh = usePullToRefresh(query.refetch);
   const { isFetchNextPageError } = query;
+  const listState = { ...query, error: isFetchNextPageError ? null : query.error };
 
   function handleEndReached(): void {
     if (query.hasNextPage && !query.isFetching && !isFetchNextPageError) void query.fetchNextPage();
@@ -54,10 +55,13 @@ export function PagedList<Response extends Page>({
         <View style={styles.header}>
           {/* An empty first child makes the gap appear only above actual content. */}
           <View />
+          <StaleDataBanner query={listState} />
           {header}
-          <QueryView query={{ ...query, error: isFetchNextPageError ? null : query.error }}>
-            {({ items }) => items.length === 0 && empty}
-          </QueryView>
+          {query.data ? (
+            query.data.items.length === 0 && empty
+          ) : (
+            <QueryPlaceholder query={listState} />
+          )}
         </View>
       }
       ListFooterComponent={

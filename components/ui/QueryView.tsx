@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { getErrorMessage } from '@/services/apiError';
-import { formatDateTime } from '@/utils/dates';
+import { formatRecentTime } from '@/utils/dates';
 
 import { Banner } from './Banner';
 import { EmptyState } from './EmptyState';
@@ -19,7 +19,7 @@ type QueryState<Data> = Pick<
 export function StaleDataBanner({ query }: { query: QueryState<unknown> }): ReactNode {
   const isOnline = useIsOnline();
   if (query.data === undefined) return null;
-  const age = `Showing data from ${formatDateTime(query.dataUpdatedAt)}`;
+  const age = `Showing data from ${formatRecentTime(query.dataUpdatedAt)}`;
   if (!isOnline) return <Banner tone="warning" icon="cloud-offline" message={`Offline · ${age}`} />;
   if (!query.error || query.isFetching) return null;
   return (
@@ -32,27 +32,17 @@ export function StaleDataBanner({ query }: { query: QueryState<unknown> }): Reac
   );
 }
 
-export interface QueryViewProps<Data> {
-  query: QueryState<Data>;
+interface QueryPlaceholderProps {
+  query: QueryState<unknown>;
   skeleton?: ReactNode;
-  children: (data: Data) => ReactNode;
 }
 
-/** Renders the loading, offline, error, stale and loaded states of `query`. */
-export function QueryView<Data>({
+/** Renders the loading, offline or error state of a `query` that has no data. */
+export function QueryPlaceholder({
   query,
   skeleton = <SkeletonList />,
-  children,
-}: QueryViewProps<Data>): ReactNode {
+}: QueryPlaceholderProps): ReactNode {
   const isOnline = useIsOnline();
-  if (query.data !== undefined) {
-    return (
-      <>
-        <StaleDataBanner query={query} />
-        {children(query.data)}
-      </>
-    );
-  }
   if (!isOnline) {
     return (
       <EmptyState
@@ -65,4 +55,20 @@ export function QueryView<Data>({
   }
   if (!query.error || query.isFetching) return skeleton;
   return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
+}
+
+export interface QueryViewProps<Data> extends QueryPlaceholderProps {
+  query: QueryState<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders the loading, offline, error, stale and loaded states of `query`. */
+export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Data>): ReactNode {
+  if (query.data === undefined) return <QueryPlaceholder query={query} skeleton={skeleton} />;
+  return (
+    <>
+      <StaleDataBanner query={query} />
+      {children(query.data)}
+    </>
+  );
 }

@@ -57,7 +57,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.md,
   },
   selected: {
-    backgroundColor: colors.surface,
+    backgroundColor: colors.raised,
     borderWidth: 1,
     borderColor: colors.border,
     ...SHADOWS.card,

@@ -2,13 +2,16 @@ import type { LocationAccess, LocationAdapter, PositionFix } from '@/types/adapt
 
 import { useSimulatedPosition } from '../simulator/simulatedPosition';
 
+const PERMISSION_KEY = 'preview.locationPermission';
+
 async function queryPermission(): Promise<PermissionState> {
   if (useSimulatedPosition.getState().fix) return 'granted';
   return (await navigator.permissions.query({ name: 'geolocation' })).state;
 }
 
 async function getAccess(): Promise<LocationAccess> {
-  return (await queryPermission()) === 'granted' ? 'granted' : 'denied';
+  if ((await queryPermission()) === 'granted') return 'granted';
+  return localStorage.getItem(PERMISSION_KEY) === 'blocked' ? 'blocked' : 'denied';
 }
 
 async function requestAccess(): Promise<LocationAccess> {

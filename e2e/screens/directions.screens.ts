@@ -5,7 +5,7 @@ import {
   openDirections,
   STATION_BEHIND_LOW_BRIDGE,
 } from '../support/directions';
-import { allowPosition, choosePlace, waitForMap } from '../support/finder';
+import { allowPosition, choosePlace, openStation, waitForMap } from '../support/finder';
 
 test.describe('live', () => {
   test.beforeEach(async ({ page, signIn, stack }) => {
@@ -58,6 +58,22 @@ test.describe('live', () => {
     await capture('recalculating');
   });
 
+  test('offline before the first route', async ({ page, network, capture }) => {
+    const detail = await openStation(page, STATION_BEHIND_LOW_BRIDGE);
+    await network.setOffline(true);
+    await detail.getByRole('button', { name: 'Directions' }).click();
+    await expect(page.getByText('The route loads as soon as you have a connection.')).toBeVisible();
+    await capture('offline');
+  });
+
+  test('outside the road data', async ({ page, capture }) => {
+    const detail = await openStation(page, STATION_BEHIND_LOW_BRIDGE);
+    await page.evaluate(() => window.simulator.setPosition({ lat: 41.5, lng: -93.6 }));
+    await detail.getByRole('button', { name: 'Directions' }).click();
+    await expect(page.getByText('No directions here yet')).toBeVisible();
+    await capture('outside-road-data');
+  });
+
   test('no route', async ({ page, network, capture }) => {
     await network.fail('/route');
     await openDirections(page, STATION_BEHIND_LOW_BRIDGE);
@@ -103,7 +119,8 @@ test('typed start address', async ({ page, signIn, stack, capture }) => {
   await expect(page.getByText('Allow location for directions')).toBeVisible();
   await capture('location-denied');
 
-  await page.evaluate(() => window.simulator.setPosition({ lat: 41.5, lng: -93.6 }));
-  await expect(page.getByText('No directions here yet')).toBeVisible();
-  await capture('outside-road-data');
+  await page.evaluate(() => localStorage.setItem('preview.locationPermission', 'blocked'));
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByText('Location is off for Netgallon')).toBeVisible();
+  await capture('location-blocked');
 });

@@ -101,7 +101,7 @@ test.describe('with a position', () => {
     await network.restore();
     await network.fail('/stations');
     await page.getByRole('radio', { name: 'Regular' }).click();
-    await expect(page.getByRole('button', { name: 'Try again' })).toBeAttached();
+    await expect(page.getByRole('button', { name: 'Retry' })).toBeAttached();
     await capture('error');
   });
 
