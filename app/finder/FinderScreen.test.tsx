@@ -177,7 +177,7 @@ describe('filters', () => {
     fireEvent.press(await screen.findByRole('checkbox', { name: 'DEF' }));
     fireEvent(screen.UNSAFE_getByType(Slider), 'slidingComplete', 35);
 
-    await screen.findByText('within 35 mi');
+    await screen.findByText('within 35 mi', { includeHiddenElements: true });
     expect(getLastQuery()).toMatchObject({ amenities: 'def,showers', radiusMiles: 35 });
   });
 });

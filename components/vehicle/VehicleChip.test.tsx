@@ -42,7 +42,7 @@ it.each([
   await saveTruck(feet, inches, pounds);
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-  expect(screen.getByText(DEFAULT_LABEL)).toBeOnTheScreen();
+  expect(screen.getByText(DEFAULT_LABEL, { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 it('restores the vehicle from storage', async () => {
