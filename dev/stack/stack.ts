@@ -38,7 +38,7 @@ export class Stack {
     }
     // `stop` sends its signals synchronously, so no process outlives an abrupt exit.
     process.once('exit', () => void this.stop());
-    const { ports, dataDirectory } = config;
+    const { ports } = config;
     this.api = this.addPythonProcess('api', ['netgallon_dev.api'], ports.api);
     this.gateway = this.addPythonProcess('gateway', ['netgallon_dev.gateway'], ports.gateway);
     this.worker = this.addPythonProcess('worker', [
@@ -51,7 +51,6 @@ export class Stack {
       '--without-mingle',
       '--without-gossip',
       '--beat',
-      `--schedule=${path.join(dataDirectory, 'celerybeat-schedule')}`,
     ]);
   }
 

@@ -11,6 +11,7 @@ from celery import Celery, Task
 from flask import Flask
 
 from netgallon.config import Settings
+from netgallon.core.clock import get_utc_now
 from netgallon.core.database import db
 
 logger = logging.getLogger(__name__)
@@ -52,16 +53,24 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
         task_ignore_result=True,
         worker_prefetch_multiplier=1,
         worker_enable_remote_control=False,
+        # The jobs need no record of earlier runs, so the scheduler keeps no state file.
+        beat_scheduler="celery.beat:Scheduler",
         beat_schedule={
-            # A run that is still queued when the next one is due is discarded.
-            name: {
-                "task": name,
-                "schedule": interval,
-                "options": {"expires": interval.total_seconds()},
-            }
+            name: _build_schedule_entry(name, interval)
             for name, (_, interval) in _periodic_jobs.items()
         },
     )
     for name, (job, _) in _periodic_jobs.items():
         celery.task(name=name, shared=False)(job)
     return celery
+
+
+def _build_schedule_entry(task_name: str, interval: timedelta) -> dict[str, object]:
+    return {
+        "task": task_name,
+        "schedule": interval,
+        # The first run is due at once, so that frequent restarts cannot postpone a job.
+        "last_run_at": get_utc_now() - interval,
+        # A run that is still queued when the next one is due is discarded.
+        "options": {"expires": interval.total_seconds()},
+    }

@@ -51,12 +51,11 @@ def test_card_change_during_an_outage_is_notified_once_afterwards(
     smtp_proxy,
     push_service,
     sent_mail,
-    tmp_path,
 ):
     push_token = register_phone(manager_client)
     headers = {"Authorization": f"Bearer {create_token(manager)}"}
     card = create_card(fleet)
-    with run_worker(proxied_settings, tmp_path):
+    with run_worker(proxied_settings):
         httpx.post(f"{api_url}/auth/magic", json={"email": manager.email}, timeout=30)
         wait_until(lambda: sent_mail, TIMEOUT_SECONDS)  # The worker is now connected.
         redis_proxy.cut()

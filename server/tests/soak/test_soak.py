@@ -43,7 +43,7 @@ def processor_url(settings, monkeypatch):
 
 
 @pytest.fixture
-def cluster(settings, processor_url, tmp_path):
+def cluster(settings, processor_url):
     """The API URLs, the processes whose workers can be killed, and the two proxies."""
     with ExitStack() as stack:
         database_proxy = stack.enter_context(create_database_proxy(settings))
@@ -54,7 +54,7 @@ def cluster(settings, processor_url, tmp_path):
                 "redis_url": redis_proxy.redirect_url(settings.redis_url),
             }
         )
-        celery_worker = stack.enter_context(run_worker(proxied_settings, tmp_path))
+        celery_worker = stack.enter_context(run_worker(proxied_settings))
         apis = [stack.enter_context(run_api(proxied_settings)) for _ in range(2)]
         processes = [celery_worker, *(process for _, process in apis)]
         yield [url for url, _ in apis], processes, database_proxy, redis_proxy

@@ -44,12 +44,12 @@ def run_api(settings, log_file=None):
 
 
 @contextmanager
-def run_worker(settings, directory):
-    """Run a Celery worker and the scheduler, whose state goes in `directory`."""
+def run_worker(settings):
+    """Run a Celery worker and the scheduler, and yield the worker."""
     celery = ["celery", "--quiet", "-A", "netgallon.worker"]
     with (
         run_module([*celery, "worker", "--concurrency", "1"], settings) as worker,
-        run_module([*celery, "beat", "--schedule", str(directory / "schedule")], settings),
+        run_module([*celery, "beat"], settings),
     ):
         yield worker
 
