@@ -27,7 +27,7 @@ function listPairs(foregrounds: readonly ColorName[], fills: ColorName[]) {
 
 const TINTS = TONES.map((tone) => `${tone}Tint` as const);
 const TEXT_PAIRS = [
-  ...listPairs(['text', 'textSecondary'], ['background', 'surface', 'muted', ...TINTS]),
+  ...listPairs(['text', 'textSecondary'], ['background', 'surface', 'raised', 'muted', ...TINTS]),
   ...listPairs(['textHint', ...TONES], ['background', 'surface']),
   ...TONES.flatMap((tone) => listPairs([tone], [`${tone}Tint`])),
   ...listPairs(['success', 'danger'], ['muted']),

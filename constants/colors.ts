@@ -17,7 +17,7 @@ export const LIGHT_COLORS = {
   onFill: '#FFFFFF',
   success: '#047857',
   successTint: '#DFF7EA',
-  warning: '#B45309',
+  warning: '#A84D08',
   warningTint: '#FEF4D7',
   danger: '#B91C1C',
   dangerTint: '#FDE9E9',

@@ -31,7 +31,8 @@ function formatInstant(
 
 /** "3:42 PM". Here and below, an omitted `timeZone` means the device's. */
 export function formatTime(instant: Instant, timeZone?: string): string {
-  return formatInstant(instant, 'time', timeZone);
+  // A no-break space keeps "PM" on the line of its digits.
+  return formatInstant(instant, 'time', timeZone).replace(/\s/, '\u00A0');
 }
 
 /** "Sep 7, 2026". */

@@ -259,7 +259,7 @@ describe('without a route', () => {
     await renderDirections();
     stubApi('get', '/route', SAMPLE_ROUTE);
 
-    await press('Retry');
+    await press('Try again');
 
     expect(getBanner()).toBeOnTheScreen();
   });

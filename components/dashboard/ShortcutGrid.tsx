@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, CountBadge, type IconName, IconTile, Text } from '@/components/ui';
-import type { Tone } from '@/constants/colors';
 import { SPACING } from '@/constants/theme';
 import { useChatUnreadCount } from '@/hooks/chat/useChatUnreadCount';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -10,19 +9,19 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { RouteName } from '@/types/navigation';
 
 const SHORTCUTS = [
-  { route: 'Cards', label: 'Cards', icon: 'card', tone: 'accent' },
-  { route: 'Transactions', label: 'Transactions', icon: 'receipt', tone: 'accent' },
-  { route: 'Users', label: 'Users', icon: 'people', tone: 'accent' },
-  { route: 'Invoices', label: 'Invoices', icon: 'document-text', tone: 'success' },
-  { route: 'PaymentMethods', label: 'Payment methods', icon: 'wallet', tone: 'success' },
-  { route: 'Savings', label: 'Savings', icon: 'trending-down', tone: 'success' },
-  { route: 'Review', label: 'Review', icon: 'flag', tone: 'warning' },
-  { route: 'LimitOverrides', label: 'Limit requests', icon: 'hand-left', tone: 'warning' },
-  { route: 'NotificationSettings', label: 'Notifications', icon: 'notifications', tone: 'warning' },
-  { route: 'Finder', label: 'Find fuel', icon: 'map', tone: 'neutral' },
-  { route: 'AccountSettings', label: 'Account settings', icon: 'settings', tone: 'neutral' },
-  { route: 'Chat', label: 'Support', icon: 'chatbubbles', tone: 'neutral' },
-] as const satisfies { route: RouteName; label: string; icon: IconName; tone: Tone }[];
+  { route: 'Cards', label: 'Cards', icon: 'card' },
+  { route: 'Transactions', label: 'Transactions', icon: 'receipt' },
+  { route: 'Users', label: 'Users', icon: 'people' },
+  { route: 'Invoices', label: 'Invoices', icon: 'document-text' },
+  { route: 'PaymentMethods', label: 'Payment methods', icon: 'wallet' },
+  { route: 'Savings', label: 'Savings', icon: 'trending-down' },
+  { route: 'Review', label: 'Review', icon: 'flag' },
+  { route: 'LimitOverrides', label: 'Limit requests', icon: 'hand-left' },
+  { route: 'NotificationSettings', label: 'Notifications', icon: 'notifications' },
+  { route: 'Finder', label: 'Find fuel', icon: 'map' },
+  { route: 'AccountSettings', label: 'Account settings', icon: 'settings' },
+  { route: 'Chat', label: 'Support', icon: 'chatbubbles' },
+] as const satisfies { route: RouteName; label: string; icon: IconName }[];
 
 export function ShortcutGrid(): ReactNode {
   const { navigate } = useAppNavigation();
@@ -30,7 +29,7 @@ export function ShortcutGrid(): ReactNode {
   const isLargeText = useIsLargeText();
   return (
     <View style={styles.grid}>
-      {SHORTCUTS.map(({ route, label, icon, tone }) => {
+      {SHORTCUTS.map(({ route, label, icon }) => {
         const unreadCount = route === 'Chat' ? chatUnreadCount : 0;
         return (
           <Card
@@ -40,7 +39,7 @@ export function ShortcutGrid(): ReactNode {
             style={[styles.tile, isLargeText && styles.wideTile]}
           >
             <View>
-              <IconTile icon={icon} tone={tone} size={40} />
+              <IconTile icon={icon} size={40} />
               <CountBadge count={unreadCount} style={styles.badge} />
             </View>
             <Text variant="micro" align="center">

@@ -104,7 +104,7 @@ export function RouteStatus({
   const title = "Couldn't load the route";
   return (
     <Problem icon="alert-circle" tone="danger" title={title} message={getErrorMessage(error)}>
-      <Button label="Retry" onPress={guidance.retry} />
+      <Button label="Try again" onPress={guidance.retry} />
     </Problem>
   );
 }

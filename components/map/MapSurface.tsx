@@ -165,6 +165,9 @@ const styles = StyleSheet.create({
   credit: {
     position: 'absolute',
     right: SPACING.lg,
+    paddingHorizontal: SPACING.xs,
+    borderRadius: SPACING.xs,
+    backgroundColor: MAP_COLORS.land,
     color: MAP_COLORS.roadLabel,
     fontFamily: FONTS.regular,
     pointerEvents: 'none',

@@ -47,12 +47,12 @@ export function FuelPriceTable({ prices, selectedFuel, onSelect }: FuelPriceTabl
         );
         const name = FUEL_LABELS[price.fuel];
         const isOutdated = isPriceOutdated(price);
-        const age = isOutdated ? 'May be outdated' : formatRelativeTime(price.observedAt);
+        const age = formatRelativeTime(price.observedAt);
         return (
           <Touchable
             key={price.fuel}
             role="radio"
-            aria-label={`${name}: ${net} net, ${posted} posted, ${discount} discount, ${age}`}
+            aria-label={`${name}: ${net} net, ${posted} posted, ${discount} discount, ${age}${isOutdated ? ', may be outdated' : ''}`}
             aria-checked={price.fuel === selectedFuel}
             onPress={() => onSelect(price.fuel)}
             style={[styles.row, price.fuel === selectedFuel && styles.selectedRow]}

@@ -51,7 +51,7 @@ export function Banner({
       </View>
       {actionLabel && onAction && (
         <Touchable aria-label={actionLabel} onPress={() => onAction()} style={styles.action}>
-          <Text variant="label" align="right">
+          <Text variant="label" align="right" style={styles.actionLabel}>
             {actionLabel}
           </Text>
         </Touchable>
@@ -75,4 +75,5 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_TARGET,
     justifyContent: 'center',
   },
+  actionLabel: { textDecorationLine: 'underline' },
 });

@@ -100,7 +100,12 @@ export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  background: { borderRadius: RADIUS.xxl, backgroundColor: colors.surface },
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: RADIUS.xxl,
+    borderTopRightRadius: RADIUS.xxl,
+    backgroundColor: colors.surface,
+  },
   handle: { width: 40, backgroundColor: colors.border },
   content: { gap: SPACING.md, paddingHorizontal: GUTTER },
   header: { flexDirection: 'row', gap: SPACING.md },

@@ -72,7 +72,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.lg,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.raised,
     ...SHADOWS.raised,
   },
   text: { flex: 1, gap: 2, marginLeft: SPACING.md, marginRight: SPACING.xs },

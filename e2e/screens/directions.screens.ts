@@ -83,7 +83,7 @@ test.describe('live', () => {
     const reason =
       'Every road there has a height, weight or truck limit that rules out this truck.';
     await network.respond('/route', { code: 'no_truck_route', reason }, { status: 422 });
-    await page.getByRole('button', { name: 'Retry' }).click();
+    await page.getByRole('button', { name: 'Try again' }).click();
     await expect(page.getByText('No route for this truck')).toBeVisible();
     await capture('no-truck-route');
 

@@ -12,7 +12,7 @@ import { accounts, type Credentials, type TestFleet } from './accounts';
 import { Gateway } from './gateway';
 import { Network } from './network';
 import { collectPageProblems } from './pageGuard';
-import { captureVariants } from './screenshots';
+import { captureVariants, shareColorSchemeQuery } from './screenshots';
 import { openSignedIn, requestSession } from './session';
 
 const CAPTURE_TIMEOUT_MS = 30_000;
@@ -98,9 +98,11 @@ export const test = baseTest.extend<Fixtures>({
     await start();
   },
 
-  capture: ({ page }, provide, testInfo) =>
-    provide(async (name) => {
+  capture: async ({ page }, provide, testInfo) => {
+    await shareColorSchemeQuery(page);
+    await provide(async (name) => {
       testInfo.setTimeout(testInfo.timeout + CAPTURE_TIMEOUT_MS);
       await captureVariants(page, path.basename(testInfo.file, '.screens.ts'), name);
-    }),
+    });
+  },
 });

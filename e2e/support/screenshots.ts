@@ -12,6 +12,8 @@ const SMALL_PHONE = { width: 320, height: 568 };
 // Layout callbacks and Reanimated transitions emit no event that a test could wait for.
 const LAYOUT_SETTLE_MS = 600;
 
+const DARK_QUERY = '(prefers-color-scheme: dark)';
+
 const HIDE_DEV_CONTROLS = '[data-dev-control] { visibility: hidden }';
 
 // Consecutive variants differ in one property, so each needs one re-render.
@@ -22,9 +24,25 @@ export const VARIANTS = [
   { suffix: '.320-light.png', viewport: SMALL_PHONE, colorScheme: 'light' },
 ] as const;
 
+/**
+ * Chromium drops a media query's change event when a render reads `matches` first. Sharing one
+ * MediaQueryList lets `applyVariant` dispatch that event again.
+ */
+export async function shareColorSchemeQuery(page: Page): Promise<void> {
+  await page.addInitScript((darkQuery) => {
+    const { matchMedia } = window;
+    const sharedList = matchMedia(darkQuery);
+    window.matchMedia = (query) => (query === darkQuery ? sharedList : matchMedia(query));
+  }, DARK_QUERY);
+}
+
 async function applyVariant(page: Page, variant: (typeof VARIANTS)[number]): Promise<void> {
   await page.setViewportSize(variant.viewport);
   await page.emulateMedia({ colorScheme: variant.colorScheme });
+  await page.evaluate((darkQuery) => {
+    const list = matchMedia(darkQuery);
+    list.dispatchEvent(new MediaQueryListEvent('change', { matches: list.matches }));
+  }, DARK_QUERY);
   await page.waitForTimeout(LAYOUT_SETTLE_MS);
 }
 
