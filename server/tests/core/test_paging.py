@@ -26,7 +26,7 @@ def test_pages_hold_each_row_once_when_sort_values_tie(fleet, manager, manager_c
         encode_cursor(7),
         encode_cursor(["too few values"]),
         encode_cursor(["name", "not a uuid"]),
-        encode_cursor(["\x00", uuid.uuid4()]),
+        encode_cursor(["\x00", uuid.UUID(int=1)]),
     ],
 )
 def test_malformed_cursor_is_refused(manager_client, cursor):

@@ -85,7 +85,7 @@ def test_workbook_with_two_tables_is_refused(import_file, tmp_path):
         ("a.csv", b"id,diesel,Diesel,date\n", "2 columns for diesel"),
         ("a.csv", CLEAN_SHEET.encode("utf-16"), "is not UTF-8 text"),
         ("a.csv", CLEAN_SHEET.encode() + b'"' + CLEAN_SHEET.encode(), "unclosed quote in row 3"),
-        ("a.csv.gz", gzip.compress(CLEAN_SHEET.encode() * 99)[:-9], "cannot be read"),
+        ("a.csv.gz", gzip.compress(CLEAN_SHEET.encode() * 99, mtime=0)[:-9], "cannot be read"),
         ("a.xlsx", CLEAN_SHEET.encode(), "is not an XLSX workbook"),
     ],
 )
