@@ -1,4 +1,4 @@
-"""Creates and drops the dev and browser-test databases.
+"""Creates and drops the dev, browser-test and benchmark databases.
 
 A database's comment records that this module created it, so no other database is ever dropped.
 """
@@ -61,6 +61,13 @@ class DevDatabase:
                 f'Role "{role}" cannot create a database with PostGIS. '
                 f"Run: sudo -u postgres psql -c 'ALTER ROLE \"{role}\" SUPERUSER'"
             ) from error
+
+    def copy_from(self, source: "DevDatabase") -> None:
+        """Create this database as a copy of `source`, which must have no connections."""
+        self._execute(
+            "CREATE DATABASE {name} TEMPLATE {source} STRATEGY FILE_COPY", source=source.name
+        )
+        self.set_seed_status(SeedStatus.INCOMPLETE)
 
     def drop(self) -> None:
         if self.get_seed_status() is not None:

@@ -2,7 +2,7 @@ from random import Random
 
 import pytest
 
-from benchmarks.geocoding import measure_accuracy, sample_addresses
+from benchmarks.addresses import measure_accuracy, sample_addresses
 from netgallon.geocoding.service import search_places
 from tests.imports.support import hash_imported_tables, list_stations, parse_summary
 
