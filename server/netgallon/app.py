@@ -69,7 +69,9 @@ def _configure_database(app: APIFlask, settings: Settings) -> None:
             "hide_parameters": True,
             "connect_args": {
                 "connect_timeout": DATABASE_TIMEOUT_SECONDS,
-                "options": "-c timezone=UTC -c jit=off",
+                # PostGIS's cost estimates would make a 50 mi search pay for JIT compilation and
+                # for the start of a parallel worker, each of which takes longer than it saves.
+                "options": "-c timezone=UTC -c jit=off -c max_parallel_workers_per_gather=0",
             },
         },
     )

@@ -3,28 +3,32 @@
 import uuid
 from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from netgallon.cards.history import record_event
 from netgallon.cards.models import Card, CardEventKind, LimitOverride, LimitOverrideStatus
 from netgallon.core.database import db
 from netgallon.core.money import format_money
 
+# This statement runs under the fleet lock on every authorization, so it is built once.
+_SELECT_USABLE_OVERRIDE = (
+    select(LimitOverride)
+    .join(LimitOverride.card)
+    .where(
+        Card.lineage_id == bindparam("lineage_id"),
+        LimitOverride.driver_id == bindparam("driver_id"),
+        LimitOverride.recorded_status == LimitOverrideStatus.APPROVED,
+        LimitOverride.expires_at > bindparam("now"),
+    )
+    .order_by(LimitOverride.created_at.desc())
+    .limit(1)
+)
+
 
 def find_usable_override(card: Card, now: datetime) -> LimitOverride | None:
     """Return an unused approval for the card's driver, on this card or one that it replaces."""
-    return db.session.scalar(
-        select(LimitOverride)
-        .join(LimitOverride.card)
-        .where(
-            Card.lineage_id == card.lineage_id,
-            LimitOverride.driver_id == card.driver_id,
-            LimitOverride.recorded_status == LimitOverrideStatus.APPROVED,
-            LimitOverride.expires_at > now,
-        )
-        .order_by(LimitOverride.created_at.desc())
-        .limit(1)
-    )
+    parameters = {"lineage_id": card.lineage_id, "driver_id": card.driver_id, "now": now}
+    return db.session.scalar(_SELECT_USABLE_OVERRIDE, parameters)
 
 
 def use_override(override: LimitOverride, transaction_id: uuid.UUID) -> None:
