@@ -2,9 +2,18 @@ import uuid
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import CHAR, CheckConstraint, ForeignKey, Identity, Index, UniqueConstraint
+from sqlalchemy import (
+    CHAR,
+    CheckConstraint,
+    Computed,
+    ForeignKey,
+    Identity,
+    Index,
+    UniqueConstraint,
+    column,
+)
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from netgallon.core.clock import get_utc_now
 from netgallon.core.database import (
@@ -41,16 +50,12 @@ class Card(Base):
             " AND daily_limit <= monthly_limit AND monthly_limit <= 10000",
             name="limit_order",
         ),
-        Index(
-            "uq_cards_current_driver",
-            "driver_id",
-            unique=True,
-            postgresql_where="status NOT IN ('replaced', 'cancelled')",
-        ),
+        Index("uq_cards_current_driver", "driver_id", unique=True, postgresql_where="is_current"),
+        Index(None, "fleet_id", "is_current", "created_at", "id"),
     )
 
     id: Mapped[UuidKey]
-    fleet_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("fleets.id"), index=True)
+    fleet_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("fleets.id"))
     driver_id: Mapped[uuid.UUID | None] = mapped_column(ForeignKey("users.id"))
     # Shared by a card and its replacements, so that spending carries over.
     lineage_id: Mapped[uuid.UUID] = mapped_column(default=uuid.uuid4, index=True)
@@ -58,7 +63,7 @@ class Card(Base):
     # The issuer assigns the token and the digits when it accepts the order.
     issuer_token: Mapped[str | None] = mapped_column(unique=True)
     last4: Mapped[str | None] = mapped_column(CHAR(4))
-    status: Mapped[CardStatus] = mapped_column()
+    status: Mapped[CardStatus]
     activated_at: Mapped[datetime | None]
     disabled_at: Mapped[datetime | None]
     per_txn_limit: Mapped[MoneyColumn]
@@ -68,7 +73,11 @@ class Card(Base):
     # Incremented by each change of the limits, to detect a stale edit.
     version: Mapped[int] = mapped_column(default=1)
     created_at: Mapped[CreationTime]
-    is_current: Mapped[bool] = column_property(status.in_(CURRENT_STATUSES))
+    is_current: Mapped[bool] = mapped_column(
+        Computed(
+            column("status").in_([status.value for status in CURRENT_STATUSES]), persisted=True
+        )
+    )
 
     driver: Mapped[User | None] = relationship()
     predecessor: Mapped["Card | None"] = relationship(remote_side="Card.id")

@@ -27,6 +27,12 @@ def upgrade() -> None:
         sa.Column("allowed_fuels", postgresql.ARRAY(sa.String(32)), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "is_current",
+            sa.Boolean(),
+            sa.Computed("status IN ('ordered', 'active', 'disabled')", persisted=True),
+            nullable=False,
+        ),
         sa.CheckConstraint(
             "status IN ('ordered', 'active', 'disabled', 'replaced', 'cancelled')",
             name=op.f("ck_cards_status"),
@@ -43,14 +49,18 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_cards")),
         sa.UniqueConstraint("issuer_token", name=op.f("uq_cards_issuer_token")),
     )
-    op.create_index(op.f("ix_cards_fleet_id"), "cards", ["fleet_id"])
+    op.create_index(
+        op.f("ix_cards_fleet_id_is_current_created_at_id"),
+        "cards",
+        ["fleet_id", "is_current", "created_at", "id"],
+    )
     op.create_index(op.f("ix_cards_lineage_id"), "cards", ["lineage_id"])
     op.create_index(
         "uq_cards_current_driver",
         "cards",
         ["driver_id"],
         unique=True,
-        postgresql_where="status NOT IN ('replaced', 'cancelled')",
+        postgresql_where="is_current",
     )
     op.create_table(
         "card_orders",
