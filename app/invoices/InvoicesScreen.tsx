@@ -17,7 +17,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { InvoiceState } from '@/types/billing';
 import type { Option } from '@/types/option';
 
-const OVERVIEW_HEIGHT = 172;
+const OVERVIEW_HEIGHT = 184;
 
 const STATE_OPTIONS: Option<InvoiceState>[] = [
   { value: 'unpaid', label: 'Open' },

@@ -7,7 +7,7 @@ import { useFlaggedPurchases } from '@/hooks/savings/useReviewQueue';
 export function ReviewScreen(): ReactNode {
   const query = useFlaggedPurchases();
   return (
-    <Screen title="Flagged purchases" isScrollable={false}>
+    <Screen title="Review queue" isScrollable={false}>
       <PagedList
         query={query}
         keyExtractor={({ transaction }) => transaction.id}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { DateRangeChip } from '@/components/dates/DateRangeChip';
 import { DriverRanking } from '@/components/savings/DriverRanking';
 import { SavingsChart } from '@/components/savings/SavingsChart';
+import { SavingsSkeleton } from '@/components/savings/SavingsSkeleton';
 import { SavingsSummary } from '@/components/savings/SavingsSummary';
 import { ExportButton } from '@/components/transactions/ExportButton';
 import { ChipRow, EmptyState, QueryView, Screen } from '@/components/ui';
@@ -21,7 +22,7 @@ export function SavingsScreen(): ReactNode {
         </ChipRow>
       }
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SavingsSkeleton />}>
         {(report) =>
           report.driverCount === 0 ? (
             <EmptyState

@@ -99,7 +99,7 @@ export function RouteStatus({
   }
   if (!isOnline) {
     const message = 'The route loads as soon as you have a connection.';
-    return <Problem icon="cloud-offline" tone="neutral" title="You're offline" message={message} />;
+    return <Problem icon="cloud-offline" tone="warning" title="You're offline" message={message} />;
   }
   const title = "Couldn't load the route";
   return (

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { memo, type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -34,6 +35,7 @@ export const FinderContent = memo(function FinderContent({
   const { snapPoints, mapPadding, hiddenHeight } = usePanelLayout(panelIndex);
   // A covered screen can be laid out with no height, at which the panel would lose its snap point.
   const [hasHeight, setHasHeight] = useState(true);
+  const isFocused = useIsFocused();
   const [selectedStation, setSelectedStation] = useState<Station | null>(null);
   const [isDetailOpen, setIsDetailOpen] = useState(false);
   const openStation = useCallback((station: Station) => {
@@ -62,7 +64,7 @@ export const FinderContent = memo(function FinderContent({
         <ResultsPanel
           index={panelIndex}
           snapPoints={snapPoints}
-          onIndexChange={setPanelIndex}
+          onIndexChange={(index) => isFocused && setPanelIndex(index)}
           header={<OriginCard origin={origin} start={criteria.start} />}
         >
           <StationList

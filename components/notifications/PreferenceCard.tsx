@@ -50,12 +50,11 @@ function ChannelToggle({ preference, channel }: ChannelToggleProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, paddingVertical: SPACING.xs, paddingHorizontal: 14 },
-  channels: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xxxl },
-  channel: {
-    flexGrow: 1,
+  channels: {
     flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.xxxl,
   },
+  channel: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

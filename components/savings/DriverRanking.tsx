@@ -46,11 +46,11 @@ function DriverRow({ driver, totals, highestCents }: DriverRowProps): ReactNode 
         <Text variant="rowTitle" numberOfLines={1} style={styles.name}>
           {name}
         </Text>
-        <Text variant="rowTitle" color={missedCents > 0 ? 'warning' : 'success'} isTabular>
+        <Text variant="rowTitle" isTabular>
           {missed}
         </Text>
       </View>
-      <ProgressBar label={name} tone="warning" height={6} fraction={missedCents / highestCents} />
+      <ProgressBar label={name} height={6} fraction={missedCents / highestCents} />
       <Text variant="caption" color="textSecondary">
         {details}
       </Text>

@@ -23,14 +23,14 @@ const METRICS = [
     formatAxisValue: formatGallonCount,
   },
   { field: 'discountTotal', label: 'Discounts', ...MONEY_FORMATS },
-  { field: 'missedSavings', label: 'Missed savings', ...MONEY_FORMATS },
+  { field: 'missedSavings', label: 'Missed', ...MONEY_FORMATS },
 ] as const;
 const PERIOD_PREFIXES = { day: '', week: 'Week from ', month: 'Month from ' };
 
 export function SavingsChart({ report }: { report: Schema<'SavingsReport'> }): ReactNode {
   const [metric, setMetric] = useState<(typeof METRICS)[number]>(METRICS[0]);
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
-  const title = `${metric.label} by ${report.interval}`;
+  const title = `${metric.field === 'missedSavings' ? 'Missed savings' : metric.label} by ${report.interval}`;
   const points = report.periods.map(({ startDate, totals }) => ({
     label: formatDateOnly(startDate, { hasYear: report.interval === 'month' }),
     value: Number(totals[metric.field]),

@@ -29,11 +29,11 @@ export function Checkbox({ label, value, onValueChange, icon }: CheckboxProps): 
       style={styles.row}
     >
       <View aria-hidden style={styles.markContainer}>
-        <CheckboxMark
-          value={value}
-          color={value ? colors.accentFill : colors.controlBorder}
-          style={styles.mark}
-        />
+        {value ? (
+          <CheckboxMark value color={colors.accentFill} style={styles.mark} />
+        ) : (
+          <View style={[styles.mark, styles.outline, { borderColor: colors.controlBorder }]} />
+        )}
       </View>
       {icon && <Icon name={icon} size={18} color="textSecondary" />}
       <Text style={styles.label}>{label}</Text>
@@ -44,6 +44,7 @@ export function Checkbox({ label, value, onValueChange, icon }: CheckboxProps): 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: MIN_TOUCH_TARGET },
   markContainer: { pointerEvents: 'none' },
-  mark: { width: 22, height: 22, borderRadius: 6 },
+  mark: { width: 22, height: 22, borderRadius: 6, overflow: 'hidden' },
+  outline: { borderWidth: 2 },
   label: { flex: 1 },
 });

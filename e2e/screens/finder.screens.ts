@@ -76,6 +76,7 @@ test.describe('with a position', () => {
     await signIn(accounts.driver);
     await chooseBriarwood(page);
     await waitForMap(page);
+    await expect(getStationCards(page).first()).toBeInViewport();
     await capture('destination');
     await page.getByRole('tab', { name: 'Along the route' }).click();
     await expect(getStationCards(page).first()).toContainText('ahead');
