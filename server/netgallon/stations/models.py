@@ -65,6 +65,13 @@ class FuelPrice(Base):
     __table_args__ = (
         create_enum_check("fuel", Fuel),
         CheckConstraint("0 <= discount AND discount < posted", name="net_price_positive"),
+        # A search reads the prices of thousands of stations from this index alone.
+        Index(
+            None,
+            "fuel",
+            "station_id",
+            postgresql_include=["posted", "discount", "net", "observed_at"],
+        ),
     )
 
     station_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("stations.id"), primary_key=True)

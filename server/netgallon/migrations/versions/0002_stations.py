@@ -61,6 +61,12 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("station_id", "fuel", name=op.f("pk_fuel_prices")),
     )
+    op.create_index(
+        op.f("ix_fuel_prices_fuel_station_id"),
+        "fuel_prices",
+        ["fuel", "station_id"],
+        postgresql_include=["posted", "discount", "net", "observed_at"],
+    )
     op.create_table(
         "location_reports",
         sa.Column("id", sa.Uuid(), nullable=False),
