@@ -26,6 +26,7 @@ export default defineConfig({
       name: 'screens',
       testMatch: 'screens/*.screens.ts',
       teardown: 'contact-sheets',
+      fullyParallel: true,
       // Sheets and toasts reach their final position at once, so none is captured in transition.
       use: { contextOptions: { reducedMotion: 'reduce' } },
     },

@@ -4,7 +4,7 @@ import { ExportButton } from '@/components/transactions/ExportButton';
 import { FilterBar } from '@/components/transactions/FilterBar';
 import { TotalsCard } from '@/components/transactions/TotalsCard';
 import { TransactionListItem } from '@/components/transactions/TransactionListItem';
-import { Button, EmptyState, PagedList, Screen } from '@/components/ui';
+import { EmptyState, PagedList, Screen } from '@/components/ui';
 import { useTransactionFilters } from '@/hooks/transactions/useTransactionFilters';
 import { useTransactionList } from '@/hooks/transactions/useTransactions';
 import { useIsManager } from '@/hooks/useCurrentUser';
@@ -23,21 +23,15 @@ export function TransactionsScreen({ route }: ScreenProps<'Transactions'>): Reac
     <Screen
       title="Transactions"
       isScrollable={false}
-      headerRight={
-        <>
-          {hasFilters && (
-            <Button
-              label="Clear"
-              aria-label="Clear filters"
-              variant="ghost"
-              size="small"
-              onPress={clearFilters}
-            />
-          )}
-          {isManager && items.length > 0 && <ExportButton query={query} />}
-        </>
+      headerRight={isManager && items.length > 0 && <ExportButton query={query} />}
+      headerBottom={
+        <FilterBar
+          filters={filters}
+          sample={items[0]}
+          onChange={changeFilters}
+          onClear={hasFilters ? clearFilters : undefined}
+        />
       }
-      headerBottom={<FilterBar filters={filters} sample={items[0]} onChange={changeFilters} />}
     >
       <PagedList
         key={JSON.stringify(query)}

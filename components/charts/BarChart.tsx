@@ -7,7 +7,7 @@ import { SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { roundUpAxisMaximum } from '@/utils/chartScale';
 
-const PLOT_HEIGHT = 104;
+const PLOT_HEIGHT = 84;
 const MIN_BAR_HEIGHT = 2;
 const MAX_BAR_WIDTH = 28;
 const BAR_WIDTH_FRACTION = 0.66;

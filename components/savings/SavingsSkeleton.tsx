@@ -7,7 +7,7 @@ export function SavingsSkeleton(): ReactNode {
   return (
     <>
       <Skeleton height={194} radius={RADIUS.xl} />
-      <Skeleton height={280} radius={RADIUS.lg} />
+      <Skeleton height={260} radius={RADIUS.lg} />
       <SkeletonList rowCount={2} />
     </>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { DateRangeChip } from '@/components/dates/DateRangeChip';
-import { ChipRow } from '@/components/ui';
+import { Chip, ChipRow } from '@/components/ui';
 import { FUEL_OPTIONS } from '@/constants/fuels';
 import type { TransactionFilters } from '@/hooks/transactions/useTransactionFilters';
 import { useIsManager } from '@/hooks/useCurrentUser';
@@ -16,13 +16,16 @@ interface FilterBarProps {
   /** Any row of the result. It names a card or a driver that was given only by id. */
   sample: Schema<'TransactionItem'> | undefined;
   onChange: (changes: TransactionFilters) => void;
+  /** Omitted while no filter is set. */
+  onClear?: () => void;
 }
 
-export function FilterBar({ filters, sample, onChange }: FilterBarProps): ReactNode {
+export function FilterBar({ filters, sample, onChange, onClear }: FilterBarProps): ReactNode {
   const isManager = useIsManager();
   const { dates, card, driver, fuel } = filters;
   return (
     <ChipRow>
+      {onClear && <Chip label="Clear" aria-label="Clear filters" icon="close" onPress={onClear} />}
       <DateRangeChip value={dates} onChange={(range) => onChange({ dates: range })} />
       {isManager && (
         <>

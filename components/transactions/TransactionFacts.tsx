@@ -34,7 +34,9 @@ export function TransactionFacts({
             value={odometer === null ? 'Not entered' : `${odometer.toLocaleString('en-US')} mi`}
           />
         )}
-        {!!station?.address && <DetailRow label="Address" value={station.address} />}
+        {!!station?.address && (
+          <DetailRow label="Address" value={station.address.replace(', ', ',\n')} />
+        )}
       </Card>
       {purchaseId && (
         <ListRow

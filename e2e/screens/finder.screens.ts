@@ -145,5 +145,6 @@ test('permission denied', async ({ page, stack, signIn, capture }) => {
   await page.getByRole('button', { name: 'Enter a start address' }).click();
   await choosePlace(page, stack.sampleStartAddress, /^1120 Oak Street/);
   await expect(getStationCards(page).first()).toBeVisible();
+  await waitForMap(page);
   await capture('typed-start');
 });

@@ -91,6 +91,7 @@ summary {
 }
 form.inline {
   display: inline-flex;
+  margin-block: 2px;
   gap: 8px;
 }
 form.stacked {
