@@ -1,9 +1,7 @@
-import { onlineManager, useMutation } from '@tanstack/react-query';
-
-import { buildApiUrl, getAuthHeaders } from '@/services/apiClient';
-import { dismissErrorToast, showOfflineToast, showToast } from '@/stores/toastStore';
+import { buildApiUrl, sendAuthorized } from '@/services/apiClient';
 
 import { useAdapters } from './useAdapters';
+import { useApiMutation } from './useApiMutation';
 
 interface ApiFile {
   path: string;
@@ -20,26 +18,11 @@ interface FileSharing {
 /** Downloads a file from the API as the signed-in user, and opens the share sheet. */
 export function useFileSharing(): FileSharing {
   const { fileSharing } = useAdapters();
-  const { mutate, isPending } = useMutation({
-    mutationFn: ({ path, query, ...file }: ApiFile) =>
-      fileSharing.shareRemoteFile({
-        ...file,
-        url: buildApiUrl(path, query),
-        headers: getAuthHeaders(),
-      }),
-    onError: (_, file) =>
-      showToast({
-        tone: 'danger',
-        title: "We couldn't share that file.",
-        action: { label: 'Retry', onPress: () => share(file) },
-      }),
+  const { submit, isPending } = useApiMutation({
+    send: ({ path, query, ...file }: ApiFile) =>
+      sendAuthorized((headers) =>
+        fileSharing.shareRemoteFile({ ...file, url: buildApiUrl(path, query), headers }),
+      ),
   });
-
-  function share(file: ApiFile): void {
-    if (!onlineManager.isOnline()) return showOfflineToast();
-    dismissErrorToast();
-    mutate(file);
-  }
-
-  return { share, isPending };
+  return { share: submit, isPending };
 }

@@ -1,11 +1,10 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { downloadChunks } from '@/services/download';
 import type { FileSharingAdapter, RemoteFile } from '@/types/adapters/fileSharing';
 
 const DIRECTORY_NAME = 'shared-files';
-/** Measured from the last received data, so that a large export can take longer in total. */
-const STALL_TIMEOUT_MS = 15_000;
 
 /** The receiving app reads a file after the sheet closes, so it is deleted on the next share. */
 function createEmptyDirectory(): Directory {
@@ -15,23 +14,16 @@ function createEmptyDirectory(): Directory {
   return directory;
 }
 
-async function downloadFile({ url, headers, fileName }: RemoteFile): Promise<string> {
-  const destination = new File(createEmptyDirectory(), fileName);
-  const controller = new AbortController();
-  let timer: ReturnType<typeof setTimeout> | undefined;
-
-  function restartTimer(): void {
-    clearTimeout(timer);
-    timer = setTimeout(() => controller.abort(), STALL_TIMEOUT_MS);
-  }
-
-  restartTimer();
+async function downloadFile(remoteFile: RemoteFile): Promise<string> {
+  const destination = new File(createEmptyDirectory(), remoteFile.fileName);
+  destination.create();
+  const handle = destination.open(FileMode.WriteOnly);
   try {
-    const options = { headers, signal: controller.signal, onProgress: restartTimer };
-    return (await File.downloadFileAsync(url, destination, options)).uri;
+    await downloadChunks(remoteFile, (chunk) => handle.writeBytes(chunk));
   } finally {
-    clearTimeout(timer);
+    handle.close();
   }
+  return destination.uri;
 }
 
 export const fileSharing: FileSharingAdapter = {

@@ -1,11 +1,11 @@
-import { create, isAxiosError, isCancel } from 'axios';
+import { type AxiosResponse, create, isAxiosError, isCancel } from 'axios';
 
 import { config } from '@/config';
 import type { Method, PathFor, RequestOptions, ResponseBody } from '@/types/schema';
 
 import { ApiError } from './apiError';
 
-const REQUEST_TIMEOUT_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = 15_000;
 
 export const httpClient = create({
   baseURL: config.apiUrl,
@@ -38,8 +38,20 @@ export function getAccessToken(): string | null {
   return credentials?.token ?? null;
 }
 
-export function getAuthHeaders(): Record<string, string> {
-  return credentials ? { Authorization: `Bearer ${credentials.token}` } : {};
+/** Gives `send` the session's Authorization header, and ends that session on a 401. */
+export async function sendAuthorized<Result>(
+  send: (authHeaders: Record<string, string>) => Promise<Result>,
+): Promise<Result> {
+  const sentCredentials = credentials;
+  try {
+    return await send(credentials ? { Authorization: `Bearer ${credentials.token}` } : {});
+  } catch (cause) {
+    const error = isAxiosError(cause) && !isCancel(cause) ? new ApiError(cause) : cause;
+    const isRejected = error instanceof ApiError && error.status === 401;
+    // A late 401 for a previous session must not end the current one.
+    if (isRejected && sentCredentials === credentials) credentials?.onRejected();
+    throw error;
+  }
 }
 
 export function buildApiUrl(path: string, query?: object): string {
@@ -61,26 +73,19 @@ export async function sendRequest<M extends Method, P extends PathFor<M>>(
     : [RequestOptions<M, P>]
 ): Promise<ResponseBody<M, P>> {
   const { path, query, body, formData, idempotencyKey, signal } = (options ?? {}) as UntypedOptions;
-  const sentCredentials = credentials;
-  try {
-    const response = await httpClient.request<ResponseBody<M, P>>({
+  const response = await sendAuthorized<AxiosResponse<unknown>>((authHeaders) =>
+    httpClient.request({
       method,
       url: expandPath(pathTemplate, path),
       params: query,
       data: formData ?? body,
       signal,
       headers: {
-        ...getAuthHeaders(),
+        ...authHeaders,
         ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
         ...(formData && { 'Content-Type': 'multipart/form-data' }),
       },
-    });
-    return response.data;
-  } catch (error) {
-    if (isCancel(error) || !isAxiosError(error)) throw error;
-    const apiError = new ApiError(error);
-    // A late 401 for a previous session must not end the current one.
-    if (apiError.status === 401 && sentCredentials === credentials) credentials?.onRejected();
-    throw apiError;
-  }
+    }),
+  );
+  return response.data as ResponseBody<M, P>;
 }

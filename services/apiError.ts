@@ -1,4 +1,3 @@
-import type { AxiosError } from 'axios';
 import * as v from 'valibot';
 
 const refusalSchema = v.object({
@@ -13,6 +12,14 @@ const MESSAGES = {
   unknown: 'Something went wrong on our side.',
 };
 
+/** The fields of an AxiosError that ApiError reads. A file download supplies them itself. */
+interface RequestFailure {
+  message: string;
+  code?: string;
+  config?: { method?: string; url?: string };
+  response?: { status: number; data: unknown };
+}
+
 /** A failed request: the server refused it, did not answer in time, or was unreachable. */
 export class ApiError extends Error {
   readonly kind: 'refused' | 'timeout' | 'network';
@@ -21,7 +28,7 @@ export class ApiError extends Error {
   readonly reason: string | undefined;
   readonly fields: Record<string, string>;
 
-  constructor({ config, response, code, message }: AxiosError) {
+  constructor({ config, response, code, message }: RequestFailure) {
     super(`method=${config?.method} url=${config?.url} failed: ${message}`);
     const body = v.safeParse(refusalSchema, response?.data);
     const refusal = body.success ? body.output : undefined;

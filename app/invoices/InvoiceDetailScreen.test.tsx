@@ -1,5 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { ApiError } from '@/services/apiError';
+import { useSessionStore } from '@/stores/sessionStore';
 import { renderWithProviders, stubApi, stubRefusal } from '@/testing';
 import { buildInvoice, buildPayment } from '@/testing/billing';
 import type { InvoiceLine } from '@/types/billing';
@@ -65,10 +67,28 @@ it('shares the PDF with the bearer token', async () => {
 it('offers a retry when the download fails', async () => {
   const { adapters } = await renderScreen();
   const shareRemoteFile = jest.mocked(adapters.fileSharing.shareRemoteFile);
-  shareRemoteFile.mockRejectedValueOnce(new Error('status=500'));
+  shareRemoteFile.mockRejectedValueOnce(new ApiError({ message: 'connection refused' }));
   fireEvent.press(await screen.findByRole('button', { name: 'Share PDF' }));
   fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
   await waitFor(() => expect(shareRemoteFile).toHaveBeenCalledTimes(2));
+});
+
+async function shareRefusedPdf(status: number, reason: string) {
+  const { adapters } = await renderScreen();
+  const response = { status, data: { code: 'refused', reason } };
+  const error = new ApiError({ message: `status=${status}`, response });
+  jest.mocked(adapters.fileSharing.shareRemoteFile).mockRejectedValueOnce(error);
+  fireEvent.press(await screen.findByRole('button', { name: 'Share PDF' }));
+}
+
+it("shows the server's reason for a refused download", async () => {
+  await shareRefusedPdf(403, 'Only managers can do that.');
+  expect(await screen.findByText('Only managers can do that.')).toBeOnTheScreen();
+});
+
+it('ends the session when a download is answered with 401', async () => {
+  await shareRefusedPdf(401, 'Sign in again.');
+  await waitFor(() => expect(useSessionStore.getState().hasExpired).toBe(true));
 });
 
 it("shows the server's reason for an unknown invoice", async () => {

@@ -6,6 +6,6 @@ export interface RemoteFile {
 }
 
 export interface FileSharingAdapter {
-  /** Downloads the file and opens the share sheet. Rejects if the download fails or stalls. */
+  /** Downloads the file and opens the share sheet. A failed download throws ApiError. */
   shareRemoteFile(file: RemoteFile): Promise<void>;
 }
