@@ -4,8 +4,8 @@ import { REPLACEMENT_REASONS } from '@/constants/cards';
 
 import {
   buildRequiredTextSchema,
+  checkLimitOrder,
   fuelListSchema,
-  LIMIT_ORDER_MESSAGES,
   spendingLimitSchema,
 } from './validation';
 
@@ -16,20 +16,7 @@ export const cardLimitsSchema = v.pipe(
     monthlyLimit: spendingLimitSchema,
     allowedFuels: fuelListSchema,
   }),
-  v.forward(
-    v.check(
-      (limits) => Number(limits.perTxnLimit) <= Number(limits.dailyLimit),
-      LIMIT_ORDER_MESSAGES.perTxn,
-    ),
-    ['perTxnLimit'],
-  ),
-  v.forward(
-    v.check(
-      (limits) => Number(limits.dailyLimit) <= Number(limits.monthlyLimit),
-      LIMIT_ORDER_MESSAGES.daily,
-    ),
-    ['dailyLimit'],
-  ),
+  checkLimitOrder('perTxnLimit', 'dailyLimit', 'monthlyLimit'),
 );
 
 const shippingEntries = {

@@ -41,10 +41,28 @@ export const spendingLimitSchema = v.pipe(
   ),
 );
 
-export const LIMIT_ORDER_MESSAGES = {
-  perTxn: "The per-purchase limit can't be more than the daily limit.",
-  daily: "The daily limit can't be more than the monthly limit.",
-};
+type LimitName<Values> = keyof Values & string;
+
+/** Requires per purchase ≤ daily ≤ monthly, and puts each error on the limit that is too high. */
+export function checkLimitOrder<Values extends Record<string, unknown>>(
+  perTxnName: LimitName<Values>,
+  dailyName: LimitName<Values>,
+  monthlyName: LimitName<Values>,
+): v.RawCheckAction<Values> {
+  const rules = [
+    [perTxnName, dailyName, "The per-purchase limit can't be more than the daily limit."],
+    [dailyName, monthlyName, "The daily limit can't be more than the monthly limit."],
+  ] as const;
+  return v.rawCheck(({ dataset, addIssue }) => {
+    if (!dataset.typed) return;
+    const input = dataset.value;
+    for (const [key, upperKey, message] of rules) {
+      const value = input[key];
+      if (Number(value) <= Number(input[upperKey])) continue;
+      addIssue({ message, path: [{ type: 'object', origin: 'value', input, key, value }] });
+    }
+  });
+}
 
 export const fuelListSchema = v.pipe(
   v.array(v.picklist(FUELS)),

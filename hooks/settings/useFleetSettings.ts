@@ -8,9 +8,9 @@ import { useEditForm } from '@/hooks/useValidatedForm';
 import { fetchFleetSettings, type FleetSettings, updateFleetSettings } from '@/services/fleetApi';
 import {
   buildRequiredTextSchema,
+  checkLimitOrder,
   emailSchema,
   fuelListSchema,
-  LIMIT_ORDER_MESSAGES,
   spendingLimitSchema,
 } from '@/utils/validation';
 
@@ -26,20 +26,7 @@ const settingsSchema = v.pipe(
     defaultMonthly: spendingLimitSchema,
     allowedFuels: fuelListSchema,
   }),
-  v.forward(
-    v.check(
-      (values) => Number(values.defaultPerTxn) <= Number(values.defaultDaily),
-      LIMIT_ORDER_MESSAGES.perTxn,
-    ),
-    ['defaultPerTxn'],
-  ),
-  v.forward(
-    v.check(
-      (values) => Number(values.defaultDaily) <= Number(values.defaultMonthly),
-      LIMIT_ORDER_MESSAGES.daily,
-    ),
-    ['defaultDaily'],
-  ),
+  checkLimitOrder('defaultPerTxn', 'defaultDaily', 'defaultMonthly'),
 );
 
 interface SettingsForm {
