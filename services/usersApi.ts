@@ -1,3 +1,4 @@
+import type { CardSummary } from '@/types/cards';
 import type { Schema } from '@/types/schema';
 
 import { sendRequest } from './apiClient';
@@ -30,9 +31,15 @@ export async function resendInvite(userId: string): Promise<void> {
   await sendRequest('post', '/users/{user_id}/invite', { path: { user_id: userId } });
 }
 
-export function listAssignableCards(signal: AbortSignal): Promise<Schema<'CardPage'>> {
-  return sendRequest('get', '/cards', {
-    query: { unassigned: true, limit: MAX_PAGE_SIZE },
-    signal,
-  });
+/** Reads every page, because a picker cannot load more as it scrolls. */
+export async function listAssignableCards(signal: AbortSignal): Promise<CardSummary[]> {
+  const cards: CardSummary[] = [];
+  let cursor: string | undefined;
+  do {
+    const query = { unassigned: true, limit: MAX_PAGE_SIZE, cursor };
+    const page: Schema<'CardPage'> = await sendRequest('get', '/cards', { query, signal });
+    cards.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor !== undefined);
+  return cards;
 }

@@ -13,7 +13,7 @@ interface CardAssignmentFieldProps {
 
 export function CardAssignmentField({ control, user }: CardAssignmentFieldProps): ReactNode {
   const query = useAssignableCards();
-  const assignableCards = query.data?.items.filter(({ id }) => id !== user?.cardId);
+  const assignableCards = query.data?.filter(({ id }) => id !== user?.cardId);
   const options = [
     { value: NO_CARD, label: 'No card' },
     ...(user?.cardId ? [{ value: user.cardId, label: formatCardName(user.cardLast4) }] : []),

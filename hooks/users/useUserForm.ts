@@ -52,7 +52,7 @@ export function useUserForm(user?: FleetUser): UserForm {
   const mutation = useApiMutation({
     send: (input: UserInput) => (user ? updateUser(user.id, input) : addUser(input)),
     form,
-    invalidates: [['users'], ['cards'], ['my-card'], ['profile']],
+    invalidates: [['users'], ['cards'], ['my-card'], ['transactions'], ['profile']],
     successMessage: ({ email }) => (user ? 'Changes saved' : `Invite sent to ${email}`),
     onSuccess: goBack,
   });

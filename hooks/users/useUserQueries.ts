@@ -9,6 +9,7 @@ import {
   listUsers,
   resendInvite,
 } from '@/services/usersApi';
+import type { CardSummary } from '@/types/cards';
 import type { Schema } from '@/types/schema';
 
 export function useUserList(search: string): PagedQuery<Schema<'FleetUserPage'>> {
@@ -26,7 +27,7 @@ export function useUser(userId: string): UseQueryResult<FleetUser> {
   });
 }
 
-export function useAssignableCards(): UseQueryResult<Schema<'CardPage'>> {
+export function useAssignableCards(): UseQueryResult<CardSummary[]> {
   return useQuery({
     queryKey: ['cards', 'assignable'],
     queryFn: ({ signal }) => listAssignableCards(signal),
