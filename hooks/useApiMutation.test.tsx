@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 
@@ -20,6 +21,7 @@ function Sender({ onSuccess }: { onSuccess?: () => void }) {
   const { submit } = useApiMutation({
     send: (body: { email: string }, idempotencyKey) =>
       sendRequest('post', '/auth/magic', { body, idempotencyKey }),
+    invalidates: [['links']],
     successMessage: 'Sent',
     onSuccess,
   });
@@ -104,4 +106,16 @@ it("shows a refusal's reason with no retry offer", async () => {
   await pressButton('Send');
   expect(await screen.findByText('That is not allowed.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+});
+
+it('refetches the invalidated queries when the outcome is unknown', async () => {
+  const queryFn = jest.fn(async () => null);
+  function SenderWithQuery() {
+    useQuery({ queryKey: ['links'], queryFn });
+    return <Sender />;
+  }
+  stubFailure('post', '/auth/magic', 'timeout');
+  await renderWithProviders(<SenderWithQuery />);
+  await pressButton('Send');
+  await waitFor(() => expect(queryFn).toHaveBeenCalledTimes(2));
 });

@@ -13,6 +13,7 @@ type FormErrorTarget<Values extends FieldValues> = Pick<
 
 interface ApiMutationOptions<Data, Variables, Values extends FieldValues> {
   send: (variables: Variables, idempotencyKey: string) => Promise<Data>;
+  /** Refetched after a success, and after a failure whose outcome is unknown. */
   invalidates?: QueryKey[];
   successMessage?: string | ((data: Data, variables: Variables) => string);
   onSuccess?: (data: Data, variables: Variables) => void;
@@ -71,12 +72,17 @@ export function useApiMutation<Data, Variables = void, Values extends FieldValue
     return unresolvedAttempt.current.idempotencyKey;
   }
 
+  function invalidateQueries(): void {
+    invalidates.forEach((queryKey) => void queryClient.invalidateQueries({ queryKey }));
+  }
+
   function reportError(error: Error, variables: Variables): void {
     const status = error instanceof ApiError ? error.status : undefined;
     // After a 401 the sign-in screen explains what happened.
     if (status === 401) return;
     const title = getErrorMessage(error);
     if (isRetryable(error)) {
+      invalidateQueries();
       const action = { label: 'Retry', onPress: () => submit(variables) };
       return showToast({ tone: 'danger', title, action });
     }
@@ -93,7 +99,7 @@ export function useApiMutation<Data, Variables = void, Values extends FieldValue
     mutationFn: (variables: Variables) => send(variables, getIdempotencyKey(variables)),
     onSuccess: (data, variables) => {
       unresolvedAttempt.current = null;
-      invalidates.forEach((queryKey) => void queryClient.invalidateQueries({ queryKey }));
+      invalidateQueries();
       const title =
         typeof successMessage === 'function' ? successMessage(data, variables) : successMessage;
       if (title) showToast({ tone: 'success', title });

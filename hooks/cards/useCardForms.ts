@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import type { GenericSchema, InferInput, InferOutput } from 'valibot';
@@ -7,7 +8,9 @@ import { NO_DRIVER } from '@/constants/cards';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useEditForm, useValidatedForm } from '@/hooks/useValidatedForm';
+import { ApiError } from '@/services/apiError';
 import { orderCard, replaceCard, updateCardLimits } from '@/services/cardsApi';
+import { showToast } from '@/stores/toastStore';
 import type { CardDetail, CardOrderOptions } from '@/types/cards';
 import type { Schema } from '@/types/schema';
 import { cardLimitsSchema, cardOrderSchema, cardReplacementSchema } from '@/utils/cardSchemas';
@@ -55,6 +58,15 @@ export function useLimitsForm(
   };
 }
 
+function explainRepeatedOrder(error: Error): void {
+  if (!(error instanceof ApiError) || error.code !== 'idempotency_key_reused') return;
+  showToast({
+    tone: 'warning',
+    title: 'This card is already ordered',
+    message: 'Your first try went through, without these changes. Find it under Cards.',
+  });
+}
+
 export function useOrderForm(
   options: CardOrderOptions,
   initialDriverId: string | undefined,
@@ -70,12 +82,15 @@ export function useOrderForm(
     monthlyLimit: options.monthlyLimit,
     allowedFuels: options.fleetFuels,
   });
+  // One key per form, so that an edit after a lost response cannot order a second card.
+  const [idempotencyKey] = useState(() => randomUUID());
   const mutation = useApiMutation({
-    send: orderCard,
+    send: (body: Schema<'NewCardRequest'>) => orderCard(body, idempotencyKey),
     form,
     invalidates: CARD_QUERY_KEYS,
     successMessage: 'Card ordered',
     onSuccess: (card) => replace('CardDetail', { cardId: card.id }),
+    onError: explainRepeatedOrder,
   });
 
   /** The shipping name follows the driver until the manager types another. */

@@ -75,9 +75,10 @@ export function useCardHistory(cardId: string): PagedQuery<Schema<'CardHistoryPa
   });
 }
 
+/** Outside CARD_QUERY_KEYS: a refetch after a lost response would unlist the chosen driver. */
 export function useOrderOptions(): UseQueryResult<CardOrderOptions> {
   return useQuery({
-    queryKey: ['cards', 'order-options'],
+    queryKey: ['card-order-options'],
     queryFn: ({ signal }) => fetchOrderOptions(signal),
     gcTime: 0,
   });
