@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { getRequests, renderApp, stubApi } from '@/testing';
+import { getRequests, pressButton, renderApp, stubApi } from '@/testing';
 import {
   buildCard,
   buildDisabledCard,
@@ -8,9 +8,8 @@ import {
   buildOrderedCard,
   buildOverride,
 } from '@/testing/cards';
+import { createFakePush } from '@/testing/fakes/push';
 import type { DriverCard } from '@/types/cards';
-
-const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
 
 async function openMyCard(overrides: Partial<DriverCard> = {}) {
   stubApi('get', '/me/card', buildDriverCard(overrides));
@@ -58,7 +57,7 @@ it('activates a delivered card', async () => {
   await openMyCard({ card: buildOrderedCard('delivered') });
   stubApi('post', '/cards/{card_id}/activate', buildCard());
   stubApi('get', '/me/card', buildDriverCard());
-  pressButton('Activate card');
+  await pressButton('Activate card');
   expect(await screen.findByLabelText('Card ending in 4821, Lee Tran, Active')).toBeVisible();
 });
 
@@ -73,9 +72,9 @@ it('asks for extra after a limit decline', async () => {
   await openMyCard({ canRequestOverride: true });
   stubApi('post', '/me/card/limit-overrides', buildOverride());
   stubApi('get', '/me/card', buildDriverCard({ limitOverride: buildOverride() }));
-  pressButton('Ask for more');
+  await pressButton('Ask for more');
   fireEvent.changeText(await screen.findByLabelText('Extra amount'), '$80');
-  pressButton('Send request');
+  await pressButton('Send request');
   expect(await screen.findByText('You asked for $80.00 extra')).toBeVisible();
   expect(getRequests('post', '/me/card/limit-overrides')[0]?.body).toEqual({
     amount: '80.00',
@@ -85,9 +84,9 @@ it('asks for extra after a limit decline', async () => {
 
 it('refuses to ask for zero', async () => {
   await openMyCard({ canRequestOverride: true });
-  pressButton('Ask for more');
+  await pressButton('Ask for more');
   fireEvent.changeText(await screen.findByLabelText('Extra amount'), '0');
-  pressButton('Send request');
+  await pressButton('Send request');
   expect(await screen.findByText('Enter an amount above $0.')).toBeOnTheScreen();
 });
 
@@ -97,4 +96,19 @@ it.each([
 ] as const)('shows that a request was %s', async (status, expectedText) => {
   await openMyCard({ limitOverride: buildOverride({ status }) });
   expect(screen.getByText(expectedText)).toBeVisible();
+});
+
+it('offers push to a driver who has a card', async () => {
+  await openMyCard();
+  expect(await screen.findByRole('button', { name: 'Turn on alerts' })).toBeVisible();
+});
+
+it('shows a status change as soon as its push arrives', async () => {
+  const push = createFakePush();
+  stubApi('get', '/me/card', buildDriverCard());
+  await renderApp({ path: 'my-card', role: 'driver', adapters: { push } });
+  await screen.findByText('Left today');
+  stubApi('get', '/me/card', buildDriverCard({ card: buildDisabledCard() }));
+  act(() => push.listeners?.onReceive());
+  expect(await screen.findByText('Your card is turned off')).toBeVisible();
 });

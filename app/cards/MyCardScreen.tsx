@@ -5,6 +5,7 @@ import { CardUsagePanel } from '@/components/cards/CardUsagePanel';
 import { CardVisual, CardVisualSkeleton } from '@/components/cards/CardVisual';
 import { OrderTracker } from '@/components/cards/OrderTracker';
 import { OverridePanel } from '@/components/cards/OverridePanel';
+import { PushOffer } from '@/components/notifications/PushOffer';
 import { RecentTransactions } from '@/components/transactions/RecentTransactions';
 import { Banner, EmptyState, QueryView, Screen } from '@/components/ui';
 import { useOwnCard } from '@/hooks/cards/useCardQueries';
@@ -58,6 +59,7 @@ export function MyCardScreen(): ReactNode {
               )}
               <OrderTracker card={card} />
               <CardUsagePanel card={card} />
+              <PushOffer />
               <RecentTransactions filter={{ driverId }} />
             </>
           );

@@ -100,3 +100,9 @@ it('requests nothing for a driver who follows a link to it', async () => {
   expect((await screen.findAllByText(/manager/i)).length).toBeGreaterThan(0);
   expect(getRequests('get', '/dashboard')).toEqual([]);
 });
+
+it('offers push once a card has been used', async () => {
+  await renderDashboard({ recentTransactions: [buildTransaction()] });
+
+  expect(await screen.findByRole('button', { name: 'Turn on alerts' })).toBeOnTheScreen();
+});

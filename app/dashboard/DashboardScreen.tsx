@@ -7,6 +7,7 @@ import { DashboardSkeleton } from '@/components/dashboard/DashboardSkeleton';
 import { NextInvoiceCard } from '@/components/dashboard/NextInvoiceCard';
 import { ShortcutGrid } from '@/components/dashboard/ShortcutGrid';
 import { SpendingCard } from '@/components/dashboard/SpendingCard';
+import { PushOffer } from '@/components/notifications/PushOffer';
 import { TransactionGroup } from '@/components/transactions/TransactionGroup';
 import { QueryView, Screen, SectionHeader } from '@/components/ui';
 import { useDashboard } from '@/hooks/dashboard/useDashboard';
@@ -27,6 +28,7 @@ export function DashboardScreen(): ReactNode {
             {dashboard.spending.purchaseCount > 0 && (
               <SpendingCard spending={dashboard.spending} dailySpending={dashboard.dailySpending} />
             )}
+            {dashboard.recentTransactions.length > 0 && <PushOffer />}
             <SectionHeader
               title="Recent transactions"
               actionLabel={dashboard.recentTransactions.length > 0 ? 'See all' : undefined}

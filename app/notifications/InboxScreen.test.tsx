@@ -105,6 +105,18 @@ it('lists a push that arrives while the app is open', async () => {
   expect(await screen.findByText('Purchase declined')).toBeOnTheScreen();
 });
 
+it('shows a new notification when its tab is reopened', async () => {
+  stubInbox([]);
+  await renderInbox();
+  await screen.findByText('No alerts yet');
+  fireEvent.press(screen.getByRole('tab', { name: 'Account' }));
+  stubInbox([buildItem()]);
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Alerts' }));
+
+  expect(await screen.findByText('Purchase declined')).toBeOnTheScreen();
+});
+
 it('opens the screen of a tapped push', async () => {
   stubInbox([]);
   const push = await renderInbox();

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
@@ -16,8 +17,15 @@ import type { Schema } from '@/types/schema';
 const QUERY_KEY = ['notifications'];
 const UNREAD_POLL_INTERVAL_MS = 60_000;
 
+/** A tab stays mounted, so the list refetches on focus and polls to agree with the badge. */
 export function useInbox(): PagedQuery<Schema<'InboxPage'>> {
-  return usePagedQuery({ queryKey: [...QUERY_KEY, 'inbox'], fetchPage: fetchInboxPage });
+  return usePagedQuery({
+    queryKey: [...QUERY_KEY, 'inbox'],
+    fetchPage: fetchInboxPage,
+    staleTime: 0,
+    subscribed: useIsFocused(),
+    refetchInterval: UNREAD_POLL_INTERVAL_MS,
+  });
 }
 
 /** Polls, because a phone with push turned off hears of nothing otherwise. */

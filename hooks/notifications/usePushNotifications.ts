@@ -6,6 +6,15 @@ import { useAdapters } from '@/hooks/useAdapters';
 import { useOpenNotification } from './useInbox';
 import { usePushPermission } from './usePushPermission';
 
+/** The queries whose data a notified event can have changed. */
+const NOTIFIED_QUERY_KEYS = [
+  ['notifications'],
+  ['my-card'],
+  ['cards'],
+  ['limit-overrides'],
+  ['invoices'],
+];
+
 /** Registers the phone and handles pushes for as long as a member is signed in. */
 export function usePushNotifications(): void {
   const { push } = useAdapters();
@@ -16,7 +25,10 @@ export function usePushNotifications(): void {
   useEffect(
     () =>
       push.subscribe({
-        onReceive: () => void queryClient.invalidateQueries({ queryKey: ['notifications'] }),
+        onReceive: () =>
+          NOTIFIED_QUERY_KEYS.forEach(
+            (queryKey) => void queryClient.invalidateQueries({ queryKey }),
+          ),
         onTap: openNotification,
       }),
     [push, queryClient, openNotification],
