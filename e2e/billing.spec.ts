@@ -2,15 +2,8 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import { accounts, expect } from './support';
-import {
-  fillBankAccount,
-  payInvoice,
-  PAYMENTS_PATH,
-  pressButton,
-  reviewPayment,
-  test,
-} from './support/billing';
+import { accounts, expect, pressButton } from './support';
+import { fillBankAccount, payInvoice, PAYMENTS_PATH, reviewPayment, test } from './support/billing';
 
 const getFigure = (page: Page) => page.getByTestId('invoice-figure');
 const getText = (page: Page, text: string) =>

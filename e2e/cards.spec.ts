@@ -1,5 +1,5 @@
-import { expect, test } from './support';
-import { createActiveCard, getCardVisual, pressButton } from './support/cards';
+import { expect, pressButton, test } from './support';
+import { createActiveCard, getCardVisual } from './support/cards';
 import { buyFuel } from './support/purchases';
 
 test('acceptance 8: disabling a card changes its status and sends card_status', async ({

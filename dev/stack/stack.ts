@@ -14,6 +14,8 @@ export interface StackInfo {
   previewUrl: string;
   /** `POST /stop-api` and `POST /start-api` here let a browser test interrupt the API. */
   controlUrl: string;
+  /** The server's settings, with which a browser test runs an operator command. */
+  pythonEnvironment: Record<string, string>;
   sampleStartAddress: string;
   samplePosition: { lat: number; lng: number };
 }
@@ -74,7 +76,8 @@ export class Stack {
 
   /** Creates, migrates and seeds the database, then starts the API, worker and gateway. */
   async start({ shouldReset = false } = {}): Promise<StackInfo> {
-    const { apiUrl, gatewayUrl, previewUrl, dataDirectory, osmFile } = this.config;
+    const { apiUrl, gatewayUrl, previewUrl, dataDirectory, osmFile, pythonEnvironment } =
+      this.config;
     await this.addPythonProcess('setup', [
       'netgallon_dev.storage',
       'prepare',
@@ -87,7 +90,7 @@ export class Stack {
     const sampleStart: Pick<StackInfo, 'sampleStartAddress' | 'samplePosition'> = JSON.parse(
       fs.readFileSync(path.join(dataDirectory, 'sample-start.json'), 'utf8'),
     );
-    return { apiUrl, gatewayUrl, previewUrl, controlUrl, ...sampleStart };
+    return { apiUrl, gatewayUrl, previewUrl, controlUrl, pythonEnvironment, ...sampleStart };
   }
 
   async stop(): Promise<void> {

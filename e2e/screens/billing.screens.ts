@@ -1,11 +1,10 @@
-import { accounts, expect } from '../support';
+import { accounts, expect, pressButton } from '../support';
 import {
   createInvoice,
   enterAmount,
   fillBankAccount,
   payInvoice,
   PAYMENTS_PATH,
-  pressButton,
   test,
 } from '../support/billing';
 

@@ -1,5 +1,5 @@
-import { accounts, expect, test } from '../support';
-import { createActiveCard, getCardVisual, pressButton } from '../support/cards';
+import { accounts, expect, pressButton, test } from '../support';
+import { createActiveCard, getCardVisual } from '../support/cards';
 import { buyFuel } from '../support/purchases';
 
 test('card list', async ({ page, signIn, capture, network }) => {

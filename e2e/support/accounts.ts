@@ -5,7 +5,7 @@ export interface Credentials {
   password: string;
 }
 
-export interface TestUser extends Credentials {
+interface TestUser extends Credentials {
   id: string;
   name: string;
 }

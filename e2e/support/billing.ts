@@ -1,6 +1,7 @@
 import type { APIRequestContext, Page } from '@playwright/test';
 
 import type { TestFleet } from './accounts';
+import { pressButton } from './actions';
 import { test as baseTest } from './fixtures';
 import type { Gateway } from './gateway';
 
@@ -67,10 +68,6 @@ export const test = baseTest.extend<BillingFixtures>({
   },
   processor: ({ gateway, fleet }, provide) => provide(new Processor(gateway, fleet.id)),
 });
-
-export function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 export async function enterAmount(page: Page, amount: string): Promise<void> {
   await page.getByRole('radio', { name: 'Another amount' }).click();

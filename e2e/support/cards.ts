@@ -21,7 +21,3 @@ export async function createActiveCard(
 export function getCardVisual(page: Page, status: string): Locator {
   return page.getByRole('img', { name: new RegExp(`, ${status}$`) });
 }
-
-export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}

@@ -1,4 +1,5 @@
 export { expect } from '@playwright/test';
 
-export { accounts, type TestFleet, type TestUser } from './accounts';
+export { accounts } from './accounts';
+export { pressButton } from './actions';
 export { test } from './fixtures';
