@@ -8,12 +8,12 @@ export type Amenity = Schema<'Amenity'>;
 export type StationPrice = Schema<'Price'>;
 export type Station = Schema<'StationItem'> & { milesAhead?: number };
 
-export interface FillUp {
+interface FillUp {
   gallons: number;
   mpg: number;
 }
 
-export interface StationFilters {
+interface StationFilters {
   fuel: Fuel;
   amenities: Amenity[];
   radiusMiles: number;

@@ -8,7 +8,7 @@ import {
   projectOntoSegment,
 } from './geo';
 
-export const OFF_ROUTE_METERS = 100;
+const OFF_ROUTE_METERS = 100;
 const ARRIVAL_METERS = 40;
 /**
  * Meters of lateral distance that one meter of advance is worth. Where the route passes a point

@@ -1,9 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { getRequests, renderApp, stubApi, stubRefusal } from '@/testing';
+import { getRequests, pressButton, renderApp, stubApi, stubRefusal } from '@/testing';
 import { buildCard, buildDisabledCard, buildOrderedCard } from '@/testing/cards';
 
-const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
 const getToggle = () => screen.getByRole('switch', { name: 'Enable card' });
 
 async function openCard(card = buildCard()) {
@@ -46,7 +45,7 @@ it("shows who changed what, in the fleet's time zone", async () => {
 
 it('loads earlier history on request', async () => {
   await openCard();
-  pressButton('Show earlier changes');
+  await pressButton('Show earlier changes');
   expect(await screen.findByText('Daily: $100.00 → $300.00')).toBeVisible();
 });
 
@@ -78,7 +77,7 @@ it('asks before disabling a replaced card', async () => {
   stubAction('disable', buildCard({ status: 'replaced', state: 'replaced_disabled' }));
   await openCard(buildCard({ status: 'replaced', state: 'replaced_enabled' }));
   fireEvent.press(getToggle());
-  pressButton('Disable card');
+  await pressButton('Disable card');
   expect(await screen.findByText('Replaced · Disabled')).toBeVisible();
   expect(screen.queryByRole('switch')).toBeNull();
 });
@@ -92,15 +91,15 @@ it('tracks a shipped card without offering activation', async () => {
 it('activates a delivered card', async () => {
   stubAction('activate');
   await openCard(buildOrderedCard('delivered'));
-  pressButton('Activate card');
+  await pressButton('Activate card');
   expect(await screen.findByRole('switch', { name: 'Enable card' })).toBeChecked();
 });
 
 it('cancels an order after a confirmation', async () => {
   stubAction('cancel', buildCard({ status: 'cancelled', state: 'cancelled' }));
   await openCard(buildOrderedCard('shipped'));
-  pressButton('Cancel order');
-  pressButton('Yes, cancel it');
+  await pressButton('Cancel order');
+  await pressButton('Yes, cancel it');
   expect(await screen.findByText('Cancelled')).toBeVisible();
 });
 

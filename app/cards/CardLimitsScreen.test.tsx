@@ -1,9 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { getRequests, renderApp, stubApi, stubRefusal } from '@/testing';
+import { getRequests, pressButton, renderApp, stubApi, stubRefusal } from '@/testing';
 import { buildCard } from '@/testing/cards';
 
-const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
 const typeText = (label: string, text: string) =>
   fireEvent.changeText(screen.getByLabelText(label), text);
 const listSavedBodies = () => getRequests('put', '/cards/{card_id}/limits').map(({ body }) => body);
@@ -29,7 +28,7 @@ it('saves amounts as people type them, with the version', async () => {
   await openEditor();
   typeText('Daily', ' $1,200.5 ');
   fireEvent.press(screen.getByRole('checkbox', { name: 'Regular' }));
-  pressButton('Save limits');
+  await pressButton('Save limits');
   await screen.findByText('Limits saved');
   expect(listSavedBodies()).toEqual([
     {
@@ -45,7 +44,7 @@ it('saves amounts as people type them, with the version', async () => {
 it('blocks a per-purchase limit above the daily limit', async () => {
   await openEditor();
   typeText('Per purchase', '600');
-  pressButton('Save limits');
+  await pressButton('Save limits');
   expect(await screen.findByText(LIMIT_ORDER_MESSAGE)).toBeVisible();
   expect(listSavedBodies()).toEqual([]);
 });
@@ -53,7 +52,7 @@ it('blocks a per-purchase limit above the daily limit', async () => {
 it('clears the limit order message when the other amount is corrected', async () => {
   await openEditor();
   typeText('Per purchase', '600');
-  pressButton('Save limits');
+  await pressButton('Save limits');
   await screen.findByText(LIMIT_ORDER_MESSAGE);
   typeText('Daily', '700');
   await waitFor(() => expect(screen.queryByText(LIMIT_ORDER_MESSAGE)).toBeNull());
@@ -75,11 +74,11 @@ it("shows another manager's edit, and saves over it only on request", async () =
   typeText('Daily', '900');
   stubRefusal('put', '/cards/{card_id}/limits', { status: 409, reason: 'Changed meanwhile.' });
   stubApi('get', '/cards/{card_id}', buildCard({ monthlyLimit: '5000.00', version: 2 }));
-  pressButton('Save limits');
+  await pressButton('Save limits');
   expect(await screen.findByText(/\$500 daily and \$5,000 monthly/)).toBeVisible();
 
   stubApi('put', '/cards/{card_id}/limits', buildCard());
-  pressButton('Save my limits instead');
+  await pressButton('Save my limits instead');
   await screen.findByText('Limits saved');
   expect(listSavedBodies()).toMatchObject([
     { version: 1 },

@@ -1,9 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { renderApp, stubApi, stubRefusal } from '@/testing';
+import { pressButton, renderApp, stubApi, stubRefusal } from '@/testing';
 import { buildOverride } from '@/testing/cards';
-
-const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
 
 const usedOverride = buildOverride({
   status: 'used',
@@ -30,7 +28,7 @@ it.each([
 ] as const)('answers with one tap on %s', async (label, decision, status) => {
   stubApi('post', `/limit-overrides/{override_id}/${decision}`, buildOverride({ status }));
   stubApi('get', '/limit-overrides', { items: [], nextCursor: null });
-  pressButton(`${label} $80.00 for Lee Tran`);
+  await pressButton(`${label} $80.00 for Lee Tran`);
   expect(await screen.findByText(`$80.00 ${status} for Lee Tran`)).toBeVisible();
   expect(await screen.findByText('No one is waiting')).toBeVisible();
 });
@@ -38,7 +36,7 @@ it.each([
 it("shows the server's reason when another manager answered first", async () => {
   const reason = 'Ana Ruiz already answered this request.';
   stubRefusal('post', '/limit-overrides/{override_id}/approve', { status: 409, reason });
-  pressButton('Approve $80.00 for Lee Tran');
+  await pressButton('Approve $80.00 for Lee Tran');
   expect(await screen.findByText(reason)).toBeVisible();
 });
 

@@ -1,9 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { getRequests, renderApp, selectOption, stubApi } from '@/testing';
+import { getRequests, pressButton, renderApp, selectOption, stubApi } from '@/testing';
 import { buildCard, buildOrderedCard } from '@/testing/cards';
-
-const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
 
 beforeEach(async () => {
   stubApi('get', '/cards/{card_id}', buildCard());
@@ -13,7 +11,7 @@ beforeEach(async () => {
 });
 
 it('requires a reason', async () => {
-  pressButton('Order replacement');
+  await pressButton('Order replacement');
   expect(await screen.findByText('Choose what happened to the card.')).toBeVisible();
 });
 
@@ -32,7 +30,7 @@ it('ships to the previous address and returns to the replaced card', async () =>
   const replacedCard = buildCard({ status: 'replaced', state: 'replaced_disabled', replacedBy });
   stubApi('get', '/cards/{card_id}', replacedCard);
   selectOption('Reason', 'Stolen');
-  pressButton('Order replacement');
+  await pressButton('Order replacement');
   expect(await screen.findByRole('button', { name: /Replacement card/ })).toBeVisible();
   expect(getRequests('post', '/cards/{card_id}/replace')[0]?.body).toEqual({
     reason: 'stolen',

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { getRequests, renderApp, stubApi, stubFailure, stubRefusal } from '@/testing';
+import { getRequests, pressButton, renderApp, stubApi, stubFailure, stubRefusal } from '@/testing';
 import { buildInvoice } from '@/testing/billing';
 import type { Invoice } from '@/types/billing';
 
@@ -10,9 +10,6 @@ const paidInvoice = buildInvoice({
   periodEnd: '2026-01-31',
   status: 'paid',
 });
-
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 function stubInvoices(invoices: Invoice[], unbilledAmount = '0.00') {
   stubApi('get', '/invoices/summary', {

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   getRequests,
+  pressButton,
   renderWithProviders,
   stubApi,
   stubFailure,
@@ -19,8 +20,6 @@ const savingsAccount = buildPaymentMethod({ id: 'method-2', bankName: 'Union', i
 
 const getPaymentRequests = () => getRequests('post', PAYMENTS_PATH);
 const getSentKeys = () => getPaymentRequests().map(({ headers }) => headers['Idempotency-Key']);
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 function renderScreen(invoice = buildInvoice(), methods = [savingsAccount, buildPaymentMethod()]) {
   stubApi('get', INVOICE_PATH, invoice);

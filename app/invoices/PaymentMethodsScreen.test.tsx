@@ -1,14 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { getRequests, renderApp, selectOption, stubApi, stubRefusal } from '@/testing';
+import { getRequests, pressButton, renderApp, selectOption, stubApi, stubRefusal } from '@/testing';
 import { buildPaymentMethod } from '@/testing/billing';
 import type { PaymentMethod } from '@/types/billing';
 
 const checking = buildPaymentMethod();
 const savings = buildPaymentMethod({ id: 'method-2', last4: '2290', isDefault: false });
 
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 const stubMethods = (items: PaymentMethod[]) =>
   stubApi('get', '/payment-methods', { items, nextCursor: null });
 

@@ -2,7 +2,14 @@ import { FlashList } from '@shopify/flash-list';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { openRoute } from '@/stores/linkStore';
-import { getRequests, renderApp, renderWithProviders, stubApi, stubFailure } from '@/testing';
+import {
+  getRequests,
+  pressButton,
+  renderApp,
+  renderWithProviders,
+  stubApi,
+  stubFailure,
+} from '@/testing';
 import {
   buildDecline,
   buildHold,
@@ -18,10 +25,6 @@ function renderScreen(
   role: 'manager' | 'driver' = 'manager',
 ) {
   return renderWithProviders(<TransactionsScreen route={{ params }} />, { role });
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 function expectLastQuery(expected: object) {
