@@ -72,7 +72,9 @@ export async function sendRequest<M extends Method, P extends PathFor<M>>(
     ? [RequestOptions<M, P>?]
     : [RequestOptions<M, P>]
 ): Promise<ResponseBody<M, P>> {
-  const { path, query, body, formData, idempotencyKey, signal } = (options ?? {}) as UntypedOptions;
+  // Through unknown: the union of every route's options is too large for tsc to narrow.
+  const untypedOptions = ((options as unknown) ?? {}) as UntypedOptions;
+  const { path, query, body, formData, idempotencyKey, signal } = untypedOptions;
   const response = await sendAuthorized<AxiosResponse<unknown>>((authHeaders) =>
     httpClient.request({
       method,
