@@ -22,7 +22,7 @@ export const MAP_COLORS = {
     'rgba(11, 17, 32, 0.8)',
     'rgba(11, 17, 32, 0)',
   ],
-  panel: 'rgba(30, 41, 59, 0.95)',
+  panel: '#1E293B',
   panelBorder: 'rgba(255, 255, 255, 0.12)',
   text: '#FFFFFF',
   textSecondary: '#B4BDCB',

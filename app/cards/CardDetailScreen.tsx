@@ -56,7 +56,6 @@ export function CardDetailScreen({ route }: ScreenProps<'CardDetail'>): ReactNod
             {(card.status === 'active' || card.status === 'disabled') && (
               <ListRow
                 icon="swap-horizontal"
-                tone="warning"
                 title="Replace card"
                 subtitle="Lost, stolen or damaged"
                 onPress={() => navigate('ReplaceCard', { cardId })}

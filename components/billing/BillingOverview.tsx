@@ -5,13 +5,15 @@ import { View } from 'react-native';
 import { Badge, Button, ConfirmDialog, Text } from '@/components/ui';
 import { GRADIENTS, RADIUS, SPACING } from '@/constants/theme';
 import { useInvoiceNow } from '@/hooks/billing/useInvoiceNow';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 import type { BillingSummary } from '@/types/billing';
 import { formatMoney, toCents } from '@/utils/money';
 
 function InvoiceNowButton({ unbilledAmount }: { unbilledAmount: string }): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
   const invoiceNow = useInvoiceNow();
+  // The card is dark in both themes, so the button takes the variant that has a light fill.
+  const variant = useTheme().isDark ? 'primary' : 'secondary';
 
   function confirmInvoice(): void {
     setIsConfirming(false);
@@ -24,7 +26,7 @@ function InvoiceNowButton({ unbilledAmount }: { unbilledAmount: string }): React
     <>
       <Button
         label="Invoice now"
-        variant="secondary"
+        variant={variant}
         size="small"
         needsNetwork
         isLoading={invoiceNow.isPending}

@@ -31,7 +31,7 @@ export function PaymentRow({ payment }: { payment: Payment }): ReactNode {
           </Text>
         </View>
         <Text variant="caption" color="textSecondary">
-          {`${time} · ${describeAccount(payment.paymentMethod)}`}
+          {`${describeAccount(payment.paymentMethod)}\n${time}`}
         </Text>
         {!!payment.reason && (
           <Text variant="caption" color="danger">

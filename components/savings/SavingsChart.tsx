@@ -15,22 +15,23 @@ function formatGallonCount(gallons: number): string {
 
 const MONEY_FORMATS = { formatValue: formatMoney, formatAxisValue: formatWholeMoney };
 const METRICS = [
-  { field: 'total', label: 'Spending', ...MONEY_FORMATS },
+  { field: 'total', label: 'Spending', title: 'Spending', ...MONEY_FORMATS },
   {
     field: 'gallons',
     label: 'Gallons',
+    title: 'Gallons',
     formatValue: formatGallonCount,
     formatAxisValue: formatGallonCount,
   },
-  { field: 'discountTotal', label: 'Discounts', ...MONEY_FORMATS },
-  { field: 'missedSavings', label: 'Missed', ...MONEY_FORMATS },
+  { field: 'discountTotal', label: 'Discounts', title: 'Discounts', ...MONEY_FORMATS },
+  { field: 'missedSavings', label: 'Missed', title: 'Missed savings', ...MONEY_FORMATS },
 ] as const;
 const PERIOD_PREFIXES = { day: '', week: 'Week from ', month: 'Month from ' };
 
 export function SavingsChart({ report }: { report: Schema<'SavingsReport'> }): ReactNode {
   const [metric, setMetric] = useState<(typeof METRICS)[number]>(METRICS[0]);
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
-  const title = `${metric.field === 'missedSavings' ? 'Missed savings' : metric.label} by ${report.interval}`;
+  const title = `${metric.title} by ${report.interval}`;
   const points = report.periods.map(({ startDate, totals }) => ({
     label: formatDateOnly(startDate, { hasYear: report.interval === 'month' }),
     value: Number(totals[metric.field]),

@@ -138,6 +138,13 @@ test('no stations and outside the road data', async ({ page, signIn, capture }) 
   await capture('along-route-refused');
 });
 
+test('permission blocked', async ({ page, signIn, capture }) => {
+  await page.addInitScript(() => localStorage.setItem('preview.locationPermission', 'blocked'));
+  await signIn(accounts.driver);
+  await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
+  await capture('start-prompt-blocked');
+});
+
 test('permission denied', async ({ page, stack, signIn, capture }) => {
   await signIn(accounts.driver);
   await expect(page.getByText('Where are you starting?')).toBeVisible();

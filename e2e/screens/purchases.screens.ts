@@ -81,6 +81,31 @@ test('transaction list and filters', async ({ page, signIn, capture }) => {
   await capture('list-no-match');
 });
 
+test('transaction list with large amounts', async ({
+  page,
+  signIn,
+  capture,
+  network,
+  createApiClient,
+}) => {
+  const api = await createApiClient(accounts.manager);
+  const { items } = await (await api.get('/transactions')).json();
+  const stationName = 'Featherstonehaugh Brothers Interstate Travel Center';
+  await network.respond('/transactions', {
+    items: items.map((item: object) => ({ ...item, stationName, total: '9999.99' })),
+    nextCursor: null,
+    totals: {
+      total: '9488888.88',
+      gallons: '2635802.451',
+      discountTotal: '118204.17',
+      purchaseCount: 124800,
+    },
+  });
+  await signIn(accounts.manager, 'transactions');
+  await expect(page.getByText('$118,204.17')).toBeVisible();
+  await capture('list-large-amounts');
+});
+
 test('transaction list of a new fleet', async ({ page, signIn, capture, network }) => {
   await network.stall('/transactions');
   await signIn(accounts.emptyFleetManager, 'transactions');

@@ -24,6 +24,23 @@ test('savings report', async ({ page, signIn, network, capture }) => {
   await capture('report-error');
 });
 
+test('report with large amounts', async ({ page, signIn, network, capture }) => {
+  const response = page.waitForResponse(/\/savings\?/);
+  await signIn(accounts.manager, 'savings');
+  const report = await (await response).json();
+  const totals = {
+    total: '948888.88',
+    gallons: '263580.245',
+    discountTotal: '118204.17',
+    missedSavings: '104377.50',
+    purchaseCount: 12480,
+  };
+  await network.respond('/savings', { ...report, totals });
+  await page.reload();
+  await expect(page.getByText('$118,204.17')).toBeVisible();
+  await capture('report-large-amounts');
+});
+
 test('review queue', async ({ page, signIn, network, capture }) => {
   await signIn(accounts.manager, 'review');
   await expect(page.getByText('Mark reviewed').first()).toBeVisible();
