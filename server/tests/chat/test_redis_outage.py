@@ -1,18 +1,16 @@
-from urllib.parse import urlsplit
-
 import pytest
 
 from tests.chat.factories import create_active_thread, send_reply
 from tests.chat.support import count_subscribers, run_chat_server
 from tests.support.clients import create_client, create_token
 from tests.support.network import wait_until
-from tests.support.tcp_proxy import TcpProxy
+from tests.support.tcp_proxy import create_redis_proxy
 
 
 @pytest.fixture(scope="module")
 def redis_proxy(app):
     redis_address = urlsplit(app.config["SETTINGS"].redis_url)
-    with TcpProxy(redis_address.hostname, redis_address.port or 6379) as proxy:
+    with create_redis_proxy(settings) as proxy:
         yield proxy
 
 
