@@ -9,8 +9,7 @@ from tests.support.tcp_proxy import create_redis_proxy
 
 @pytest.fixture(scope="module")
 def redis_proxy(app):
-    redis_address = urlsplit(app.config["SETTINGS"].redis_url)
-    with create_redis_proxy(settings) as proxy:
+    with create_redis_proxy(app.config["SETTINGS"]) as proxy:
         yield proxy
 
 
