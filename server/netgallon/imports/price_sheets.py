@@ -12,10 +12,10 @@ from netgallon.imports.tables import Table, TableLayout, normalize_label
 from netgallon.imports.timestamps import DateOrder, parse_timestamp
 from netgallon.imports.values import (
     STATION_ID_HEADERS,
-    normalize_station_id,
     parse_dollars,
     require_text,
 )
+from netgallon.stations.external_ids import normalize_station_id
 
 MIN_POSTED_PRICE = Decimal("0.500")
 

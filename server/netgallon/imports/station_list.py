@@ -17,13 +17,13 @@ from netgallon.imports.values import (
     STATION_ID_HEADERS,
     format_address,
     is_empty,
-    normalize_station_id,
     parse_coordinates,
     parse_flag,
     parse_postcode,
     parse_state,
     require_text,
 )
+from netgallon.stations.external_ids import normalize_station_id
 from netgallon.stations.models import Amenity
 
 AMENITY_LABELS = {

@@ -103,12 +103,6 @@ def parse_postcode(text: str) -> str:
     return postcode
 
 
-def normalize_station_id(text: str) -> str:
-    """Ignore letter case, and the ways in which spreadsheets rewrite a number: "#0042", "42.0"."""
-    match = re.fullmatch(r"#? ?0*(\d+)(\.0+)?", text)
-    return match[1] if match else text.lower()
-
-
 def format_address(street_address: str, city: str, state: str, postcode: str) -> str:
     """Join the parts that are not empty, as in "12 Main Street, Stowe, VT 05672"."""
     return ", ".join(filter(None, (street_address, city, f"{state} {postcode}".strip())))

@@ -11,9 +11,9 @@ from netgallon.core.database import db
 from netgallon.core.errors import NotFoundError
 from netgallon.core.jobs import isolate_fleet_failure
 from netgallon.fleets.ledger import lock_fleet
-from netgallon.imports.station_ids import find_station_by_external_id
 from netgallon.notifications.models import NotificationEvent
 from netgallon.notifications.service import NotificationContent, notify_driver, notify_managers
+from netgallon.stations.external_ids import find_station_by_external_id
 from netgallon.transactions.allowance import DECLINE_REASONS, Allowance, calculate_allowance
 from netgallon.transactions.issuer_schemas import (
     AuthorizationDecision,

@@ -11,7 +11,7 @@ from netgallon.core.errors import ConflictError, InvalidFieldError
 from netgallon.core.money import format_money, round_to_cents
 from netgallon.fleets.ledger import post_balance_entry
 from netgallon.fleets.models import BalanceEntryKind, Fleet
-from netgallon.imports.station_ids import find_station_by_external_id
+from netgallon.stations.external_ids import find_station_by_external_id
 from netgallon.stations.models import FuelPrice, Station
 from netgallon.stations.prices import find_cheapest_nearby_price, is_price_outdated
 from netgallon.transactions.issuer_schemas import CaptureEvent, RefundEvent

@@ -1,7 +1,7 @@
 import pytest
 
 from netgallon.core.database import db
-from netgallon.imports.station_ids import find_station_by_external_id
+from netgallon.stations.external_ids import find_station_by_external_id
 from tests.imports.support import (
     get_only_station,
     get_prices,

@@ -1,11 +1,11 @@
 """Resolves the station ids that other systems use."""
 
+import re
+
 from sqlalchemy import bindparam, func, select
 
 from netgallon.core.database import db
-from netgallon.imports.models import StationSource
-from netgallon.imports.values import normalize_station_id
-from netgallon.stations.models import Station
+from netgallon.stations.models import Station, StationSource
 
 _SELECT_STATION = select(Station).where(
     Station.id
@@ -19,6 +19,12 @@ _SELECT_STATION = select(Station).where(
         .scalar_subquery(),
     )
 )
+
+
+def normalize_station_id(text: str) -> str:
+    """Ignore letter case, and the ways in which spreadsheets rewrite a number: "#0042", "42.0"."""
+    match = re.fullmatch(r"#? ?0*(\d+)(\.0+)?", text)
+    return match[1] if match else text.lower()
 
 
 def find_station_by_external_id(external_id: str) -> Station | None:
