@@ -3,12 +3,11 @@
 import uuid
 from typing import Any
 
+from netgallon.accounts.models import Fleet, User
 from netgallon.cards import fulfillment, orders, service
 from netgallon.cards.models import Card
 from netgallon.cards.schemas import IssuerCardEvent, NewCardRequest
 from netgallon.core.idempotency import Idempotency
-from netgallon.fleets.models import Fleet
-from netgallon.users.models import User
 from netgallon_dev.gateway.issuer import build_card_event
 
 SHIP_ADDRESS = "400 Depot Street\nAlder Falls, IA 50901"

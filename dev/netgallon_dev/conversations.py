@@ -3,10 +3,9 @@
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 
+from netgallon.accounts.models import Fleet, User
 from netgallon.chat.models import Agent, ChatMessage, ChatThread, MessageKind, SenderRole
 from netgallon.core.database import db
-from netgallon.fleets.models import Fleet
-from netgallon.users.models import User
 
 MESSAGE_INTERVAL = timedelta(minutes=1)
 

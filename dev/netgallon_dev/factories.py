@@ -3,10 +3,9 @@
 from datetime import UTC, datetime, timedelta
 from decimal import Decimal
 
+from netgallon.accounts.models import Fleet, Role, User
 from netgallon.auth.passwords import hash_password
 from netgallon.core.database import db
-from netgallon.fleets.models import Fleet
-from netgallon.users.models import Role, User
 
 TIME_ZONE = "America/Chicago"
 

@@ -6,9 +6,9 @@ import pytest
 from aiosmtpd.controller import Controller
 from redis import Redis
 
+from netgallon.accounts.models import Role
 from netgallon.app import create_app
 from netgallon.core.database import db
-from netgallon.users.models import Role
 from tests.support.clients import ApiClient, create_client
 from tests.support.databases import create_temporary_database, delete_all_rows
 from tests.support.factories import create_fleet, create_user

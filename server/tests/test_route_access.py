@@ -5,7 +5,7 @@ import uuid
 
 import pytest
 
-from netgallon.users.models import Role
+from netgallon.accounts.models import Role
 from tests.cards.factories import LIMITS, SHIPPING
 from tests.support.clients import create_client, get_openapi_document
 from tests.support.factories import create_fleet, create_user

@@ -8,13 +8,15 @@ from http import HTTPStatus
 from flask import Blueprint, request
 from flask.typing import ResponseReturnValue
 
+from netgallon.accounts.locking import lock_fleet
+from netgallon.accounts.models import Fleet
 from netgallon.billing.generation import issue_invoice_now
 from netgallon.cards.models import Card, CardStatus
 from netgallon.core.clock import get_utc_now
 from netgallon.core.database import db
 from netgallon.core.fuels import Fuel
-from netgallon.fleets.ledger import lock_fleet, post_balance_entry
-from netgallon.fleets.models import BalanceEntryKind, Fleet
+from netgallon.fleets.ledger import post_balance_entry
+from netgallon.fleets.models import BalanceEntryKind
 from netgallon.transactions.models import Transaction, TransactionKind, TransactionStatus
 from netgallon.transactions.rollups import add_to_rollups
 from netgallon_dev.seed.billing import add_bank_account

@@ -3,10 +3,9 @@
 from flask import Blueprint, request
 from sqlalchemy import select
 
+from netgallon.accounts.models import Fleet, Role, User
 from netgallon.cards.models import Card, CardOrder, CardStatus
 from netgallon.core.database import db
-from netgallon.fleets.models import Fleet
-from netgallon.users.models import Role, User
 from netgallon_dev.card_factories import deliver_and_activate_card, order_card
 
 blueprint = Blueprint("cards", __name__)

@@ -5,13 +5,12 @@ from datetime import timedelta
 
 from flask import Blueprint, request
 
+from netgallon.accounts.models import Fleet, Role, User
 from netgallon.core.clock import get_utc_now
 from netgallon.core.database import db
-from netgallon.fleets.models import Fleet
 from netgallon.stations.models import Station
 from netgallon.stations.reports import create_location_report
 from netgallon.stations.schemas import LocationReportInput
-from netgallon.users.models import Role, User
 from netgallon_dev.conversations import add_conversation
 from netgallon_dev.factories import add_user
 

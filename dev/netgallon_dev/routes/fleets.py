@@ -4,9 +4,8 @@ import secrets
 
 from flask import Blueprint, request
 
+from netgallon.accounts.models import Fleet, Role
 from netgallon.core.database import db
-from netgallon.fleets.models import Fleet
-from netgallon.users.models import Role
 from netgallon_dev.factories import add_fleet, add_user
 
 CREDIT_LIMIT = 10_000

@@ -3,10 +3,10 @@
 from flask import Blueprint
 from sqlalchemy import select
 
+from netgallon.accounts.models import Fleet
 from netgallon.cards.models import Card
 from netgallon.core.database import db
 from netgallon.core.fuels import Fuel
-from netgallon.fleets.models import Fleet
 from netgallon.stations.models import FuelPrice, Station
 
 MAX_STATION_COUNT = 200

@@ -2,8 +2,7 @@
 
 from pathlib import Path
 
-from netgallon.fleets.models import Fleet
-from netgallon.users.models import Role, User
+from netgallon.accounts.models import Fleet, Role, User
 from netgallon_dev.accounts import Account, load_accounts
 from netgallon_dev.factories import add_fleet, add_user
 from netgallon_dev.seed.context import SeedContext

@@ -5,17 +5,16 @@ from datetime import datetime, timedelta
 import time_machine
 from sqlalchemy import delete, func, select
 
+from netgallon.accounts.models import Fleet, Role, User
 from netgallon.billing.generation import issue_monthly_invoices
 from netgallon.billing.models import BankAccountType, Invoice, Payment, PaymentMethod, PaymentStatus
 from netgallon.billing.payments import apply_charge
 from netgallon.billing.schemas import Charge
 from netgallon.core.clock import get_day_start, get_local_date, get_utc_now
 from netgallon.core.database import db
-from netgallon.fleets.models import Fleet
 from netgallon.notifications.models import Notification
 from netgallon.outbox.models import OutboxMessage
 from netgallon.transactions.models import Transaction
-from netgallon.users.models import Role, User
 from netgallon_dev.seed.context import SeedContext
 
 

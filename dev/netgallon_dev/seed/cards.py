@@ -6,14 +6,13 @@ from decimal import Decimal
 import time_machine
 from sqlalchemy import delete, select
 
+from netgallon.accounts.models import Fleet, Role, User
 from netgallon.cards import orders, service
 from netgallon.cards.models import Card, ReplacementReason
 from netgallon.cards.schemas import CardLimitsUpdate, ReplacementRequest
 from netgallon.core.database import db
 from netgallon.core.fuels import Fuel
-from netgallon.fleets.models import Fleet
 from netgallon.notifications.models import Notification, NotificationEvent
-from netgallon.users.models import Role, User
 from netgallon_dev.card_factories import (
     advance_order,
     create_idempotency,

@@ -5,8 +5,7 @@ from datetime import UTC, datetime
 from pathlib import Path
 from random import Random
 
-from netgallon.fleets.models import Fleet
-from netgallon.users.models import User
+from netgallon.accounts.models import Fleet, User
 from netgallon_dev.accounts import Account
 
 RANDOM_SEED = 1

@@ -5,13 +5,12 @@ from enum import StrEnum
 
 from flask import current_app, g, request
 
+from netgallon.accounts.models import Fleet, Role, User
 from netgallon.auth.models import UserSession
 from netgallon.auth.sessions import authenticate_token
 from netgallon.config import get_settings
 from netgallon.core.errors import ForbiddenError
 from netgallon.core.webhooks import verify_webhook
-from netgallon.fleets.models import Fleet
-from netgallon.users.models import Role, User
 
 
 class Access(StrEnum):

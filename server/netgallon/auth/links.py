@@ -7,14 +7,13 @@ from datetime import timedelta
 
 from sqlalchemy import ColumnElement, delete
 
+from netgallon.accounts.models import Fleet, User
 from netgallon.auth.models import LinkKind, SignInLink
 from netgallon.core.clock import get_utc_now
 from netgallon.core.database import db
 from netgallon.core.errors import GoneError
-from netgallon.fleets.models import Fleet
 from netgallon.outbox.mail import MailContent, send_mail
 from netgallon.outbox.service import enqueue_message, register_handler
-from netgallon.users.models import User
 
 SEND_LINK = "send_sign_in_link"
 LINK_LIFETIMES = {LinkKind.MAGIC: timedelta(minutes=10), LinkKind.INVITE: timedelta(days=7)}

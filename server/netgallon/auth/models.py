@@ -5,9 +5,8 @@ from enum import StrEnum
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from netgallon.accounts.models import Fleet, User
 from netgallon.core.database import Base, CreationTime, UuidKey, create_enum_check
-from netgallon.fleets.models import Fleet
-from netgallon.users.models import User
 
 
 class UserSession(Base):

@@ -3,10 +3,10 @@ from typing import Annotated
 
 from pydantic import AfterValidator, Field, StringConstraints
 
+from netgallon.accounts.models import Role
 from netgallon.auth.passwords import validate_new_password
 from netgallon.core.fuels import Fuel
 from netgallon.core.schemas import Email, InputModel, OutputModel
-from netgallon.users.models import Role
 
 Password = Annotated[str, StringConstraints(strip_whitespace=False, min_length=1, max_length=1000)]
 

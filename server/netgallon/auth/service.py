@@ -4,13 +4,13 @@ import uuid
 
 from sqlalchemy import delete, select
 
+from netgallon.accounts.models import FleetInvitation, User
 from netgallon.auth import links, sessions
 from netgallon.auth.models import LinkKind, UserSession
 from netgallon.auth.passwords import hash_password, verify_password
 from netgallon.core.clock import get_utc_now
 from netgallon.core.database import db
 from netgallon.core.errors import ForbiddenError, InvalidFieldError, UnauthenticatedError
-from netgallon.users.models import FleetInvitation, User
 
 
 def sign_in_with_password(email: str, password: str) -> UserSession:

@@ -7,12 +7,12 @@ import jwt
 from sqlalchemy import ColumnElement, bindparam, delete, select
 from sqlalchemy.orm import joinedload
 
+from netgallon.accounts.models import User
 from netgallon.auth.models import UserSession
 from netgallon.config import get_settings
 from netgallon.core.clock import get_utc_now
 from netgallon.core.database import db
 from netgallon.core.errors import UnauthenticatedError
-from netgallon.users.models import User
 
 SESSION_LIFETIME = timedelta(days=30)
 PASSWORD_RESET_PERIOD = timedelta(hours=1)

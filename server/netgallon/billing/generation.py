@@ -11,12 +11,12 @@ from datetime import date, timedelta
 
 from sqlalchemy import ColumnElement, and_, func, literal, select, update
 
+from netgallon.accounts.models import Fleet
 from netgallon.billing.models import Invoice, InvoiceKind
 from netgallon.billing.notices import announce_invoice
 from netgallon.core.clock import get_day_start, get_local_date, get_utc_now
 from netgallon.core.database import db
 from netgallon.core.errors import ConflictError
-from netgallon.fleets.models import Fleet
 from netgallon.transactions.models import Transaction, TransactionStatus
 
 ONE_DAY = timedelta(days=1)

@@ -8,6 +8,7 @@ from sqlalchemy import ColumnElement, Select, func, select
 from sqlalchemy.orm import joinedload
 from sqlalchemy.orm.interfaces import ORMOption
 
+from netgallon.accounts.models import Fleet, User
 from netgallon.billing.models import Invoice
 from netgallon.billing.schemas import BillingSummary, InvoiceLine, InvoiceQuery
 from netgallon.cards.models import Card
@@ -15,9 +16,7 @@ from netgallon.core.clock import get_local_date, get_utc_now
 from netgallon.core.database import db
 from netgallon.core.errors import NotFoundError
 from netgallon.core.paging import Page, PageQuery, fetch_page
-from netgallon.fleets.models import Fleet
 from netgallon.transactions.models import Transaction
-from netgallon.users.models import User
 
 IS_UNPAID = Invoice.paid < Invoice.amount
 LINE_ORDER = (Transaction.at, Transaction.id)

@@ -15,9 +15,9 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from netgallon.accounts.models import Fleet
 from netgallon.core.clock import get_local_date, get_utc_now
 from netgallon.core.database import Base, CreationTime, MoneyColumn, UuidKey, create_enum_check
-from netgallon.fleets.models import Fleet
 from netgallon.transactions.models import Transaction
 
 INVOICE_NUMBER_PREFIX = "INV-"

@@ -5,15 +5,14 @@ from datetime import date
 
 from sqlalchemy import exists, select
 
+from netgallon.accounts.models import Fleet, Role, User
 from netgallon.billing.models import Invoice, InvoiceKind, Payment, PaymentStatus, Reminder
 from netgallon.core.database import db
 from netgallon.core.money import format_money
-from netgallon.fleets.models import Fleet
 from netgallon.notifications.models import NotificationEvent
 from netgallon.notifications.service import NotificationContent, notify_managers
 from netgallon.outbox.mail import MailContent, send_mail
 from netgallon.outbox.service import enqueue_message, register_handler
-from netgallon.users.models import Role, User
 
 MAIL_BILLING_CONTACT = "mail_billing_contact"
 

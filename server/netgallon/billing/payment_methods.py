@@ -6,14 +6,14 @@ from collections.abc import Sequence
 
 from sqlalchemy import exists, select
 
+from netgallon.accounts.locking import lock_fleet
+from netgallon.accounts.models import Fleet
 from netgallon.billing import processor
 from netgallon.billing.models import Payment, PaymentMethod, PaymentStatus
 from netgallon.billing.schemas import BankAccountInput
 from netgallon.core.clock import get_utc_now
 from netgallon.core.database import db
 from netgallon.core.errors import ConflictError, InvalidInputError, NotFoundError, UnavailableError
-from netgallon.fleets.ledger import lock_fleet
-from netgallon.fleets.models import Fleet
 
 logger = logging.getLogger(__name__)
 

@@ -11,6 +11,8 @@ from datetime import timedelta
 
 from sqlalchemy import select
 
+from netgallon.accounts.locking import lock_fleet
+from netgallon.accounts.models import Fleet, User
 from netgallon.billing import processor
 from netgallon.billing.invoices import get_invoice
 from netgallon.billing.models import Invoice, Payment, PaymentStatus
@@ -23,9 +25,8 @@ from netgallon.core.errors import ConflictError, InvalidFieldError, NotFoundErro
 from netgallon.core.idempotency import Idempotency
 from netgallon.core.money import format_money
 from netgallon.core.webhooks import record_webhook_event
-from netgallon.fleets.ledger import lock_fleet, post_balance_entry
-from netgallon.fleets.models import BalanceEntryKind, Fleet
-from netgallon.users.models import User
+from netgallon.fleets.ledger import post_balance_entry
+from netgallon.fleets.models import BalanceEntryKind
 
 logger = logging.getLogger(__name__)
 

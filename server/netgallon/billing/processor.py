@@ -6,11 +6,11 @@ from http import HTTPStatus
 import httpx
 from pydantic import ConfigDict, Field, ValidationError
 
+from netgallon.accounts.models import Fleet
 from netgallon.billing.models import Payment
 from netgallon.billing.schemas import BankAccountInput, Charge
 from netgallon.config import get_settings
 from netgallon.core.schemas import InputModel
-from netgallon.fleets.models import Fleet
 
 # The phases add up to 10 s, so the API answers before the app's 15 s timeout.
 TIMEOUT = httpx.Timeout(pool=1, connect=2, write=1, read=6)

@@ -4,13 +4,13 @@ from datetime import timedelta
 
 from sqlalchemy import select
 
+from netgallon.accounts.locking import lock_fleet
 from netgallon.billing.invoices import IS_UNPAID
 from netgallon.billing.models import Invoice, Reminder
 from netgallon.billing.notices import send_reminder
 from netgallon.core.clock import get_utc_now
 from netgallon.core.database import db
 from netgallon.core.jobs import isolate_fleet_failure
-from netgallon.fleets.ledger import lock_fleet
 
 DUE_SOON_DAYS = 3
 

@@ -4,10 +4,10 @@ from datetime import timedelta
 
 from sqlalchemy import select
 
+from netgallon.accounts.models import Fleet
 from netgallon.billing import generation, payments, reminders
 from netgallon.core.database import db
 from netgallon.core.jobs import isolate_fleet_failure, run_periodically
-from netgallon.fleets.models import Fleet
 
 
 @run_periodically(timedelta(minutes=15))

@@ -2,6 +2,7 @@
 
 import uuid
 
+from netgallon.accounts.locking import lock_fleet
 from netgallon.cards.history import record_event
 from netgallon.cards.models import CardEventKind, CardOrder, CardOrderStatus, CardStatus
 from netgallon.cards.notices import notify_card_status
@@ -10,7 +11,6 @@ from netgallon.cards.schemas import IssuedCard, IssuerCardEvent
 from netgallon.core.database import db
 from netgallon.core.errors import NotFoundError
 from netgallon.core.webhooks import record_webhook_event
-from netgallon.fleets.ledger import lock_fleet
 
 
 def record_acceptance(order_id: uuid.UUID, issued_card: IssuedCard) -> None:

@@ -3,10 +3,10 @@
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
+from netgallon.accounts.models import User
 from netgallon.cards.models import Card, CardEvent, CardEventKind
 from netgallon.core.database import db
 from netgallon.core.paging import Page, PageQuery, fetch_page
-from netgallon.users.models import User
 
 
 def record_event(card: Card, kind: CardEventKind, actor: User | None, *details: str) -> None:

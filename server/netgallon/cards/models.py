@@ -15,6 +15,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from netgallon.accounts.models import Fleet, User
 from netgallon.core.clock import get_utc_now
 from netgallon.core.database import (
     Base,
@@ -25,8 +26,6 @@ from netgallon.core.database import (
     create_enum_check,
 )
 from netgallon.core.fuels import Fuel
-from netgallon.fleets.models import Fleet
-from netgallon.users.models import User
 
 
 class CardStatus(StrEnum):

@@ -4,6 +4,8 @@ import uuid
 
 from sqlalchemy import select
 
+from netgallon.accounts.locking import lock_fleet
+from netgallon.accounts.models import Fleet, User
 from netgallon.cards.history import record_event
 from netgallon.cards.models import (
     Card,
@@ -21,10 +23,7 @@ from netgallon.cards.transitions import CardAction, apply_action
 from netgallon.core.database import db
 from netgallon.core.errors import InvalidFieldError
 from netgallon.core.idempotency import Idempotency
-from netgallon.fleets.ledger import lock_fleet
-from netgallon.fleets.models import Fleet
 from netgallon.outbox.service import enqueue_message
-from netgallon.users.models import User
 
 SUBMIT_CARD_ORDER = "submit_card_order"
 CANCEL_CARD_ORDER = "cancel_card_order"

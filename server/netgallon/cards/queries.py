@@ -6,14 +6,13 @@ from collections.abc import Collection
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import contains_eager, joinedload
 
+from netgallon.accounts.locking import lock_fleet
+from netgallon.accounts.models import Fleet, User
 from netgallon.cards.models import Card, CardStatus
 from netgallon.cards.schemas import CardQuery
 from netgallon.core.database import db
 from netgallon.core.errors import NotFoundError
 from netgallon.core.paging import Page, fetch_page
-from netgallon.fleets.ledger import lock_fleet
-from netgallon.fleets.models import Fleet
-from netgallon.users.models import User
 
 # Characters that people copy along with a card's digits, as in "•••• 4821".
 MASK_CHARACTERS = "•·*#."

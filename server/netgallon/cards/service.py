@@ -2,6 +2,8 @@
 
 import uuid
 
+from netgallon.accounts.limits import check_limit_order
+from netgallon.accounts.models import Fleet, Role, User
 from netgallon.cards.history import record_event
 from netgallon.cards.models import CURRENT_STATUSES, Card, CardEventKind, CardStatus
 from netgallon.cards.notices import format_card_name, notify_card_status
@@ -12,9 +14,6 @@ from netgallon.core.database import db
 from netgallon.core.errors import ConflictError, InvalidFieldError
 from netgallon.core.fuels import Fuel
 from netgallon.core.money import format_money
-from netgallon.fleets.limits import check_limit_order
-from netgallon.fleets.models import Fleet
-from netgallon.users.models import Role, User
 
 # Each status change returns the card unchanged when it is already in the requested state,
 # so that a retry after a timeout succeeds.

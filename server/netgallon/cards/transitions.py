@@ -2,11 +2,11 @@
 
 from enum import StrEnum
 
+from netgallon.accounts.models import User
 from netgallon.cards.history import record_event
 from netgallon.cards.models import Card, CardEventKind, CardOrderStatus, CardStatus
 from netgallon.core.clock import get_utc_now
 from netgallon.core.errors import ConflictError
-from netgallon.users.models import User
 
 
 class CardAction(StrEnum):

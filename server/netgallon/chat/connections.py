@@ -8,11 +8,11 @@ from flask import Flask
 from socketio import Server
 from sqlalchemy import func
 
+from netgallon.accounts.models import User
 from netgallon.auth.models import UserSession
 from netgallon.chat.delivery import select_manager_sessions
 from netgallon.chat.models import ChatThread
 from netgallon.core.database import db
-from netgallon.users.models import User
 
 RECONCILE_INTERVAL_SECONDS = 2
 

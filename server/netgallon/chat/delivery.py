@@ -10,11 +10,11 @@ from functools import cache
 from socketio import RedisManager
 from sqlalchemy import Select, select
 
+from netgallon.accounts.models import Role, User
 from netgallon.auth.models import UserSession
 from netgallon.config import Settings, get_settings
 from netgallon.core.clock import get_utc_now
 from netgallon.core.database import db
-from netgallon.users.models import Role, User
 
 PUBLISH_TIMEOUT_SECONDS = 0.25
 

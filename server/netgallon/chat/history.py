@@ -5,6 +5,7 @@ import uuid
 from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 
+from netgallon.accounts.models import User
 from netgallon.chat.models import (
     ChatMessage,
     ChatReadMarker,
@@ -17,7 +18,6 @@ from netgallon.chat.schemas import ChatHistoryPage, ChatHistoryQuery, ChatThread
 from netgallon.core.database import db
 from netgallon.core.errors import NotFoundError
 from netgallon.core.paging import fetch_page
-from netgallon.users.models import User
 
 MAX_UNREAD_COUNT = 100
 

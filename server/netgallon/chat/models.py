@@ -5,8 +5,8 @@ from enum import StrEnum
 from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from netgallon.accounts.models import Fleet
 from netgallon.core.database import Base, CreationTime, UuidKey, create_enum_check
-from netgallon.fleets.models import Fleet
 
 
 class Agent(Base):

@@ -6,6 +6,7 @@ from datetime import timedelta
 from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
 
+from netgallon.accounts.models import User
 from netgallon.chat.delivery import publish_event
 from netgallon.chat.history import build_thread_state, get_thread
 from netgallon.chat.models import (
@@ -20,7 +21,6 @@ from netgallon.chat.schemas import ChatUpdate, NewChatMessage
 from netgallon.core.clock import get_utc_now
 from netgallon.core.database import db
 from netgallon.core.errors import ConflictError
-from netgallon.users.models import User
 
 MAX_MESSAGES_PER_MINUTE = 60
 TYPING_DURATION = timedelta(seconds=5)

@@ -6,14 +6,13 @@ from dataclasses import dataclass
 from sqlalchemy import and_, func, select
 from sqlalchemy.orm import joinedload
 
+from netgallon.accounts.models import Fleet, Role, User
 from netgallon.billing.invoices import find_next_invoice_due
 from netgallon.billing.models import Invoice
 from netgallon.cards.models import Card, CardStatus
 from netgallon.chat.models import Agent, ChatMessage, ChatThread, ThreadStatus
 from netgallon.core.database import db
 from netgallon.fleets.ledger import is_credit_low
-from netgallon.fleets.models import Fleet
-from netgallon.users.models import Role, User
 
 type QueueEntry = tuple[ChatThread, ChatMessage]
 

@@ -3,18 +3,17 @@
 from datetime import date, timedelta
 from itertools import pairwise
 
+from netgallon.accounts.models import Fleet, User
 from netgallon.billing.invoices import find_next_invoice_due
 from netgallon.core.clock import get_day_start, get_local_date, get_utc_now
 from netgallon.core.paging import PageQuery
 from netgallon.dashboard.schemas import DailySpending, Dashboard
 from netgallon.fleets.ledger import is_credit_low
-from netgallon.fleets.models import Fleet
 from netgallon.transactions.presentation import build_transaction_item
 from netgallon.transactions.queries import TransactionFilter, list_transactions
 from netgallon.transactions.review import count_awaiting_review
 from netgallon.transactions.spending import sum_holds
 from netgallon.transactions.totals import SpendingSums, sum_spending_by_period
-from netgallon.users.models import User
 
 CHART_DAY_COUNT = 30
 RECENT_TRANSACTION_COUNT = 5

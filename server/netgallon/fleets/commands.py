@@ -3,11 +3,11 @@ import uuid
 import click
 from flask import Blueprint
 
+from netgallon.accounts.models import Fleet
 from netgallon.core.cli import report_input_errors
 from netgallon.core.database import db
 from netgallon.core.money import format_money
 from netgallon.fleets import ledger, service
-from netgallon.fleets.models import Fleet
 from netgallon.fleets.schemas import CreditLimitChange, NewFleet
 
 blueprint = Blueprint("fleet_commands", __name__, cli_group="fleets")

@@ -3,23 +3,15 @@
 import uuid
 from decimal import Decimal
 
+from netgallon.accounts.locking import lock_fleet
+from netgallon.accounts.models import Fleet
 from netgallon.core.database import db
 from netgallon.core.money import format_money
-from netgallon.fleets.models import BalanceEntry, BalanceEntryKind, Fleet
+from netgallon.fleets.models import BalanceEntry, BalanceEntryKind
 from netgallon.notifications.models import NotificationEvent
 from netgallon.notifications.service import NotificationContent, notify_managers
 
 LOW_CREDIT_FRACTION = Decimal("0.10")
-
-
-def lock_fleet(fleet_id: uuid.UUID) -> Fleet:
-    """Reload the fleet and lock it until the transaction ends.
-
-    Take this lock before any lock on the fleet's users, cards or invoices, to avoid deadlocks.
-    """
-    return db.session.get_one(
-        Fleet, fleet_id, with_for_update={"key_share": True}, populate_existing=True
-    )
 
 
 def post_balance_entry(

@@ -5,14 +5,13 @@ from collections.abc import Sequence
 
 from sqlalchemy import select
 
+from netgallon.accounts.limits import check_limit_order
+from netgallon.accounts.locking import lock_fleet
+from netgallon.accounts.models import Fleet, Role
 from netgallon.core.database import db
 from netgallon.core.errors import ConflictError
-from netgallon.fleets.ledger import lock_fleet
-from netgallon.fleets.limits import check_limit_order
-from netgallon.fleets.models import Fleet
 from netgallon.fleets.schemas import FleetSettingsChange, NewFleet
 from netgallon.users.invitations import invite_user
-from netgallon.users.models import Role
 
 
 def create_fleet(details: NewFleet) -> Fleet:

@@ -4,12 +4,12 @@ import uuid
 
 from sqlalchemy import ColumnElement, and_, func, select, update
 
+from netgallon.accounts.models import Role, User
 from netgallon.core.clock import get_utc_now
 from netgallon.core.database import db
 from netgallon.core.errors import NotFoundError
 from netgallon.core.paging import Page, PageQuery, fetch_page
 from netgallon.notifications.models import Notification
-from netgallon.users.models import Role, User
 
 # Counting stops here, so a large backlog stays cheap.
 MAX_UNREAD_COUNT = 100

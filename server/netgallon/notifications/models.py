@@ -5,8 +5,8 @@ from enum import StrEnum
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from netgallon.accounts.models import Role, User
 from netgallon.core.database import Base, CreationTime, UuidKey, create_enum_check
-from netgallon.users.models import Role, User
 
 
 class NotificationEvent(StrEnum):

@@ -5,12 +5,12 @@ import uuid
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
+from netgallon.accounts.models import Role, User
 from netgallon.auth.models import UserSession
 from netgallon.core.database import db
 from netgallon.core.errors import ForbiddenError
 from netgallon.notifications.models import NotificationEvent, NotificationPreference, PushToken
 from netgallon.notifications.schemas import EventPreference, PreferenceChange
-from netgallon.users.models import Role, User
 
 DRIVER_EVENTS = (
     NotificationEvent.TXN_DECLINED,

@@ -6,10 +6,10 @@ from dataclasses import asdict, dataclass
 
 from sqlalchemy import select
 
+from netgallon.accounts.models import Role, User
 from netgallon.core.database import db
 from netgallon.notifications.models import Notification, NotificationEvent
 from netgallon.outbox.service import enqueue_message
-from netgallon.users.models import Role, User
 
 FAN_OUT_NOTIFICATIONS = "fan_out_notifications"
 

@@ -9,6 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 from werkzeug.datastructures import FileStorage
 from werkzeug.utils import secure_filename
 
+from netgallon.accounts.models import User
 from netgallon.core.clock import get_utc_now
 from netgallon.core.database import db
 from netgallon.core.errors import ConflictError, ForbiddenError
@@ -16,7 +17,6 @@ from netgallon.receipts.images import normalize_image
 from netgallon.receipts.models import Receipt
 from netgallon.transactions.models import Transaction, TransactionStatus
 from netgallon.transactions.queries import get_transaction
-from netgallon.users.models import User
 
 MAX_FILE_STEM_LENGTH = 100
 

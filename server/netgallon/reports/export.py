@@ -7,13 +7,13 @@ from typing import Any
 
 from sqlalchemy import Engine, Select, SQLColumnExpression, String, Text, case, cast, func, select
 
+from netgallon.accounts.models import User
 from netgallon.billing.models import INVOICE_NUMBER_PREFIX, Invoice
 from netgallon.cards.models import Card
 from netgallon.core.database import db
 from netgallon.stations.models import Station
 from netgallon.transactions.models import Transaction, TransactionStatus
 from netgallon.transactions.queries import TransactionFilter, build_conditions
-from netgallon.users.models import User
 
 BATCH_SIZE = 2000
 # Without it, Excel reads the file in the system's legacy encoding.

@@ -5,9 +5,9 @@ from itertools import pairwise
 
 from sqlalchemy import select
 
+from netgallon.accounts.models import Fleet, User
 from netgallon.core.clock import get_day_start
 from netgallon.core.database import db
-from netgallon.fleets.models import Fleet
 from netgallon.reports.schemas import (
     DriverSavings,
     SavingsInterval,
@@ -17,7 +17,6 @@ from netgallon.reports.schemas import (
 )
 from netgallon.transactions.queries import TransactionFilter
 from netgallon.transactions.totals import sum_spending_by_driver, sum_spending_by_period
-from netgallon.users.models import User
 
 MAX_DAILY_RANGE_DAYS = 45
 MAX_WEEKLY_RANGE_DAYS = 182

@@ -5,6 +5,7 @@ import uuid
 from sqlalchemy import select, update
 from sqlalchemy.orm import joinedload
 
+from netgallon.accounts.models import User
 from netgallon.core.clock import get_utc_now
 from netgallon.core.database import db
 from netgallon.core.paging import PageQuery, fetch_page
@@ -13,7 +14,6 @@ from netgallon.transactions.models import Transaction
 from netgallon.transactions.presentation import build_transaction_item, describe_flags
 from netgallon.transactions.queries import get_transaction
 from netgallon.transactions.review import AWAITING_REVIEW
-from netgallon.users.models import User
 
 
 def list_flagged_purchases(manager: User, query: PageQuery) -> FlaggedPurchasePage:

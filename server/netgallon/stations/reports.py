@@ -5,13 +5,13 @@ from dataclasses import dataclass
 
 from sqlalchemy import distinct, func, select, update
 
+from netgallon.accounts.models import User
 from netgallon.core.clock import get_utc_now
 from netgallon.core.database import db
 from netgallon.geocoding.station_index import index_station
 from netgallon.stations.models import LocationReport, Station
 from netgallon.stations.schemas import LocationReportInput
 from netgallon.stations.service import get_station
-from netgallon.users.models import User
 
 FLAG_REPORTER_COUNT = 3
 

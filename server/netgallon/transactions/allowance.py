@@ -4,10 +4,10 @@ from dataclasses import dataclass
 from datetime import datetime
 from decimal import Decimal
 
+from netgallon.accounts.models import Fleet
 from netgallon.cards.models import Card, CardStatus, LimitOverride
 from netgallon.cards.override_usage import find_usable_override
 from netgallon.core.fuels import Fuel
-from netgallon.fleets.models import Fleet
 from netgallon.stations.models import Station
 from netgallon.transactions.models import DeclineCode
 from netgallon.transactions.spending import calculate_remaining_limits, sum_card_spending, sum_holds

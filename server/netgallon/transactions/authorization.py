@@ -4,13 +4,13 @@ from decimal import Decimal
 
 from sqlalchemy import select
 
+from netgallon.accounts.locking import lock_fleet
 from netgallon.cards.models import Card
 from netgallon.cards.override_usage import release_override, use_override
 from netgallon.core.clock import get_utc_now
 from netgallon.core.database import db
 from netgallon.core.errors import NotFoundError
 from netgallon.core.jobs import isolate_fleet_failure
-from netgallon.fleets.ledger import lock_fleet
 from netgallon.notifications.models import NotificationEvent
 from netgallon.notifications.service import NotificationContent, notify_driver, notify_managers
 from netgallon.stations.external_ids import find_station_by_external_id

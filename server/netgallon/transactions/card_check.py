@@ -1,16 +1,15 @@
 """Tells a driver, before the drive, what the pump would answer."""
 
+from netgallon.accounts.models import Fleet, User
 from netgallon.cards.queries import find_usable_card
 from netgallon.core.clock import get_utc_now
 from netgallon.core.database import db
 from netgallon.core.fuels import Fuel
-from netgallon.fleets.models import Fleet
 from netgallon.stations.hours import is_station_open
 from netgallon.stations.models import FuelPrice, Station
 from netgallon.transactions.allowance import DECLINE_REASONS, calculate_allowance
 from netgallon.transactions.models import LIMIT_DECLINE_CODES
 from netgallon.transactions.schemas import CardCheck
-from netgallon.users.models import User
 
 
 def check_card(user: User, fleet: Fleet, station: Station, fuel: Fuel) -> CardCheck:

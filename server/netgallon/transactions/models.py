@@ -6,6 +6,7 @@ from enum import StrEnum
 from sqlalchemy import CheckConstraint, ForeignKey, Index, Numeric
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from netgallon.accounts.models import User
 from netgallon.cards.models import Card
 from netgallon.core.database import (
     Base,
@@ -17,7 +18,6 @@ from netgallon.core.database import (
 )
 from netgallon.core.fuels import Fuel
 from netgallon.stations.models import Station
-from netgallon.users.models import User
 
 
 class TransactionKind(StrEnum):

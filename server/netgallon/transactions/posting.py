@@ -5,12 +5,13 @@ from decimal import Decimal
 
 from sqlalchemy import func, select
 
+from netgallon.accounts.models import Fleet
 from netgallon.core.clock import get_utc_now
 from netgallon.core.database import db
 from netgallon.core.errors import ConflictError, InvalidFieldError
 from netgallon.core.money import format_money, round_to_cents
 from netgallon.fleets.ledger import post_balance_entry
-from netgallon.fleets.models import BalanceEntryKind, Fleet
+from netgallon.fleets.models import BalanceEntryKind
 from netgallon.stations.external_ids import find_station_by_external_id
 from netgallon.stations.models import FuelPrice, Station
 from netgallon.stations.prices import find_cheapest_nearby_price, is_price_outdated

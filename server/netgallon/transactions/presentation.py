@@ -1,5 +1,6 @@
 """Builds transaction responses. Review flags are for managers only."""
 
+from netgallon.accounts.models import Role, User
 from netgallon.transactions.allowance import DECLINE_REASONS
 from netgallon.transactions.models import Transaction
 from netgallon.transactions.review import FLAG_REASONS
@@ -9,7 +10,6 @@ from netgallon.transactions.schemas import (
     TransactionItem,
     TransactionReview,
 )
-from netgallon.users.models import Role, User
 
 
 def build_transaction_item(transaction: Transaction, viewer: User) -> TransactionItem:

@@ -7,16 +7,15 @@ from datetime import UTC, datetime, timedelta
 from sqlalchemy import ColumnElement, Select, select
 from sqlalchemy.orm import joinedload
 
+from netgallon.accounts.models import Fleet, Role, User
 from netgallon.cards.models import Card
 from netgallon.core.clock import get_day_start
 from netgallon.core.database import db
 from netgallon.core.errors import NotFoundError
 from netgallon.core.fuels import Fuel
 from netgallon.core.paging import Page, PageQuery, fetch_page
-from netgallon.fleets.models import Fleet
 from netgallon.transactions.models import Transaction, TransactionStatus
 from netgallon.transactions.schemas import TransactionFilterQuery
-from netgallon.users.models import Role, User
 
 EARLIEST_TIME = datetime(2000, 1, 1, tzinfo=UTC)
 LATEST_TIME = datetime(3000, 1, 1, tzinfo=UTC)

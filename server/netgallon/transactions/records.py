@@ -6,11 +6,11 @@ from datetime import datetime
 from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
+from netgallon.accounts.locking import lock_fleet
+from netgallon.accounts.models import Fleet
 from netgallon.cards.models import Card
 from netgallon.core.database import db
 from netgallon.core.errors import ConflictError, NotFoundError
-from netgallon.fleets.ledger import lock_fleet
-from netgallon.fleets.models import Fleet
 from netgallon.stations.models import Station
 from netgallon.transactions.issuer_schemas import PumpEvent
 from netgallon.transactions.models import Transaction, TransactionKind

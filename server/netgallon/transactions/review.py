@@ -6,9 +6,9 @@ from decimal import Decimal
 
 from sqlalchemy import and_, func, literal_column, select
 
+from netgallon.accounts.models import Fleet
 from netgallon.cards.models import Card
 from netgallon.core.database import db
-from netgallon.fleets.models import Fleet
 from netgallon.routing.geometry import Coordinate
 from netgallon.stations.models import FuelPrice, Station
 from netgallon.stations.prices import is_price_outdated

@@ -4,8 +4,8 @@ import uuid
 
 from sqlalchemy import delete, text
 
+from netgallon.accounts.locking import lock_fleet
 from netgallon.core.database import db
-from netgallon.fleets.ledger import lock_fleet
 from netgallon.transactions.models import SpendingRollup, Transaction
 
 # Adds the posted transactions that match `condition` to their bucket at every level.

@@ -5,12 +5,12 @@ from collections.abc import Sequence
 
 from sqlalchemy import Select, or_, select, union_all
 
+from netgallon.accounts.models import FleetInvitation, User
 from netgallon.cards.models import Card
 from netgallon.cards.queries import find_current_cards
 from netgallon.core.database import db
 from netgallon.core.errors import NotFoundError
 from netgallon.core.paging import fetch_page
-from netgallon.users.models import FleetInvitation, User
 from netgallon.users.schemas import FleetUser, FleetUserPage, UserQuery, UserStatus
 
 

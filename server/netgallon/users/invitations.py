@@ -2,12 +2,11 @@
 
 from sqlalchemy import func, select
 
+from netgallon.accounts.models import Fleet, FleetInvitation, Role, User
 from netgallon.auth.links import create_invite_link
 from netgallon.auth.service import find_user_by_email
 from netgallon.core.database import db
 from netgallon.core.errors import ConflictError
-from netgallon.fleets.models import Fleet
-from netgallon.users.models import FleetInvitation, Role, User
 
 
 def invite_user(fleet: Fleet, name: str, email: str, role: Role) -> User:

@@ -3,9 +3,9 @@ from enum import StrEnum
 
 from pydantic import Field
 
+from netgallon.accounts.models import Role
 from netgallon.core.paging import PageModel, PageQuery
 from netgallon.core.schemas import Email, InputModel, Name, OutputModel, Timestamp
-from netgallon.users.models import Role
 
 
 class UserQuery(PageQuery):

@@ -4,6 +4,8 @@ import uuid
 
 from sqlalchemy import select
 
+from netgallon.accounts.locking import lock_fleet
+from netgallon.accounts.models import Fleet, FleetInvitation, Role, User
 from netgallon.auth.access import Access, check_user_access
 from netgallon.auth.links import create_invite_link, revoke_links
 from netgallon.auth.models import SignInLink, UserSession
@@ -11,11 +13,8 @@ from netgallon.auth.sessions import revoke_sessions
 from netgallon.cards.service import assign_driver_card
 from netgallon.core.database import db
 from netgallon.core.errors import ConflictError, ForbiddenError, InvalidFieldError
-from netgallon.fleets.ledger import lock_fleet
-from netgallon.fleets.models import Fleet
 from netgallon.users.directory import describe_user, get_user, has_accepted_invite
 from netgallon.users.invitations import create_email_taken_error, invite_user, lock_email
-from netgallon.users.models import FleetInvitation, Role, User
 from netgallon.users.schemas import FleetUser, UserInput
 
 

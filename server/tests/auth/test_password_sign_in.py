@@ -1,7 +1,7 @@
 import pytest
 
+from netgallon.accounts.models import Role
 from netgallon.auth.passwords import hash_password
-from netgallon.users.models import Role
 from tests.support.clients import create_client
 from tests.support.factories import create_user
 

@@ -1,9 +1,9 @@
 import secrets
 
+from netgallon.accounts.models import Fleet
 from netgallon.billing.generation import issue_invoice_now
 from netgallon.billing.models import BankAccountType, PaymentMethod
 from netgallon.core.database import db
-from netgallon.fleets.models import Fleet
 from tests.support.factories import save_row
 from tests.transactions.factories import create_purchase
 

@@ -5,11 +5,11 @@ from functools import partial
 import time_machine
 from sqlalchemy import select
 
+from netgallon.accounts.locking import lock_fleet
 from netgallon.billing.generation import issue_invoice_now
 from netgallon.billing.models import Invoice
 from netgallon.billing.tasks import generate_monthly_invoices
 from netgallon.core.database import db
-from netgallon.fleets.ledger import lock_fleet
 from netgallon.outbox.service import dispatch_due_messages
 from tests.billing.support import list_notifications
 from tests.support.clients import create_client, run_concurrently

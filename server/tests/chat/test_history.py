@@ -3,10 +3,10 @@ from datetime import timedelta
 import pytest
 import time_machine
 
+from netgallon.accounts.models import Role
 from netgallon.chat import service
 from netgallon.core.clock import get_utc_now
 from netgallon.core.errors import ConflictError
-from netgallon.users.models import Role
 from tests.chat.factories import (
     build_message,
     create_active_thread,

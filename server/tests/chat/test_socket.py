@@ -6,12 +6,12 @@ import pytest
 from sqlalchemy import update
 
 from benchmarks.chat import measure_chat_load
+from netgallon.accounts.models import Role
 from netgallon.auth.models import UserSession
 from netgallon.chat import service
 from netgallon.chat.history import get_thread
 from netgallon.core.clock import get_utc_now
 from netgallon.core.database import db
-from netgallon.users.models import Role
 from tests.chat.factories import create_active_thread, create_waiting_thread, send_reply
 from tests.chat.support import count_subscribers, run_chat_server
 from tests.support.clients import create_client, create_token

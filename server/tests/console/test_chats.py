@@ -4,10 +4,10 @@ from decimal import Decimal
 
 import time_machine
 
+from netgallon.accounts.models import Role
 from netgallon.chat import service
 from netgallon.chat.models import ThreadStatus
 from netgallon.core.clock import get_utc_now
-from netgallon.users.models import Role
 from tests.chat.factories import create_active_thread, create_agent, create_waiting_thread
 from tests.console.support import open_console
 from tests.support.clients import run_concurrently

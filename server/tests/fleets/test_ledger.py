@@ -5,8 +5,9 @@ import pytest
 from sqlalchemy import func, select
 from sqlalchemy.exc import IntegrityError
 
+from netgallon.accounts.locking import lock_fleet
 from netgallon.core.database import db
-from netgallon.fleets.ledger import lock_fleet, post_balance_entry, set_credit_limit
+from netgallon.fleets.ledger import post_balance_entry, set_credit_limit
 from netgallon.fleets.models import BalanceEntryKind
 from netgallon.notifications.models import Notification
 

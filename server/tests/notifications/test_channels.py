@@ -1,7 +1,7 @@
 import pytest
 
+from netgallon.accounts.models import Role
 from netgallon.outbox.service import dispatch_due_messages
-from netgallon.users.models import Role
 from tests.notifications.support import register_phone, send_to_managers
 from tests.support.mail import get_mail_part
 

@@ -1,8 +1,8 @@
 from dataclasses import replace
 
+from netgallon.accounts.models import Role
 from netgallon.core.database import db
 from netgallon.notifications.service import notify_driver, notify_user
-from netgallon.users.models import Role
 from tests.notifications.support import CONTENT, send_to_managers
 
 

@@ -1,7 +1,7 @@
 import pytest
 
+from netgallon.accounts.models import Role
 from netgallon.transactions.models import ReviewFlag
-from netgallon.users.models import Role
 from tests.support.clients import create_client
 from tests.support.factories import create_card, create_user
 from tests.transactions.factories import create_purchase

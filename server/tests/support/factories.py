@@ -3,13 +3,12 @@
 import secrets
 from decimal import Decimal
 
+from netgallon.accounts.models import Fleet, Role, User
 from netgallon.cards.models import Card, CardStatus
 from netgallon.core.clock import get_utc_now
 from netgallon.core.database import db
 from netgallon.core.fuels import Fuel
-from netgallon.fleets.models import Fleet
 from netgallon.stations.models import FuelPrice, Station
-from netgallon.users.models import Role, User
 
 
 def save_row(row):

@@ -5,14 +5,13 @@ from decimal import Decimal
 
 from sqlalchemy import select
 
+from netgallon.accounts.models import Fleet, Role, User
 from netgallon.billing.models import Payment, PaymentStatus
 from netgallon.billing.payments import apply_charge
 from netgallon.billing.processor import Charge
 from netgallon.core.clock import get_utc_now
 from netgallon.core.database import db
-from netgallon.fleets.models import Fleet
 from netgallon.notifications.models import Notification
-from netgallon.users.models import Role, User
 from tests.billing.factories import create_invoice, create_payment_method
 from tests.support.clients import create_client
 from tests.support.factories import (

@@ -4,10 +4,11 @@ import secrets
 import uuid
 from decimal import Decimal
 
+from netgallon.accounts.locking import lock_fleet
 from netgallon.core.clock import get_utc_now
 from netgallon.core.database import db
 from netgallon.core.fuels import Fuel
-from netgallon.fleets.ledger import lock_fleet, post_balance_entry
+from netgallon.fleets.ledger import post_balance_entry
 from netgallon.fleets.models import BalanceEntryKind
 from netgallon.transactions.models import (
     DeclineCode,

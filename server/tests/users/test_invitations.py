@@ -3,9 +3,9 @@ from datetime import timedelta
 import pytest
 import time_machine
 
+from netgallon.accounts.models import Role
 from netgallon.core.clock import get_utc_now
 from netgallon.outbox.service import dispatch_due_messages
-from netgallon.users.models import Role
 from tests.support.clients import create_client, run_concurrently
 from tests.support.factories import create_card, create_fleet, create_user
 from tests.support.mail import get_link_token, get_mail_part

@@ -1,9 +1,9 @@
 import pytest
 from sqlalchemy import func, select
 
+from netgallon.accounts.models import Role, User
 from netgallon.core.database import db
 from netgallon.outbox.service import dispatch_due_messages
-from netgallon.users.models import Role, User
 from tests.support.clients import create_client, run_concurrently
 from tests.support.factories import create_card, create_user
 from tests.users.requests import add_user, build_user_body, update_user

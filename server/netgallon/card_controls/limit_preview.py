@@ -6,11 +6,12 @@ from decimal import Decimal
 
 from sqlalchemy import select
 
+from netgallon.accounts.models import Fleet
+from netgallon.card_controls.schemas import LimitPreview
 from netgallon.cards.models import Card
-from netgallon.cards.schemas import CardLimits, LimitPreview
+from netgallon.cards.schemas import CardLimits
 from netgallon.core.clock import get_day_start, get_local_date, get_utc_now
 from netgallon.core.database import db
-from netgallon.fleets.models import Fleet
 from netgallon.transactions.models import Transaction, TransactionKind, TransactionStatus
 
 PREVIEW_DAY_COUNT = 30

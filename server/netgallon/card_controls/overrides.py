@@ -6,22 +6,21 @@ from datetime import timedelta
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
+from netgallon.accounts.locking import lock_fleet
+from netgallon.accounts.models import Fleet, User
+from netgallon.card_controls.schemas import LimitOverrideQuery, LimitOverrideRequest
 from netgallon.cards.history import record_event
 from netgallon.cards.models import Card, CardEventKind, LimitOverride, LimitOverrideStatus
 from netgallon.cards.override_usage import describe_amount
 from netgallon.cards.queries import find_usable_card
-from netgallon.cards.schemas import LimitOverrideQuery, LimitOverrideRequest
 from netgallon.core.clock import get_utc_now
 from netgallon.core.database import db
 from netgallon.core.errors import ConflictError, NotFoundError
 from netgallon.core.money import format_money
 from netgallon.core.paging import Page, fetch_page
-from netgallon.fleets.ledger import lock_fleet
-from netgallon.fleets.models import Fleet
 from netgallon.notifications.models import NotificationEvent
 from netgallon.notifications.service import NotificationContent, notify_managers, notify_user
 from netgallon.transactions.models import LIMIT_DECLINE_CODES, Transaction
-from netgallon.users.models import User
 
 # How long a decline permits a request, a request awaits an answer, and an approval stays usable.
 OVERRIDE_WINDOW = timedelta(hours=24)

@@ -3,9 +3,9 @@
 import uuid
 from collections.abc import Sequence
 
-from netgallon.cards import overrides, queries
-from netgallon.cards.models import Card, LimitOverride
-from netgallon.cards.schemas import (
+from netgallon.accounts.models import Fleet, User
+from netgallon.card_controls import overrides
+from netgallon.card_controls.schemas import (
     CardDetail,
     CardOrderOptions,
     CardPage,
@@ -16,12 +16,12 @@ from netgallon.cards.schemas import (
     LimitOverrideItem,
     LimitOverridePage,
 )
+from netgallon.cards import queries
+from netgallon.cards.models import Card, LimitOverride
 from netgallon.cards.transitions import get_state
 from netgallon.core.clock import get_utc_now
 from netgallon.core.paging import Page
-from netgallon.fleets.models import Fleet
 from netgallon.transactions.spending import calculate_remaining_limits, sum_card_spending
-from netgallon.users.models import User
 
 
 def build_card_page(fleet: Fleet, page: Page[Card]) -> CardPage:
