@@ -3,6 +3,7 @@ import type { Coordinate } from '@/types/geo';
 import { METERS_PER_MILE, offsetCoordinate } from '@/utils/geo';
 import { advanceProgress, locateOnRoute } from '@/utils/routeProgress';
 
+import { scaleRenderedText, setFontScale } from './fontScale';
 import { useSimulatedPosition } from './simulatedPosition';
 import type { Simulator } from './types';
 
@@ -34,6 +35,8 @@ function moveAlongRoute(traveledMeters: number): void {
 
 export const simulator: Simulator = {
   stop,
+  setFontScale,
+  scaleRenderedText,
   setPosition(coordinate) {
     stop();
     reportPosition(coordinate, null);

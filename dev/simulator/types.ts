@@ -10,6 +10,10 @@ export interface Simulator {
   /** Moves `meters` to the right of the route, or to the left where the route turns right. */
   leaveRoute(meters: number): void;
   stop(): void;
+  /** Sets the system's text size: 2 is 200%. */
+  setFontScale(scale: number): void;
+  /** Applies the text size, and `adjustsFontSizeToFit`, to what has rendered since the last call. */
+  scaleRenderedText(): void;
 }
 
 declare global {

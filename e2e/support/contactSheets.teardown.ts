@@ -6,12 +6,12 @@ import { test } from '@playwright/test';
 import { SCREENSHOT_DIRECTORY, VARIANTS } from './screenshots';
 
 const SHEET_DIRECTORY = path.join(SCREENSHOT_DIRECTORY, 'sheets');
-const STATES_PER_SHEET = 3;
+const STATES_PER_SHEET = 2;
 
 const SHEET_STYLE = `
-  body { display: inline-flex; gap: 32px; margin: 0; padding: 16px; background: #80858f; }
-  figure { display: grid; grid-template-columns: 390px 390px; gap: 12px; margin: 0; }
-  figcaption { grid-column: span 2; color: #fff; font: bold 24px sans-serif; }`;
+  body { display: inline-grid; gap: 16px; margin: 0; padding: 16px; background: #80858f; }
+  figure { display: grid; grid-template-columns: repeat(${VARIANTS.length}, auto); gap: 12px; margin: 0; }
+  figcaption { grid-column: 1 / -1; color: #fff; font: bold 24px sans-serif; }`;
 
 function listStateNames(feature: string): string[] {
   const { suffix } = VARIANTS[0];
