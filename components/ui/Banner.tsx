@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
 import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 import type { IconName } from '@/types/icon';
@@ -37,9 +38,10 @@ export function Banner({
   onAction,
 }: BannerProps): ReactNode {
   const backgroundColor = useTheme().colors[`${tone}Tint`];
+  const isLargeText = useIsLargeText();
   useVoiceOverAnnouncement(tone === 'danger' ? `${title ?? ''} ${message}`.trim() : undefined);
   return (
-    <View style={[styles.banner, { backgroundColor }]}>
+    <View style={[styles.banner, isLargeText && styles.wrappingBanner, { backgroundColor }]}>
       <Icon name={icon} color={tone} />
       <View accessible role="alert" aria-live="polite" style={styles.text}>
         {!!title && (
@@ -50,7 +52,11 @@ export function Banner({
         <Text color={title ? 'textSecondary' : tone}>{message}</Text>
       </View>
       {actionLabel && onAction && (
-        <Touchable aria-label={actionLabel} onPress={() => onAction()} style={styles.action}>
+        <Touchable
+          aria-label={actionLabel}
+          onPress={() => onAction()}
+          style={[styles.action, isLargeText && styles.wrappedAction]}
+        >
           <Text variant="label" align="right" style={styles.actionLabel}>
             {actionLabel}
           </Text>
@@ -68,6 +74,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.md,
   },
+  wrappingBanner: { flexWrap: 'wrap', rowGap: 0 },
   text: { flex: 1, gap: 2, paddingVertical: SPACING.md },
   action: {
     minWidth: MIN_TOUCH_TARGET,
@@ -75,5 +82,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_TARGET,
     justifyContent: 'center',
   },
+  wrappedAction: { width: '100%', maxWidth: '100%', paddingBottom: SPACING.sm },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -34,6 +34,7 @@ export function ConfirmDialog({
   const styles = useStyles();
   return (
     <Modal
+      aria-label={title}
       visible={isOpen}
       transparent
       statusBarTranslucent

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
 import { SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { Text } from './Text';
 
@@ -14,17 +15,18 @@ interface DetailRowProps {
 }
 
 export function DetailRow({ label, value, isEmphasized, color }: DetailRowProps): ReactNode {
+  const isStacked = useIsLargeText();
   return (
-    <View accessible style={styles.row}>
-      <Text color="textSecondary" style={styles.label}>
+    <View accessible style={[styles.container, !isStacked && styles.row]}>
+      <Text color="textSecondary" style={!isStacked && styles.label}>
         {label}
       </Text>
       <Text
         variant={isEmphasized ? 'title' : 'rowTitle'}
         color={color}
-        align="right"
+        align={isStacked ? 'left' : 'right'}
         isTabular={value.includes('$')}
-        style={styles.value}
+        style={!isStacked && styles.value}
       >
         {value}
       </Text>
@@ -33,7 +35,8 @@ export function DetailRow({ label, value, isEmphasized, color }: DetailRowProps)
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.lg, paddingVertical: 7 },
+  container: { paddingVertical: 7 },
+  row: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.lg },
   label: { maxWidth: '55%' },
   value: { flex: 1 },
 });

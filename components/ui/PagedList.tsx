@@ -33,6 +33,7 @@ export function PagedList<Response extends Page>({
   const paddingBottom = useBottomClearance() + SPACING.xxl;
   const pullToRefresh = usePullToRefresh(query.refetch);
   const { isFetchNextPageError } = query;
+  const hasRows = Boolean(query.data?.items.length);
   const listState = { ...query, error: isFetchNextPageError ? null : query.error };
 
   function handleEndReached(): void {
@@ -50,18 +51,15 @@ export function PagedList<Response extends Page>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       refreshControl={<RefreshControl {...pullToRefresh} tintColor={colors.textHint} />}
-      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingTop: SPACING.xs, paddingBottom }}
+      contentContainerStyle={{ ...styles.content, paddingBottom }}
+      ListHeaderComponentStyle={hasRows ? undefined : styles.filling}
       ListHeaderComponent={
         <View style={styles.header}>
           {/* An empty first child makes the gap appear only above actual content. */}
           <View />
           <StaleDataBanner query={listState} />
           {header}
-          {query.data ? (
-            query.data.items.length === 0 && empty
-          ) : (
-            <QueryPlaceholder query={listState} />
-          )}
+          {query.data ? !hasRows && empty : <QueryPlaceholder query={listState} />}
         </View>
       }
       ListFooterComponent={
@@ -85,6 +83,8 @@ export function PagedList<Response extends Page>({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.md },
+  content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingTop: SPACING.xs },
+  filling: { flexGrow: 1 },
+  header: { flexGrow: 1, gap: SPACING.md },
   row: { paddingTop: SPACING.md },
 });

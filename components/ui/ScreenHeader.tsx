@@ -10,6 +10,8 @@ import { createThemedStyles } from '@/hooks/useTheme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+export const HEADER_HEIGHT = MIN_TOUCH_TARGET + 2 * SPACING.md;
+
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;

@@ -5,8 +5,8 @@ import type { ColorName } from '@/constants/colors';
 import { TYPOGRAPHY } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
-/** Headings and figures are large already, so they scale less than body text. */
-const LARGE_FONT_SIZE = 20;
+/** Body text can double. Larger text grows by the same points, so that the sizes keep their order. */
+const MAX_FONT_SIZE_INCREASE = TYPOGRAPHY.body.fontSize;
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPOGRAPHY;
@@ -27,7 +27,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={TYPOGRAPHY[variant].fontSize >= LARGE_FONT_SIZE ? 1.5 : 2}
+      maxFontSizeMultiplier={Math.min(2, 1 + MAX_FONT_SIZE_INCREASE / TYPOGRAPHY[variant].fontSize)}
       style={[
         TYPOGRAPHY[variant],
         { color: colors[color], textAlign: align },

@@ -4,6 +4,7 @@ import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, RADIUS, SHADOWS, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { dismissToast, useToastStore } from '@/stores/toastStore';
 
@@ -11,14 +12,18 @@ import { TONE_ICONS } from './Banner';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { IconTile } from './IconTile';
+import { HEADER_HEIGHT } from './ScreenHeader';
 import { Text } from './Text';
 
+/** Leaves the header's back button and actions uncovered. */
+const TOP_OFFSET = HEADER_HEIGHT + SPACING.sm;
 const DURATION_MS = 4_000;
 const LONG_DURATION_MS = 12_000;
 
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const toast = useToastStore((state) => state.toast);
 
   useEffect(() => {
@@ -34,26 +39,28 @@ export function ToastHost(): ReactNode {
   if (!toast) return null;
   const { tone, title, message, action } = toast;
   return (
-    <Animated.View entering={FadeInUp} style={[styles.toast, { top: top + SPACING.sm }]}>
+    <Animated.View entering={FadeInUp} style={[styles.toast, { top: top + TOP_OFFSET }]}>
       <IconTile icon={TONE_ICONS[tone]} tone={tone} size={36} />
-      <View accessible role="alert" style={styles.text}>
-        <Text variant="rowTitle">{title}</Text>
-        {!!message && (
-          <Text variant="caption" color="textSecondary">
-            {message}
-          </Text>
+      <View style={[styles.content, isLargeText && styles.stackedContent]}>
+        <View accessible role="alert" style={styles.text}>
+          <Text variant="rowTitle">{title}</Text>
+          {!!message && (
+            <Text variant="caption" color="textSecondary">
+              {message}
+            </Text>
+          )}
+        </View>
+        {action && (
+          <Button
+            label={action.label}
+            size="small"
+            onPress={() => {
+              dismissToast();
+              action.onPress();
+            }}
+          />
         )}
       </View>
-      {action && (
-        <Button
-          label={action.label}
-          size="small"
-          onPress={() => {
-            dismissToast();
-            action.onPress();
-          }}
-        />
-      )}
       <IconButton icon="close" label="Dismiss" color="textHint" onPress={dismissToast} />
     </Animated.View>
   );
@@ -75,5 +82,13 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.raised,
     ...SHADOWS.raised,
   },
-  text: { flex: 1, gap: 2, marginLeft: SPACING.md, marginRight: SPACING.xs },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginLeft: SPACING.md,
+  },
+  stackedContent: { flexDirection: 'column', alignItems: 'stretch' },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
 }));
