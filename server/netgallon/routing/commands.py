@@ -4,6 +4,7 @@ from flask import Blueprint
 from netgallon.routing import tiles
 
 blueprint = Blueprint("routing_commands", __name__, cli_group="routing")
+blueprint.cli.help = "List and remove the extracts of the road network."
 
 
 @blueprint.cli.command("list-extracts")

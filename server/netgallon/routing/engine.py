@@ -26,8 +26,17 @@ class MissingTilesError(Exception):
     """No OpenStreetMap extract has been imported."""
 
 
+class _EdgeAttributes(BaseModel):
+    access_restriction: bool
+
+
+class _LocatedEdge(BaseModel):
+    # Only a verbose response has it.
+    edge: _EdgeAttributes | None = None
+
+
 class _LocateResult(BaseModel):
-    edges: list[object] | None
+    edges: list[_LocatedEdge] | None
 
 
 _LOCATE_RESPONSE = TypeAdapter(list[_LocateResult])
@@ -78,12 +87,24 @@ def call_valhalla(
 
 def check_road_coverage(coordinates: list[Coordinate], vehicle: Vehicle) -> list[bool]:
     """Return, for each coordinate, whether a road open to `vehicle` is within the cutoff."""
-    request = {"locations": [build_location(coordinate) for coordinate in coordinates]}
+    return [bool(edges) for edges in _locate_edges(coordinates, vehicle, is_verbose=False)]
+
+
+def is_on_restricted_road(coordinate: Coordinate, vehicle: Vehicle) -> bool:
+    """Return whether the road that `coordinate` snaps to has a limit, such as a clearance."""
+    (edges,) = _locate_edges([coordinate], vehicle, is_verbose=True)
+    return any(located.edge and located.edge.access_restriction for located in edges)
+
+
+def _locate_edges(
+    coordinates: list[Coordinate], vehicle: Vehicle, *, is_verbose: bool
+) -> list[list[_LocatedEdge]]:
+    request = {"locations": list(map(build_location, coordinates)), "verbose": is_verbose}
     try:
         response_json = call_valhalla("locate", vehicle, request)
     except MissingTilesError:
-        return [False] * len(coordinates)
-    return [bool(result.edges) for result in _LOCATE_RESPONSE.validate_json(response_json)]
+        return [[] for _ in coordinates]
+    return [result.edges or [] for result in _LOCATE_RESPONSE.validate_json(response_json)]
 
 
 @lru_cache(maxsize=1)

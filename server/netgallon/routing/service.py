@@ -9,6 +9,7 @@ from netgallon.routing.engine import (
     build_location,
     call_valhalla,
     check_road_coverage,
+    is_on_restricted_road,
 )
 from netgallon.routing.geometry import Coordinate
 from netgallon.routing.maneuvers import get_maneuver
@@ -17,6 +18,10 @@ from netgallon.routing.vehicle import Vehicle
 
 # Valhalla's codes for: distance over the limit, no road near a location, and no path.
 NO_ROUTE_ERROR_CODES = {154, 171, 442}
+# Valhalla's default, bidirectional search ignores the limits of the destination's road segment.
+# A departure time selects its slower forward search, which applies them. Any time serves, because
+# the tiles have no traffic and no time zones.
+FORWARD_SEARCH_OPTIONS = {"date_time": {"type": 1, "value": "2027-01-06T12:00"}}
 
 
 class _Maneuver(BaseModel):
@@ -62,7 +67,12 @@ def find_route(
     origin_location = build_location(origin)
     if heading is not None:
         origin_location["heading"] = heading
-    request = {"locations": [origin_location, build_location(destination)], "language": "en-US"}
+    request: dict[str, object] = {
+        "locations": [origin_location, build_location(destination)],
+        "language": "en-US",
+    }
+    if vehicle is not None and is_on_restricted_road(destination, vehicle):
+        request |= FORWARD_SEARCH_OPTIONS
     try:
         response_json = call_valhalla("route", vehicle, request)
     except MissingTilesError:

@@ -26,7 +26,10 @@ def write_valhalla_config(tile_directory: Path, config_path: Path) -> None:
     config["loki"]["use_connectivity"] = False
     # Every matrix has one source or one target, where this algorithm is twice as fast.
     config["thor"]["source_to_target_algorithm"] = "timedistancematrix"
+    limits = config["service_limits"]
     for costing in ("auto", "truck"):
-        config["service_limits"][costing]["max_matrix_distance"] = MAX_MATRIX_METERS
-        config["service_limits"][costing]["max_matrix_location_pairs"] = MAX_MATRIX_PAIR_COUNT
+        limits[costing]["max_matrix_distance"] = MAX_MATRIX_METERS
+        limits[costing]["max_matrix_location_pairs"] = MAX_MATRIX_PAIR_COUNT
+    # Beyond this distance, Valhalla would replace a forward search with a bidirectional one.
+    limits["max_timedep_distance"] = limits["truck"]["max_distance"]
     config_path.write_text(json.dumps(config))

@@ -1,6 +1,6 @@
 """A small road network, written as an OpenStreetMap file and built into real tiles.
 
-Long Highway runs east from mile 0 to mile 300. Each feature under test is a side road or a
+Long Highway runs east from mile 0 to mile 350. Each feature under test is a side road or a
 loop north of it, at the mile given below.
 """
 
@@ -21,6 +21,8 @@ SHORT_TON_LIMIT_MILE = 11
 POUND_LIMIT_MILE = 14
 EXACT_CLEARANCE_MILE = 17
 LOW_DEAD_END_MILE = 22
+
+TRUCK = {"heightFeet": 13.5, "weightPounds": 80_000}
 
 
 def locate_point(east_miles, north_miles=0.0):
@@ -86,7 +88,7 @@ def write_road_network(path):
     extract = ExtractWriter()
     highway_way_ids = [
         extract.add_road("Long Highway", [(mile, 0), (mile + 1, 0)], highway="primary")
-        for mile in range(300)
+        for mile in range(350)
     ]
 
     mile = ONE_WAY_MILE

@@ -13,13 +13,13 @@ from tests.routing.road_network import (
     OUTSIDE_ROAD_DATA,
     POUND_LIMIT_MILE,
     SHORT_TON_LIMIT_MILE,
+    TRUCK,
     build_trip_query,
     locate_point,
 )
 
 pytestmark = pytest.mark.usefixtures("road_network")
 
-TRUCK = {"heightFeet": 13.5, "weightPounds": 80_000}
 BRIDGE_MILES = pytest.approx(1.6, abs=0.02)
 BYPASS_MILES = pytest.approx(4.4, abs=0.02)
 
@@ -139,6 +139,27 @@ def test_destination_behind_low_bridge_has_no_truck_route(request_route):
     response = request_route(locate_point(1), locate_point(LOW_DEAD_END_MILE, 1.8), **TRUCK)
 
     assert (response.status_code, response.json["code"]) == (422, "no_truck_route")
+
+
+@pytest.mark.parametrize("origin_mile", [1, 349])
+def test_destination_on_the_low_segment_has_no_truck_route(request_route, origin_mile):
+    destination = locate_point(LOW_DEAD_END_MILE, 1.05)
+
+    response = request_route(locate_point(origin_mile), destination, **TRUCK)
+
+    assert (response.status_code, response.json["code"]) == (422, "no_truck_route")
+
+
+def test_truck_bypasses_a_low_segment_that_ends_at_the_destination(request_route):
+    route = request_route(locate_point(1), locate_point(LOW_BRIDGE_MILE, 1.1), **TRUCK).json
+
+    assert route["distanceMiles"] == pytest.approx(11.9, abs=0.05)
+
+
+def test_truck_within_the_limit_reaches_a_destination_on_the_segment(request_route):
+    route = request_route(locate_point(1), locate_point(EXACT_CLEARANCE_MILE, 1.05), **TRUCK).json
+
+    assert route["distanceMiles"] == pytest.approx(17.05, abs=0.05)
 
 
 def test_disconnected_destination_is_not_blamed_on_the_truck(request_route):

@@ -5,13 +5,12 @@ from tests.routing.road_network import (
     LOW_DEAD_END_MILE,
     ONE_WAY_MILE,
     OUTSIDE_ROAD_DATA,
+    TRUCK,
     locate_point,
 )
 from tests.support.factories import create_price, create_station
 
 pytestmark = pytest.mark.usefixtures("road_network")
-
-TRUCK = {"heightFeet": 13.5, "weightPounds": 80_000}
 
 
 def create_priced_station(name, coordinate, net_price):

@@ -7,13 +7,11 @@ from decimal import Decimal
 import pytest
 
 from netgallon.routing.geometry import Coordinate, measure_direct_miles
-from tests.routing.road_network import build_trip_query
+from tests.routing.road_network import TRUCK, build_trip_query
 from tests.routing.vermont import ST_JOHNSBURY, STOWE
 from tests.support.factories import create_price, create_station
 
 pytestmark = [pytest.mark.geodata, pytest.mark.usefixtures("vermont_roads", "vermont_stations")]
-
-TRUCK = {"heightFeet": 13.5, "weightPounds": 80_000}
 
 
 @pytest.fixture
