@@ -29,7 +29,7 @@ test('acceptance 8: disabling a card changes its status and sends card_status', 
   expect(mail.text).toContain(card.last4);
   const { items } = await (await driverApi.get('/notifications')).json();
   expect(items[0]).toMatchObject({ event: 'card_status', title: 'Card disabled' });
-  expect(await buyFuel(gateway, { cardToken: card.issuerToken })).toMatchObject({
+  expect(await buyFuel(gateway, { cardToken: card.cardToken })).toMatchObject({
     declineCode: 'card_disabled',
   });
 });
@@ -157,7 +157,7 @@ test('the limits editor previews the purchases that new limits would cut short',
   const fleet = await createFleet();
   const card = await createActiveCard(devApi, fleet);
   for (const gallons of ['10', '30', '40']) {
-    await buyFuel(gateway, { cardToken: card.issuerToken, gallons, ppg: '3.500' });
+    await buyFuel(gateway, { cardToken: card.cardToken, gallons, ppg: '3.500' });
   }
   await signIn(fleet.manager, `cards/${card.id}`);
 
@@ -177,7 +177,7 @@ test('an approved limit override covers exactly one purchase', async ({
 }) => {
   const fleet = await createFleet();
   const card = await createActiveCard(devApi, fleet, { perTxnLimit: '0', dailyLimit: '0' });
-  const buyTenGallons = () => buyFuel(gateway, { cardToken: card.issuerToken, gallons: '10' });
+  const buyTenGallons = () => buyFuel(gateway, { cardToken: card.cardToken, gallons: '10' });
   expect(await buyTenGallons()).toMatchObject({ isApproved: false });
 
   await signIn(fleet.driver, 'my-card');

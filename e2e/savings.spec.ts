@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 
 import { accounts, expect, test } from './support';
-import { buyFuel, createPumpCard, UNLISTED_STATION } from './support/purchases';
+import { createActiveCard } from './support/cards';
+import { buyFuel, UNLISTED_STATION } from './support/purchases';
 import { attachReceiptPhoto } from './support/receipts';
 
 test('the savings report agrees with the transaction totals', async ({
@@ -32,7 +33,7 @@ test('a manager disables the card of a flagged purchase and marks it reviewed', 
   gateway,
 }) => {
   const fleet = await createFleet();
-  const { cardToken } = await createPumpCard(devApi, { fleetId: fleet.id });
+  const { cardToken } = await createActiveCard(devApi, fleet, { driverId: null });
   await buyFuel(gateway, { cardToken, ...UNLISTED_STATION });
   await signIn(fleet.manager, 'review');
   await expect(page.getByText('The station charged the card without an approval.')).toBeVisible();
@@ -54,7 +55,7 @@ test('a manager exports transactions as CSV', async ({
   gateway,
 }) => {
   const fleet = await createFleet();
-  const { cardToken } = await createPumpCard(devApi, { fleetId: fleet.id });
+  const { cardToken } = await createActiveCard(devApi, fleet, { driverId: null });
   const { stationName } = await buyFuel(gateway, { cardToken });
   await signIn(fleet.manager, 'transactions');
   const download = page.waitForEvent('download');
@@ -74,7 +75,7 @@ test("a driver's receipt photo reaches the manager", async ({
   gateway,
 }) => {
   const fleet = await createFleet();
-  const card = await createPumpCard(devApi, { fleetId: fleet.id, driverId: fleet.driver.id });
+  const card = await createActiveCard(devApi, fleet);
   await buyFuel(gateway, { cardToken: card.cardToken });
   const api = await createApiClient(fleet.manager);
   const [purchase] = (await (await api.get('/transactions')).json()).items;

@@ -14,7 +14,7 @@ const BAR_WIDTH_FRACTION = 0.66;
 const GRID_FRACTIONS = [1, 0.5, 0];
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-export interface ChartPoint {
+interface ChartPoint {
   label: string;
   value: number;
 }

@@ -115,8 +115,8 @@ test('limit override', async ({
 }) => {
   const fleet = await createFleet();
   const card = await createActiveCard(devApi, fleet, { dailyLimit: '200' });
-  await buyFuel(gateway, { cardToken: card.issuerToken, isHoldOnly: true });
-  await buyFuel(gateway, { cardToken: card.issuerToken });
+  await buyFuel(gateway, { cardToken: card.cardToken, isHoldOnly: true });
+  await buyFuel(gateway, { cardToken: card.cardToken });
   await signIn(fleet.driver, 'my-card');
   await expect(page.getByText('Your card reached a limit')).toBeVisible();
   await capture('override-offer');

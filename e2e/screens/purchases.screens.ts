@@ -1,7 +1,8 @@
 import type { Locator } from '@playwright/test';
 
 import { accounts, expect, test } from '../support';
-import { buyFuel, createPumpCard } from '../support/purchases';
+import { createActiveCard } from '../support/cards';
+import { buyFuel } from '../support/purchases';
 
 function scrollToTop(locator: Locator): Promise<void> {
   return locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
@@ -124,10 +125,7 @@ test('transaction list of a new fleet', async ({ page, signIn, capture, network 
 
 test('transaction details', async ({ page, signIn, capture, createFleet, devApi, gateway }) => {
   const fleet = await createFleet();
-  const { cardToken } = await createPumpCard(devApi, {
-    fleetId: fleet.id,
-    driverId: fleet.driver.id,
-  });
+  const { cardToken } = await createActiveCard(devApi, fleet, { perTxnLimit: '500' });
   const { purchaseId } = await buyFuel(gateway, { cardToken, gallons: '48.215', odometer: 120400 });
   await gateway.request.post(`/pump/purchases/${purchaseId}/refund`);
   await buyFuel(gateway, { cardToken, ppg: '4.899', skipsAuthorization: true });

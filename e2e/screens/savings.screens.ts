@@ -1,5 +1,6 @@
 import { accounts, expect, test } from '../support';
-import { buyFuel, createPumpCard } from '../support/purchases';
+import { createActiveCard } from '../support/cards';
+import { buyFuel } from '../support/purchases';
 import { attachReceiptPhoto } from '../support/receipts';
 
 test('savings report', async ({ page, signIn, network, capture }) => {
@@ -74,7 +75,7 @@ test('receipt', async ({
   capture,
 }) => {
   const fleet = await createFleet();
-  const card = await createPumpCard(devApi, { fleetId: fleet.id, driverId: fleet.driver.id });
+  const card = await createActiveCard(devApi, fleet);
   await buyFuel(gateway, { cardToken: card.cardToken });
   const api = await createApiClient(fleet.driver);
   const [purchase] = (await (await api.get('/transactions')).json()).items;

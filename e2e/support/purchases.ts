@@ -1,5 +1,3 @@
-import type { APIRequestContext } from '@playwright/test';
-
 import type { Gateway } from './gateway';
 
 interface FuelOrder {
@@ -27,12 +25,4 @@ export const UNLISTED_STATION = { stationId: 'unlisted', skipsAuthorization: tru
 /** Buys 15 gallons of diesel at an accepting station, unless `order` says otherwise. */
 export async function buyFuel(gateway: Gateway, order: FuelOrder): Promise<PumpResult> {
   return (await gateway.request.post('/pump/purchases', { data: order })).json();
-}
-
-export async function createPumpCard(
-  devApi: APIRequestContext,
-  data: { fleetId: string; driverId?: string; perTxnLimit?: string; dailyLimit?: string },
-): Promise<{ cardToken: string; last4: string }> {
-  const { issuerToken, last4 } = await (await devApi.post('/dev/cards', { data })).json();
-  return { cardToken: issuerToken, last4 };
 }
