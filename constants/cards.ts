@@ -98,12 +98,12 @@ export const OVERRIDE_STATUSES: Record<LimitOverride['status'], Appearance> = {
   expired: { label: 'Expired', tone: 'neutral', icon: 'time' },
 };
 
-export const REPLACEMENT_REASONS = ['lost', 'stolen', 'damaged'] as const;
 export const REPLACEMENT_REASON_OPTIONS = [
   { value: 'lost', label: 'Lost' },
   { value: 'stolen', label: 'Stolen' },
   { value: 'damaged', label: 'Damaged' },
 ] as const;
+export const REPLACEMENT_REASONS = REPLACEMENT_REASON_OPTIONS.map(({ value }) => value);
 
 /** The driver choice that orders a spare card. */
 export const NO_DRIVER = 'none';

@@ -28,7 +28,9 @@ export type RouteParams = {
   MyCard: undefined;
   LimitOverrides: undefined;
 
-  Transactions: { cardId?: string; driverId?: string } | undefined;
+  Transactions:
+    | { cardId?: string; driverId?: string; dates?: { startDate: string; endDate: string } }
+    | undefined;
   TransactionDetail: { transactionId: string };
   Review: undefined;
   Savings: undefined;

@@ -9,6 +9,15 @@ export function formatCardName(last4: string | null): string {
   return last4 === null ? 'New card' : `•••• ${last4}`;
 }
 
+/** For screen readers, which would read each bullet of `formatCardName`. */
+export function describeCardName(last4: string | null): string {
+  return last4 === null ? 'New card' : `Card ending in ${last4}`;
+}
+
+export function formatDriverName(driver: { name: string } | null): string {
+  return driver?.name ?? 'Unassigned';
+}
+
 export function formatFuels(fuels: readonly Fuel[]): string {
   if (fuels.length === FUELS.length) return 'All fuels';
   return fuels.map((fuel) => FUEL_LABELS[fuel]).join(', ') || 'None';
@@ -40,5 +49,5 @@ export function describeLimitPreview(preview: LimitPreview): string {
 }
 
 export function formatCardTitle(card: Pick<CardSummary, 'last4' | 'driver'>): string {
-  return `${formatCardName(card.last4)} · ${card.driver?.name ?? 'Unassigned'}`;
+  return `${formatCardName(card.last4)} · ${formatDriverName(card.driver)}`;
 }

@@ -26,3 +26,9 @@ it('moves the end date along when the start date passes it', () => {
     endDate: '2026-09-10',
   });
 });
+
+it('uses the preferred label among presets with equal dates', () => {
+  const range = { startDate: '2027-01-01', endDate: '2027-01-10' };
+
+  expect(formatDateRange(range, '2027-01-10', 'This year')).toBe('This year');
+});

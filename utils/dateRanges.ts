@@ -6,7 +6,7 @@ export interface DateRange {
   endDate: string;
 }
 
-export interface DateRangePreset extends DateRange {
+interface DateRangePreset extends DateRange {
   label: string;
 }
 
@@ -32,11 +32,19 @@ export function listDateRangePresets(today: string): DateRangePreset[] {
   ];
 }
 
-/** A preset's label, or the dates, as "Sep 1 – Sep 7". The year appears when it is not today's. */
-export function formatDateRange({ startDate, endDate }: DateRange, today: string): string {
-  const preset = listDateRangePresets(today).find(
+/**
+ * A preset's label, or the dates, as "Sep 1 – Sep 7". The year appears when it is not today's.
+ * `preferredLabel` chooses among presets with equal dates, such as the month and the year in January.
+ */
+export function formatDateRange(
+  { startDate, endDate }: DateRange,
+  today: string,
+  preferredLabel?: string,
+): string {
+  const presets = listDateRangePresets(today).filter(
     (candidate) => candidate.startDate === startDate && candidate.endDate === endDate,
   );
+  const preset = presets.find(({ label }) => label === preferredLabel) ?? presets[0];
   if (preset) return preset.label;
   const hasYear = startDate.slice(0, 4) !== today.slice(0, 4);
   const dates = startDate === endDate ? [startDate] : [startDate, endDate];

@@ -1,6 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { getRequests, pressButton, renderApp, stubApi, stubRefusal } from '@/testing';
+import { CardHistory } from '@/components/cards/CardHistory';
+import {
+  getRequests,
+  pressButton,
+  renderApp,
+  renderWithProviders,
+  stubApi,
+  stubRefusal,
+} from '@/testing';
 import { buildCard, buildDisabledCard, buildOrderedCard } from '@/testing/cards';
 
 const getToggle = () => screen.getByRole('switch', { name: 'Enable card' });
@@ -47,6 +55,11 @@ it('loads earlier history on request', async () => {
   await openCard();
   await pressButton('Show earlier changes');
   expect(await screen.findByText('Daily: $100.00 → $300.00')).toBeVisible();
+});
+
+it('explains a history that cannot load offline', async () => {
+  await renderWithProviders(<CardHistory cardId="card-1" />, { isOnline: false });
+  expect(await screen.findByText(/history will load when you're back online/)).toBeVisible();
 });
 
 it('disables an active card', async () => {

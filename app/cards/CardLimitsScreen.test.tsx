@@ -1,10 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { getRequests, pressButton, renderApp, stubApi, stubRefusal } from '@/testing';
+import { fillField, getRequests, pressButton, renderApp, stubApi, stubRefusal } from '@/testing';
 import { buildCard } from '@/testing/cards';
 
-const typeText = (label: string, text: string) =>
-  fireEvent.changeText(screen.getByLabelText(label), text);
 const listSavedBodies = () => getRequests('put', '/cards/{card_id}/limits').map(({ body }) => body);
 
 const LIMIT_ORDER_MESSAGE = "The per-purchase limit can't be more than the daily limit.";
@@ -26,7 +24,7 @@ async function openEditor(card = buildCard()) {
 
 it('saves amounts as people type them, with the version', async () => {
   await openEditor();
-  typeText('Daily', ' $1,200.5 ');
+  await fillField('Daily', ' $1,200.5 ');
   fireEvent.press(screen.getByRole('checkbox', { name: 'Regular' }));
   await pressButton('Save limits');
   await screen.findByText('Limits saved');
@@ -43,7 +41,7 @@ it('saves amounts as people type them, with the version', async () => {
 
 it('blocks a per-purchase limit above the daily limit', async () => {
   await openEditor();
-  typeText('Per purchase', '600');
+  await fillField('Per purchase', '600');
   await pressButton('Save limits');
   expect(await screen.findByText(LIMIT_ORDER_MESSAGE)).toBeVisible();
   expect(listSavedBodies()).toEqual([]);
@@ -51,16 +49,16 @@ it('blocks a per-purchase limit above the daily limit', async () => {
 
 it('clears the limit order message when the other amount is corrected', async () => {
   await openEditor();
-  typeText('Per purchase', '600');
+  await fillField('Per purchase', '600');
   await pressButton('Save limits');
   await screen.findByText(LIMIT_ORDER_MESSAGE);
-  typeText('Daily', '700');
+  await fillField('Daily', '700');
   await waitFor(() => expect(screen.queryByText(LIMIT_ORDER_MESSAGE)).toBeNull());
 });
 
 it('previews the purchases that the typed limits would have cut short', async () => {
   await openEditor();
-  typeText('Per purchase', '50');
+  await fillField('Per purchase', '50');
   expect(await screen.findByText(/cut short 3 purchases in the last 30 days/)).toBeVisible();
 });
 
@@ -69,14 +67,23 @@ it("offers only the fleet's fuels", async () => {
   expect(screen.getAllByRole('checkbox')).toHaveLength(2);
 });
 
-it("shows another manager's edit, and saves over it only on request", async () => {
+async function saveAfterConcurrentEdit() {
   await openEditor();
-  typeText('Daily', '900');
+  await fillField('Daily', '900');
   stubRefusal('put', '/cards/{card_id}/limits', { status: 409, reason: 'Changed meanwhile.' });
   stubApi('get', '/cards/{card_id}', buildCard({ monthlyLimit: '5000.00', version: 2 }));
   await pressButton('Save limits');
-  expect(await screen.findByText(/\$500 daily and \$5,000 monthly/)).toBeVisible();
+  await screen.findByText('Another manager changed these limits');
+}
 
+it("reports another manager's edit once, with the saved limits", async () => {
+  await saveAfterConcurrentEdit();
+  expect(screen.getByText(/\$500 daily and \$5,000 monthly/)).toBeVisible();
+  expect(screen.queryByText('Changed meanwhile.')).toBeNull();
+});
+
+it("saves over another manager's edit on request", async () => {
+  await saveAfterConcurrentEdit();
   stubApi('put', '/cards/{card_id}/limits', buildCard());
   await pressButton('Save my limits instead');
   await screen.findByText('Limits saved');
@@ -84,6 +91,13 @@ it("shows another manager's edit, and saves over it only on request", async () =
     { version: 1 },
     { version: 2, dailyLimit: '900.00', monthlyLimit: '5000.00' },
   ]);
+});
+
+it("shows the server's reason for any other refusal", async () => {
+  await openEditor();
+  stubRefusal('put', '/cards/{card_id}/limits', { status: 409, reason: 'It was replaced.' });
+  await pressButton('Save limits');
+  expect(await screen.findByText('It was replaced.')).toBeVisible();
 });
 
 it('disables saving while offline', async () => {

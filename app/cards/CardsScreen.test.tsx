@@ -20,6 +20,11 @@ it('lists each card with its holder, digits and monthly spending', async () => {
   expect(screen.getByRole('button', { name: /Unassigned/ })).toHaveTextContent(/7702.*Disabled/);
 });
 
+it("gives a screen reader a card's digits without the bullets", async () => {
+  await renderApp({ path: 'cards' });
+  expect(await screen.findByLabelText('Unassigned, Card ending in 7702, Disabled')).toBeVisible();
+});
+
 it('invites a new fleet to order a card', async () => {
   stubApi('get', '/cards', { items: [], nextCursor: null });
   await renderApp({ path: 'cards' });

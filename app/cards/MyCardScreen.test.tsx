@@ -19,11 +19,26 @@ async function openMyCard(overrides: Partial<DriverCard> = {}) {
   return result;
 }
 
+afterEach(() => jest.useRealTimers());
+
 it('shows what is left today and this month', async () => {
   await openMyCard();
   expect(screen.getByText('$320.00')).toBeVisible();
   expect(screen.getByText('$2,749.50')).toBeVisible();
+});
+
+it('offers no extra without a limit decline', async () => {
+  await openMyCard();
   expect(screen.queryByRole('button', { name: 'Ask for more' })).toBeNull();
+});
+
+it('updates what is left while the screen stays open', async () => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  await openMyCard();
+  const usage = { ...buildCard().usage, leftToday: '45.00' };
+  stubApi('get', '/me/card', buildDriverCard({ card: buildCard({ usage }) }));
+  await act(() => jest.advanceTimersByTimeAsync(15_000));
+  expect(await screen.findByText('$45.00')).toBeVisible();
 });
 
 it("requests the driver's own transactions", async () => {
@@ -47,10 +62,16 @@ it('explains a disabled card', async () => {
   expect(screen.getByText('Your card is turned off')).toBeVisible();
 });
 
+it('tells a manager where to enable their own disabled card', async () => {
+  stubApi('get', '/me/card', buildDriverCard({ card: buildDisabledCard() }));
+  await renderApp({ path: 'my-card' });
+  expect(await screen.findByText(/Turn it on under Cards/)).toBeVisible();
+});
+
 it('names the damaged card to keep using', async () => {
   const previousCard = { id: 'card-0', last4: '1007' };
   await openMyCard({ card: buildOrderedCard('shipped'), previousCard });
-  expect(screen.getByText(/Keep using •••• 1007/)).toBeVisible();
+  expect(screen.getByText(/Keep using the card ending in 1007/)).toBeVisible();
 });
 
 it('activates a delivered card', async () => {

@@ -11,7 +11,6 @@ import { Banner, EmptyState, QueryView, Screen } from '@/components/ui';
 import { useOwnCard } from '@/hooks/cards/useCardQueries';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { formatCardName } from '@/utils/cards';
 
 function NoCardState(): ReactNode {
   const { id, role } = useCurrentUser();
@@ -28,7 +27,7 @@ function NoCardState(): ReactNode {
 }
 
 export function MyCardScreen(): ReactNode {
-  const { id: driverId } = useCurrentUser();
+  const { id: driverId, role } = useCurrentUser();
   const queryClient = useQueryClient();
   const query = useOwnCard();
   const refreshAll = () =>
@@ -47,20 +46,20 @@ export function MyCardScreen(): ReactNode {
                   tone="danger"
                   icon="lock-closed"
                   title="Your card is turned off"
-                  message="It will be declined at the pump. Ask your fleet manager to turn it on."
+                  message={`It will be declined at the pump. ${role === 'manager' ? 'Turn it on under Cards.' : 'Ask your fleet manager to turn it on.'}`}
                 />
               ) : (
                 <OverridePanel driverCard={driverCard} />
               )}
               {previousCard && (
                 <Banner
-                  message={`Keep using ${formatCardName(previousCard.last4)} until you activate this card.`}
+                  message={`Keep using the card ending in ${previousCard.last4} until you activate this one.`}
                 />
               )}
               <OrderTracker card={card} />
               <CardUsagePanel card={card} />
               <PushOffer />
-              <RecentTransactions filter={{ driverId }} />
+              <RecentTransactions driverId={driverId} />
             </>
           );
         }}

@@ -35,11 +35,19 @@ it('shows a new fleet that it has no invoice and no transactions', async () => {
   expect(screen.getByText('No transactions yet')).toBeOnTheScreen();
 });
 
-it('warns of low credit and counts the purchases to review', async () => {
-  await renderDashboard({ isCreditLow: true, reviewCount: 100 });
+it('warns of low credit', async () => {
+  await renderDashboard({ isCreditLow: true });
 
   expect(screen.getByText('Credit is running low')).toBeOnTheScreen();
-  expect(screen.getByText('100+ purchases to review')).toBeOnTheScreen();
+});
+
+it.each([
+  [1, '1 purchase to review'],
+  [100, '100+ purchases to review'],
+])('shows reviewCount=%d as "%s"', async (reviewCount, expectedText) => {
+  await renderDashboard({ reviewCount });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 it("shows a day's spending when its bar is selected", async () => {

@@ -1,6 +1,14 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
-import { getRequests, renderWithProviders, stubApi, stubRefusal } from '@/testing';
+import {
+  getRequests,
+  pressButton,
+  renderApp,
+  renderWithProviders,
+  stubApi,
+  stubRefusal,
+} from '@/testing';
+import { buildTransaction, buildTransactionPage } from '@/testing/transactions';
 import type { Schema } from '@/types/schema';
 
 import { SavingsScreen } from './SavingsScreen';
@@ -39,6 +47,20 @@ it("shows each driver's missed savings", async () => {
   expect(await screen.findByLabelText(/^Lee Tran, \$31\.50 missed/)).toBeOnTheScreen();
 });
 
+it("opens a driver's transactions on the report's dates", async () => {
+  stubApi('get', '/savings', REPORT);
+  stubApi('get', '/transactions', buildTransactionPage([buildTransaction()]));
+  await renderApp({ path: 'savings' });
+
+  await pressButton(/^Lee Tran/);
+
+  await screen.findByText('Prairie Fuel');
+  expect(getRequests('get', '/transactions').at(-1)?.query).toEqual({
+    ...getRequests('get', '/savings')[0]?.query,
+    driverId: 'driver-1',
+  });
+});
+
 it('says when the ranking omits drivers', async () => {
   await renderReport({ driverCount: 80 });
 
@@ -48,7 +70,7 @@ it('says when the ranking omits drivers', async () => {
 it('charts the chosen figure', async () => {
   await renderReport();
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Discounts' }));
+  fireEvent.press(await screen.findByRole('radio', { name: 'Discounts' }));
 
   expect(screen.getByText('Discounts by day')).toBeOnTheScreen();
 });

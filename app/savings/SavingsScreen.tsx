@@ -34,7 +34,7 @@ export function SavingsScreen(): ReactNode {
             <>
               <SavingsSummary totals={report.totals} />
               <SavingsChart key={`${range.startDate}/${range.endDate}`} report={report} />
-              <DriverRanking report={report} />
+              <DriverRanking report={report} range={range} />
             </>
           )
         }

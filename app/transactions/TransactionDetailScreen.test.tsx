@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderWithProviders, stubApi, stubRefusal } from '@/testing';
+import { pressButton, renderWithProviders, stubApi, stubRefusal } from '@/testing';
 import { buildDecline, buildHold, buildTransaction } from '@/testing/transactions';
 import type { Schema } from '@/types/schema';
 
@@ -31,6 +31,11 @@ it('shows the gallons, prices, discount and odometer of a purchase', async () =>
   ]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
+});
+
+it("shows the time in the fleet's time zone", async () => {
+  await renderDetail(buildTransaction());
+
   expect(screen.getByText(/^Sep 7, 2026 at 9:23\sPM$/)).toBeOnTheScreen();
 });
 
@@ -56,6 +61,11 @@ it('gives a driver the reason for a limit decline and a way to their limits', as
 
   expect(screen.getByText('This card has reached its daily limit.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'See my limits' })).toBeOnTheScreen();
+});
+
+it('offers a driver no card controls', async () => {
+  await renderDetail(buildTransaction(), 'driver');
+
   expect(screen.queryByText('Manage card')).toBeNull();
 });
 
@@ -67,13 +77,17 @@ it('gives the reasons why a purchase needs review', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/Needs your review.*higher than approved/);
 });
 
-it('names the manager who reviewed a purchase', async () => {
+it('marks a flagged purchase as reviewed and names the reviewer', async () => {
+  const review = { flags: FLAGS, reviewedBy: null, reviewedAt: null };
+  await renderDetail(buildTransaction({ needsReview: true, review }));
   const reviewedBy = { id: 'manager-1', name: 'Pat Morgan' };
-  const review = { flags: FLAGS, reviewedBy, reviewedAt: '2026-09-09T15:00:00Z' };
+  const completedReview = { ...review, reviewedBy, reviewedAt: '2026-09-09T15:00:00Z' };
+  stubApi('post', '/transactions/{transaction_id}/review', undefined);
+  stubApi('get', '/transactions/{transaction_id}', buildTransaction({ review: completedReview }));
 
-  await renderDetail(buildTransaction({ review }));
+  await pressButton('Mark reviewed');
 
-  expect(screen.getByText('Reviewed by Pat Morgan on Sep 9, 2026')).toBeOnTheScreen();
+  expect(await screen.findByText('Reviewed by Pat Morgan on Sep 9, 2026')).toBeOnTheScreen();
 });
 
 it('links a refund to its purchase', async () => {

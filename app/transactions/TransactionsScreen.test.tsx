@@ -33,7 +33,7 @@ function expectLastQuery(expected: object) {
 
 beforeEach(() => stubApi('get', '/transactions', buildTransactionPage([buildTransaction()])));
 
-it('shows posted, pending and declined rows with the totals', async () => {
+it('shows posted, pending and declined rows', async () => {
   const items = [buildDecline(), buildHold(), buildTransaction()];
   stubApi('get', '/transactions', buildTransactionPage(items));
 
@@ -42,7 +42,14 @@ it('shows posted, pending and declined rows with the totals', async () => {
   expect(await screen.findByLabelText(/^Prairie Fuel, \$50.99, Lee Tran/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Prairie Fuel, \$200.00, Pending/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Prairie Fuel, Declined, Daily limit/)).toBeOnTheScreen();
-  expect(screen.getByTestId('transaction-totals')).toHaveTextContent(/\$8,120.45.*42.*2,301.5/);
+});
+
+it('shows the totals of the selection', async () => {
+  await renderScreen();
+
+  expect(await screen.findByTestId('transaction-totals')).toHaveTextContent(
+    /\$8,120.45.*42.*2,301.5/,
+  );
 });
 
 it("groups rows under one heading for each of the fleet's days", async () => {
@@ -122,9 +129,20 @@ it('filters by a driver that a search finds', async () => {
   await expectLastQuery({ driverId: 'driver-2' });
 });
 
-it('names the card of a route parameter, and clears the filter', async () => {
+it('names the card of a route parameter', async () => {
   await renderScreen({ cardId: 'card-1' });
+
   expect(await screen.findByRole('button', { name: 'Card: •••• 4821' })).toBeOnTheScreen();
+});
+
+it("ignores dates in a link's query string", async () => {
+  await renderApp({ path: 'transactions?dates=yesterday' });
+
+  await expectLastQuery({});
+});
+
+it('clears the filters', async () => {
+  await renderScreen({ cardId: 'card-1' });
 
   await pressButton('Clear filters');
 

@@ -4,7 +4,7 @@ import { Banner, Button, ConfirmDialog, ListRow, ToggleRow } from '@/components/
 import { useCardAction } from '@/hooks/cards/useCardAction';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { CardDetail } from '@/types/cards';
-import { canPurchase, formatCardName } from '@/utils/cards';
+import { canPurchase, describeCardName, formatCardName } from '@/utils/cards';
 
 interface CardProps {
   card: CardDetail;
@@ -80,7 +80,7 @@ export function RelatedCards({ card }: CardProps): ReactNode {
         <ListRow
           icon="card-outline"
           title="Replacement card"
-          subtitle={formatCardName(replacedBy.last4)}
+          subtitle={describeCardName(replacedBy.last4)}
           onPress={() => replace('CardDetail', { cardId: replacedBy.id })}
         />
       )}

@@ -37,7 +37,14 @@ export function CardHistory({ cardId }: { cardId: string }): ReactNode {
   return (
     <>
       <SectionHeader title="History" />
-      {query.isPending && <Skeleton height={120} radius={RADIUS.lg} />}
+      {query.isLoading && <Skeleton height={120} radius={RADIUS.lg} />}
+      {query.isPending && query.isPaused && (
+        <Banner
+          tone="neutral"
+          icon="cloud-offline"
+          message="The history will load when you're back online."
+        />
+      )}
       {query.data && (
         <Card style={styles.card}>
           {query.data.items.map((entry) => (

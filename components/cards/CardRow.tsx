@@ -8,7 +8,7 @@ import { SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { CardSummary } from '@/types/cards';
-import { canPurchase, formatCardName } from '@/utils/cards';
+import { canPurchase, describeCardName, formatCardName, formatDriverName } from '@/utils/cards';
 import { formatMoney, formatWholeMoney } from '@/utils/money';
 
 import { UsageBar } from './UsageBar';
@@ -17,8 +17,18 @@ export function CardRow({ card }: { card: CardSummary }): ReactNode {
   const styles = useStyles();
   const { navigate } = useAppNavigation();
   const { label, tone, gradient } = CARD_STATES[card.state];
+  const driverName = formatDriverName(card.driver);
+  const usageText =
+    canPurchase(card) &&
+    `${formatMoney(card.usage.spentThisMonth)} of ${formatWholeMoney(card.monthlyLimit)} this month`;
   return (
-    <Card onPress={() => navigate('CardDetail', { cardId: card.id })} style={styles.card}>
+    <Card
+      label={[driverName, describeCardName(card.last4), label, usageText]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => navigate('CardDetail', { cardId: card.id })}
+      style={styles.card}
+    >
       <View style={styles.row}>
         <LinearGradient colors={gradient} style={styles.thumbnail}>
           <View style={styles.chip} />
@@ -26,7 +36,7 @@ export function CardRow({ card }: { card: CardSummary }): ReactNode {
         </LinearGradient>
         <View style={styles.text}>
           <Text variant="rowTitle" numberOfLines={1}>
-            {card.driver?.name ?? 'Unassigned'}
+            {driverName}
           </Text>
           <View style={styles.details}>
             <Text color="textSecondary" isTabular>
@@ -37,17 +47,11 @@ export function CardRow({ card }: { card: CardSummary }): ReactNode {
         </View>
         <Icon name="chevron-forward" size={18} color="textHint" />
       </View>
-      {canPurchase(card) && (
+      {usageText && (
         <View style={styles.usage}>
-          <UsageBar
-            label="Monthly limit used"
-            spent={card.usage.spentThisMonth}
-            limit={card.monthlyLimit}
-            height={4}
-          />
+          <UsageBar spent={card.usage.spentThisMonth} limit={card.monthlyLimit} height={4} />
           <Text variant="caption" color="textSecondary" isTabular>
-            {formatMoney(card.usage.spentThisMonth)} of {formatWholeMoney(card.monthlyLimit)} this
-            month
+            {usageText}
           </Text>
         </View>
       )}

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Figure } from '@/components/figures/Figure';
 import { Card, DetailRow, Divider, Text } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { CardSummary } from '@/types/cards';
 import { formatFuels } from '@/utils/cards';
 import { formatMoney, formatWholeMoney } from '@/utils/money';
@@ -17,18 +19,16 @@ interface PeriodUsageProps {
 }
 
 function PeriodUsage({ label, left, spent, limit }: PeriodUsageProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const usageText = `${formatMoney(spent)} of ${formatWholeMoney(limit)} spent`;
   return (
-    <View style={styles.period}>
-      <View accessible>
-        <Text variant="label" color="textSecondary">
-          {label}
-        </Text>
-        <Text variant="figure" color={Number(left) === 0 ? 'danger' : 'text'}>
-          {formatMoney(left)}
-        </Text>
-      </View>
-      <UsageBar label={usageText} spent={spent} limit={limit} height={6} />
+    <View style={[styles.period, isLargeText && styles.widePeriod]}>
+      <Figure
+        label={label}
+        value={formatMoney(left)}
+        color={Number(left) === 0 ? 'danger' : 'text'}
+      />
+      <UsageBar spent={spent} limit={limit} height={6} />
       <Text variant="caption" color="textSecondary">
         {usageText}
       </Text>
@@ -67,4 +67,5 @@ const styles = StyleSheet.create({
   panel: { gap: SPACING.sm, paddingBottom: SPACING.sm },
   periods: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.lg, marginBottom: SPACING.sm },
   period: { flexGrow: 1, flexBasis: 130, gap: 6 },
+  widePeriod: { flexBasis: '100%' },
 });

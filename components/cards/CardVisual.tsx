@@ -13,6 +13,7 @@ import { RADIUS, SHADOWS, SPACING } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { CardSummary } from '@/types/cards';
+import { describeCardName, formatDriverName } from '@/utils/cards';
 
 const CARD_HEIGHT = 196;
 const ARTWORK_DIAMETERS = [380, 270, 160];
@@ -21,13 +22,12 @@ export function CardVisual({ card }: { card: CardSummary }): ReactNode {
   const styles = useStyles();
   const { fleet } = useCurrentUser();
   const { label, icon, gradient } = CARD_STATES[card.state];
-  const holderName = card.driver?.name ?? 'Unassigned';
-  const cardName = card.last4 ? `Card ending in ${card.last4}` : 'New card';
+  const holderName = formatDriverName(card.driver);
   return (
     <View
       accessible
       role="img"
-      aria-label={`${cardName}, ${holderName}, ${label}`}
+      aria-label={`${describeCardName(card.last4)}, ${holderName}, ${label}`}
       style={styles.frame}
     >
       <LinearGradient
@@ -64,7 +64,13 @@ export function CardVisual({ card }: { card: CardSummary }): ReactNode {
             <View style={styles.chipBand} />
             <View style={styles.chipCenter} />
           </LinearGradient>
-          <Text variant="figure" color="onHero" style={styles.number}>
+          <Text
+            variant="figure"
+            color="onHero"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.number}
+          >
             •••• {card.last4 ?? '••••'}
           </Text>
         </View>

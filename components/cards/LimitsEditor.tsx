@@ -41,9 +41,12 @@ function describeSavedLimits(card: CardDetail): string {
 }
 
 export function LimitsEditor({ title, card }: { title: string; card: CardDetail }): ReactNode {
-  const { form, submit, isSaving, hasUnsavedChanges, hasConflict } = useLimitsForm(card);
+  const { form, submit, isSaving, hasUnsavedChanges, hasConflict, errorMessage } =
+    useLimitsForm(card);
   return (
     <Screen
+      // A new key scrolls to the top, where the banner is. The form keeps its values.
+      key={hasConflict || errorMessage ? 'refused' : 'editing'}
       title={title}
       subtitle={formatCardTitle(card)}
       footer={
@@ -62,6 +65,7 @@ export function LimitsEditor({ title, card }: { title: string; card: CardDetail 
           message={describeSavedLimits(card)}
         />
       )}
+      {!hasConflict && errorMessage && <Banner tone="danger" message={errorMessage} />}
       <FormProvider {...form}>
         <LimitFields fleetFuels={card.fleetFuels}>
           <LimitPreviewBanner cardId={card.id} />

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { ProgressBar } from '@/components/ui';
 import type { Tone } from '@/constants/colors';
@@ -6,10 +7,9 @@ import type { Tone } from '@/constants/colors';
 const WARNING_FRACTION = 0.8;
 
 interface UsageBarProps {
-  label: string;
   spent: string;
   limit: string;
-  height?: number;
+  height: number;
 }
 
 function getUsageTone(fraction: number): Tone {
@@ -17,8 +17,18 @@ function getUsageTone(fraction: number): Tone {
   return fraction >= WARNING_FRACTION ? 'warning' : 'accent';
 }
 
-/** A limit of zero allows no spending, so it shows as used up. */
-export function UsageBar({ spent, limit, ...props }: UsageBarProps): ReactNode {
+/** Hidden from screen readers, because the caller states the same amounts as text. */
+export function UsageBar({ spent, limit, height }: UsageBarProps): ReactNode {
+  // A limit of zero allows no spending, so it shows as used up.
   const fraction = Number(limit) === 0 ? 1 : Number(spent) / Number(limit);
-  return <ProgressBar fraction={fraction} tone={getUsageTone(fraction)} {...props} />;
+  return (
+    <View aria-hidden>
+      <ProgressBar
+        label="Limit used"
+        fraction={fraction}
+        tone={getUsageTone(fraction)}
+        height={height}
+      />
+    </View>
+  );
 }

@@ -12,6 +12,12 @@ const MIN_BAR_HEIGHT = 2;
 const MAX_BAR_WIDTH = 28;
 const BAR_WIDTH_FRACTION = 0.66;
 const GRID_FRACTIONS = [1, 0.5, 0];
+// The plot has a fixed height, which three larger labels would exceed.
+const AXIS_TEXT_PROPS = {
+  variant: 'caption',
+  color: 'textHint',
+  maxFontSizeMultiplier: 1.3,
+} as const;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface ChartPoint {
@@ -94,7 +100,7 @@ export function BarChart({
         </View>
         <View aria-hidden style={styles.dateAxis}>
           {[0, points.length - 1].map((index, position) => (
-            <Text key={position} variant="caption" color="textHint">
+            <Text key={position} {...AXIS_TEXT_PROPS}>
               {points[index]?.label}
             </Text>
           ))}
@@ -102,7 +108,7 @@ export function BarChart({
       </View>
       <View aria-hidden style={styles.valueAxis}>
         {GRID_FRACTIONS.map((fraction) => (
-          <Text key={fraction} variant="caption" color="textHint" align="right" isTabular>
+          <Text key={fraction} {...AXIS_TEXT_PROPS} align="right" isTabular>
             {formatValue(maximum * fraction)}
           </Text>
         ))}

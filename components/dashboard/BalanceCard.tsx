@@ -2,6 +2,8 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Figure } from '@/components/figures/Figure';
+import { FigureRow } from '@/components/figures/FigureRow';
 import { Text } from '@/components/ui';
 import { DARK_COLORS } from '@/constants/colors';
 import { GRADIENTS, RADIUS, SPACING } from '@/constants/theme';
@@ -11,6 +13,7 @@ import { formatCount } from '@/utils/text';
 
 // The card is dark in both themes.
 const HOLD_COLOR = DARK_COLORS.warning;
+const CREDIT_FIGURE = { variant: 'heading', color: 'onHero' } as const;
 
 interface BalanceCardProps {
   dashboard: Schema<'Dashboard'>;
@@ -46,33 +49,24 @@ export function BalanceCard({ dashboard }: BalanceCardProps): ReactNode {
   const { balance, creditLimit, availableCredit, holds } = dashboard;
   return (
     <LinearGradient colors={GRADIENTS.slate} style={styles.card} testID="balance-card">
-      <View accessible>
-        <Text variant="label" color="onHeroSecondary">
-          Current balance{toCents(balance) < 0 && ' (in your favor)'}
-        </Text>
-        <Text variant="hero" color="onHero" numberOfLines={1} adjustsFontSizeToFit>
-          {formatMoney(balance)}
-        </Text>
-      </View>
+      <Figure
+        variant="hero"
+        color="onHero"
+        label={toCents(balance) < 0 ? 'Current balance (in your favor)' : 'Current balance'}
+        value={formatMoney(balance)}
+      />
       <CreditGauge dashboard={dashboard} />
-      <View style={styles.figures}>
-        <View accessible>
-          <Text variant="caption" color="onHeroSecondary">
-            Available credit
-          </Text>
-          <Text variant="heading" color="onHero" isTabular>
-            {formatMoney(availableCredit)}
-          </Text>
-        </View>
-        <View accessible>
-          <Text variant="caption" color="onHeroSecondary" align="right">
-            Credit limit
-          </Text>
-          <Text variant="heading" color="onHero" align="right" isTabular>
-            {formatWholeMoney(creditLimit)}
-          </Text>
-        </View>
-      </View>
+      <FigureRow
+        figures={[
+          { ...CREDIT_FIGURE, label: 'Available credit', value: formatMoney(availableCredit) },
+          {
+            ...CREDIT_FIGURE,
+            label: 'Credit limit',
+            value: formatWholeMoney(creditLimit),
+            align: 'right',
+          },
+        ]}
+      />
       {holds.count > 0 && (
         <View accessible style={styles.holds}>
           <View style={styles.holdDot} />
@@ -104,12 +98,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   heldSegment: { minWidth: SPACING.xs, backgroundColor: HOLD_COLOR },
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-  },
   holds: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -15,7 +15,7 @@ const SHORTCUTS = [
   { route: 'Invoices', label: 'Invoices', icon: 'document-text' },
   { route: 'PaymentMethods', label: 'Payment methods', icon: 'wallet' },
   { route: 'Savings', label: 'Savings', icon: 'trending-down' },
-  { route: 'Review', label: 'Review', icon: 'flag' },
+  { route: 'Review', label: 'Review queue', icon: 'flag' },
   { route: 'LimitOverrides', label: 'Limit requests', icon: 'hand-left' },
   { route: 'NotificationSettings', label: 'Notifications', icon: 'notifications' },
   { route: 'Finder', label: 'Find fuel', icon: 'map' },

@@ -2,8 +2,9 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BarChart } from '@/components/charts/BarChart';
+import { Figure } from '@/components/figures/Figure';
 import { SpendingFigures } from '@/components/transactions/SpendingFigures';
-import { Card, Divider, Text } from '@/components/ui';
+import { Card, Divider } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import type { Schema } from '@/types/schema';
 import { formatDateOnly } from '@/utils/dates';
@@ -21,21 +22,18 @@ export function SpendingCard({ spending, dailySpending }: SpendingCardProps): Re
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <View accessible>
-          <Text variant="label" color="textSecondary">
-            Spent in the last {points.length} days
-          </Text>
-          <Text variant="figure">{formatMoney(spending.total)}</Text>
-        </View>
+        <Figure
+          label={`Spent in the last ${points.length} days`}
+          value={formatMoney(spending.total)}
+        />
         {selectedPoint && (
-          <View accessible>
-            <Text variant="label" color="textSecondary" align="right">
-              {selectedPoint.label}
-            </Text>
-            <Text variant="rowTitle" color="accent" align="right" isTabular>
-              {formatMoney(selectedPoint.value)}
-            </Text>
-          </View>
+          <Figure
+            variant="rowTitle"
+            color="accent"
+            align="right"
+            label={selectedPoint.label}
+            value={formatMoney(selectedPoint.value)}
+          />
         )}
       </View>
       <BarChart
@@ -53,5 +51,10 @@ export function SpendingCard({ spending, dailySpending }: SpendingCardProps): Re
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
-  header: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
 });

@@ -60,10 +60,12 @@ export function DateRangeChip({
   allowsAllTime = true,
 }: DateRangeChipProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
+  const [chosenPresetLabel, setChosenPresetLabel] = useState<string>();
   const today = toDateOnly(new Date(), useFleetTimeZone());
-  const valueLabel = value && formatDateRange(value, today);
+  const valueLabel = value && formatDateRange(value, today, chosenPresetLabel);
 
-  function applyRange(range: DateRange | undefined): void {
+  function applyRange(range: DateRange | undefined, presetLabel?: string): void {
+    setChosenPresetLabel(presetLabel);
     setIsOpen(false);
     onChange(range);
   }
@@ -78,7 +80,7 @@ export function DateRangeChip({
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title="Dates">
-        <View role="radiogroup" style={styles.presets}>
+        <View role="radiogroup" aria-label="Date range" style={styles.presets}>
           {allowsAllTime && (
             <Chip
               role="radio"
@@ -93,7 +95,7 @@ export function DateRangeChip({
               role="radio"
               label={label}
               isSelected={label === valueLabel}
-              onPress={() => applyRange(range)}
+              onPress={() => applyRange(range, label)}
             />
           ))}
         </View>

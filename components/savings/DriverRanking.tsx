@@ -5,10 +5,16 @@ import { Card, ProgressBar, SectionHeader, Text, Touchable } from '@/components/
 import { SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { Schema } from '@/types/schema';
+import type { DateRange } from '@/utils/dateRanges';
 import { formatMoney, toCents } from '@/utils/money';
 import { formatCount } from '@/utils/text';
 
-export function DriverRanking({ report }: { report: Schema<'SavingsReport'> }): ReactNode {
+interface DriverRankingProps {
+  report: Schema<'SavingsReport'>;
+  range: DateRange;
+}
+
+export function DriverRanking({ report, range }: DriverRankingProps): ReactNode {
   const { drivers, driverCount } = report;
   const highestCents = toCents(drivers[0]?.totals.missedSavings ?? '0');
   return (
@@ -20,16 +26,21 @@ export function DriverRanking({ report }: { report: Schema<'SavingsReport'> }): 
       </Text>
       <Card style={styles.card}>
         {drivers.map((item) => (
-          <DriverRow key={item.driver?.id ?? 'unassigned'} {...item} highestCents={highestCents} />
+          <DriverRow
+            key={item.driver?.id ?? 'unassigned'}
+            {...item}
+            range={range}
+            highestCents={highestCents}
+          />
         ))}
       </Card>
     </>
   );
 }
 
-type DriverRowProps = Schema<'DriverSavings'> & { highestCents: number };
+type DriverRowProps = Schema<'DriverSavings'> & { range: DateRange; highestCents: number };
 
-function DriverRow({ driver, totals, highestCents }: DriverRowProps): ReactNode {
+function DriverRow({ driver, totals, range, highestCents }: DriverRowProps): ReactNode {
   const { navigate } = useAppNavigation();
   const name = driver?.name ?? 'Unassigned cards';
   const missedCents = toCents(totals.missedSavings);
@@ -39,7 +50,7 @@ function DriverRow({ driver, totals, highestCents }: DriverRowProps): ReactNode 
     <Touchable
       aria-label={`${name}, ${missed} missed, ${details}`}
       disabled={!driver}
-      onPress={() => navigate('Transactions', { driverId: driver?.id })}
+      onPress={() => navigate('Transactions', { driverId: driver?.id, dates: range })}
       style={styles.row}
     >
       <View style={styles.heading}>

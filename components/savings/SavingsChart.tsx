@@ -1,8 +1,9 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { BarChart } from '@/components/charts/BarChart';
-import { Card, Chip, ChipRow, Text } from '@/components/ui';
+import { Figure } from '@/components/figures/Figure';
+import { Card, Chip, ChipRow } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import type { Schema } from '@/types/schema';
 import { formatDateOnly } from '@/utils/dates';
@@ -43,6 +44,7 @@ export function SavingsChart({ report }: { report: Schema<'SavingsReport'> }): R
         {METRICS.map((option) => (
           <Chip
             key={option.field}
+            role="radio"
             label={option.label}
             isSelected={option === metric}
             onPress={() => setMetric(option)}
@@ -50,14 +52,10 @@ export function SavingsChart({ report }: { report: Schema<'SavingsReport'> }): R
         ))}
       </ChipRow>
       <Card style={styles.card}>
-        <View accessible>
-          <Text variant="label" color="textSecondary">
-            {selectedPoint ? PERIOD_PREFIXES[report.interval] + selectedPoint.label : title}
-          </Text>
-          <Text variant="figure">
-            {metric.formatValue(selectedPoint?.value ?? Number(report.totals[metric.field]))}
-          </Text>
-        </View>
+        <Figure
+          label={selectedPoint ? PERIOD_PREFIXES[report.interval] + selectedPoint.label : title}
+          value={metric.formatValue(selectedPoint?.value ?? Number(report.totals[metric.field]))}
+        />
         <BarChart
           label={title}
           points={points}

@@ -2,6 +2,8 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Figure } from '@/components/figures/Figure';
+import { FigureRow } from '@/components/figures/FigureRow';
 import { Text } from '@/components/ui';
 import { GRADIENTS, RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
@@ -19,26 +21,17 @@ export function SavingsSummary({ totals }: { totals: Schema<'SavingsTotals'> }):
   ];
   return (
     <LinearGradient colors={GRADIENTS.green} style={styles.card} testID="savings-summary">
-      <View accessible>
-        <Text variant="label" color="onHeroSecondary">
-          Discounts earned
-        </Text>
-        <Text variant="hero" color="onHero" numberOfLines={1} adjustsFontSizeToFit>
-          {formatMoney(totals.discountTotal)}
-        </Text>
+      <View>
+        <Figure
+          variant="hero"
+          color="onHero"
+          label="Discounts earned"
+          value={formatMoney(totals.discountTotal)}
+        />
         <Text color="onHeroSecondary">on {formatCount(totals.purchaseCount, 'purchase')}</Text>
       </View>
       <View style={styles.figures}>
-        {figures.map(({ label, value }) => (
-          <View key={label} accessible>
-            <Text variant="caption" color="onHeroSecondary">
-              {label}
-            </Text>
-            <Text variant="rowTitle" color="onHero" isTabular>
-              {value}
-            </Text>
-          </View>
-        ))}
+        <FigureRow figures={figures.map((figure) => ({ ...figure, color: 'onHero' }))} />
       </View>
     </LinearGradient>
   );
@@ -47,10 +40,6 @@ export function SavingsSummary({ totals }: { totals: Schema<'SavingsTotals'> }):
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: SPACING.lg, padding: SPACING.xl, borderRadius: RADIUS.xl },
   figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: SPACING.md,
     paddingTop: SPACING.lg,
     borderTopWidth: 1,
     borderTopColor: colors.heroOverlay,

@@ -1,33 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card, DetailRow, Divider, ListRow, Text } from '@/components/ui';
-import type { ColorName } from '@/constants/colors';
+import { Figure } from '@/components/figures/Figure';
+import { Card, DetailRow, Divider, ListRow } from '@/components/ui';
 import { FUEL_LABELS } from '@/constants/fuels';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { Schema } from '@/types/schema';
 import { formatGallons, formatMoney, formatPricePerGallon } from '@/utils/money';
-
-interface PriceTileProps {
-  label: string;
-  price: string | null;
-  color?: ColorName;
-}
-
-function PriceTile({ label, price, color }: PriceTileProps): ReactNode {
-  const styles = useStyles();
-  return (
-    <View accessible style={styles.tile}>
-      <Text variant="caption" color="textSecondary">
-        {label}
-      </Text>
-      <Text variant="title" color={price ? color : 'textSecondary'} isTabular>
-        {price ? formatPricePerGallon(price) : 'Unknown'}
-      </Text>
-    </View>
-  );
-}
 
 /** How a posted purchase adds up, and where it would have cost less. */
 export function PriceBreakdown({
@@ -45,8 +25,20 @@ export function PriceBreakdown({
     <>
       <Card style={styles.card}>
         <View style={styles.tiles}>
-          <PriceTile label="Listed price" price={listedPpg} />
-          <PriceTile label="Charged price" price={ppg} color={isAboveListed ? 'danger' : 'text'} />
+          <Figure
+            variant="title"
+            label="Listed price"
+            value={listedPpg ? formatPricePerGallon(listedPpg) : 'Unknown'}
+            color={listedPpg ? 'text' : 'textSecondary'}
+            style={styles.tile}
+          />
+          <Figure
+            variant="title"
+            label="Charged price"
+            value={formatPricePerGallon(ppg)}
+            style={styles.tile}
+            color={isAboveListed ? 'danger' : 'text'}
+          />
         </View>
         <View>
           <DetailRow
@@ -92,7 +84,6 @@ const useStyles = createThemedStyles((colors) => ({
   tile: {
     flex: 1,
     justifyContent: 'space-between',
-    gap: 2,
     padding: SPACING.md,
     borderRadius: RADIUS.md,
     backgroundColor: colors.muted,

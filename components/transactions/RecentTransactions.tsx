@@ -6,19 +6,15 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 import { TransactionGroup } from './TransactionGroup';
 
-interface RecentTransactionsProps {
-  filter: { cardId?: string; driverId?: string };
-}
-
-export function RecentTransactions({ filter }: RecentTransactionsProps): ReactNode {
-  const query = useRecentTransactions(filter);
+export function RecentTransactions({ driverId }: { driverId: string }): ReactNode {
+  const query = useRecentTransactions(driverId);
   const { navigate } = useAppNavigation();
   return (
     <>
       <SectionHeader
         title="Recent transactions"
         actionLabel={query.data?.items.length ? 'See all' : undefined}
-        onAction={() => navigate('Transactions', { ...filter })}
+        onAction={() => navigate('Transactions', { driverId })}
       />
       {/* The screen that contains this section states the age of its data. */}
       {query.data ? (

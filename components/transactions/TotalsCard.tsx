@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Card, Divider, Text } from '@/components/ui';
+import { Figure } from '@/components/figures/Figure';
+import { Card, Divider } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import type { Schema } from '@/types/schema';
 import { formatMoney } from '@/utils/money';
@@ -16,14 +17,11 @@ interface TotalsCardProps {
 export function TotalsCard({ totals, isFiltered }: TotalsCardProps): ReactNode {
   return (
     <Card testID="transaction-totals" style={styles.card}>
-      <View accessible>
-        <Text variant="label" color="textSecondary">
-          {isFiltered ? 'Spent in this selection' : 'Spent to date'}
-        </Text>
-        <Text variant="largeTitle" isTabular>
-          {formatMoney(totals.total)}
-        </Text>
-      </View>
+      <Figure
+        variant="largeTitle"
+        label={isFiltered ? 'Spent in this selection' : 'Spent to date'}
+        value={formatMoney(totals.total)}
+      />
       <Divider />
       <SpendingFigures totals={totals} />
     </Card>

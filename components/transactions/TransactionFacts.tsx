@@ -7,7 +7,7 @@ import { SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useIsManager } from '@/hooks/useCurrentUser';
 import type { Schema } from '@/types/schema';
-import { formatCardName } from '@/utils/cards';
+import { formatDriverName } from '@/utils/cards';
 import { formatMoney } from '@/utils/money';
 
 /** Who bought and where, with links to the card and to a refund's purchase. */
@@ -26,8 +26,8 @@ export function TransactionFacts({
           <DetailRow label="Before discount" value={formatMoney(pumpAmount)} />
         )}
         {fuel && !gallons && <DetailRow label="Fuel" value={FUEL_LABELS[fuel]} />}
-        <DetailRow label="Driver" value={driver?.name ?? 'Unassigned'} />
-        <DetailRow label="Card" value={formatCardName(card.last4)} />
+        <DetailRow label="Driver" value={formatDriverName(driver)} />
+        <DetailRow label="Card" value={`Ending in ${card.last4}`} />
         {gallons && (
           <DetailRow
             label="Odometer"

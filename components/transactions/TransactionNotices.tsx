@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Banner, Button } from '@/components/ui';
+import { useMarkReviewed } from '@/hooks/savings/useReviewQueue';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCurrentUser, useFleetTimeZone } from '@/hooks/useCurrentUser';
 import type { Schema } from '@/types/schema';
@@ -22,6 +23,7 @@ export function TransactionNotices({
 }): ReactNode {
   const { navigate } = useAppNavigation();
   const timeZone = useFleetTimeZone();
+  const markReviewed = useMarkReviewed();
   const isOwn = useCurrentUser().id === transaction.driver?.id;
   const { declineReason, review, status } = transaction;
   const statusMessage = STATUS_MESSAGES[status];
@@ -44,6 +46,14 @@ export function TransactionNotices({
               : 'Needs your review'
           }
           message={review.flags.map((flag) => flag.reason).join(' ')}
+        />
+      )}
+      {transaction.needsReview && (
+        <Button
+          label="Mark reviewed"
+          needsNetwork
+          isLoading={markReviewed.isPending}
+          onPress={() => markReviewed.submit(transaction.id)}
         />
       )}
     </>

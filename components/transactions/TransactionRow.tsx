@@ -6,7 +6,7 @@ import { SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFleetTimeZone } from '@/hooks/useCurrentUser';
 import type { Schema } from '@/types/schema';
-import { formatCardName } from '@/utils/cards';
+import { describeCardName, formatCardName } from '@/utils/cards';
 import { formatDateTime, formatTime } from '@/utils/dates';
 import { describeDecline, describeFuel, formatAmount, getAppearance } from '@/utils/transactions';
 
@@ -31,10 +31,11 @@ export function TransactionRow({
   const amount = formatAmount(transaction);
   const time = (showsDate ? formatDateTime : formatTime)(at, timeZone);
   const holder = showsDriver && (driver?.name ?? formatCardName(card.last4));
+  const spokenHolder = showsDriver && (driver?.name ?? describeCardName(card.last4));
   const fuel = describeFuel(transaction);
   const decline = describeDecline(transaction);
   const hasBadge = status !== 'posted' || kind === 'refund' || needsReview;
-  const spokenParts = [stationName, amount, hasBadge && label, decline, holder, time, fuel];
+  const spokenParts = [stationName, amount, hasBadge && label, decline, spokenHolder, time, fuel];
   return (
     <ListRow
       title={stationName}

@@ -19,7 +19,12 @@ export function TransactionSummary({
   return (
     <View style={styles.summary}>
       <IconTile icon={icon} tone={tone} size={56} />
-      <Text variant={amount ? 'hero' : 'largeTitle'} align="center">
+      <Text
+        variant={amount ? 'hero' : 'largeTitle'}
+        align="center"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {amount ?? label}
       </Text>
       <View style={styles.lines}>

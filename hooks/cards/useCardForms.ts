@@ -26,7 +26,7 @@ export interface CardForm<FormSchema extends GenericSchema<FieldValues, unknown>
 
 export function useLimitsForm(
   card: CardDetail,
-): CardForm<typeof cardLimitsSchema> & { hasConflict: boolean } {
+): CardForm<typeof cardLimitsSchema> & { hasConflict: boolean; errorMessage: string | null } {
   const queryClient = useQueryClient();
   const { goBack } = useAppNavigation();
   const form = useEditForm(cardLimitsSchema, {
@@ -45,6 +45,7 @@ export function useLimitsForm(
     send: (body: Schema<'CardLimitsUpdate'>) => updateCardLimits(card.id, body),
     form,
     invalidates: CARD_QUERY_KEYS,
+    isErrorInline: true,
     successMessage: 'Limits saved',
     onSuccess: goBack,
     onError: () => void queryClient.invalidateQueries({ queryKey: ['cards', 'detail', card.id] }),
@@ -55,6 +56,7 @@ export function useLimitsForm(
     isSaving: mutation.isPending,
     hasUnsavedChanges: isDirty && !mutation.isSuccess,
     hasConflict: card.version !== editedVersion && !mutation.isSuccess,
+    errorMessage: mutation.errorMessage,
   };
 }
 

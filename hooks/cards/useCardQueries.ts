@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import * as v from 'valibot';
 
+import { usePurchasePolling } from '@/hooks/transactions/useTransactions';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { type PagedQuery, usePagedQuery } from '@/hooks/usePagedQuery';
 import {
@@ -53,15 +54,15 @@ export function useCard(cardId: string): UseQueryResult<CardDetail> {
   });
 }
 
-/** Refetches whenever the tab is opened, because purchases change it from outside the app. */
 export function useOwnCard(): UseQueryResult<DriverCard> {
+  const { subscribed, refetchInterval } = usePurchasePolling();
   return useQuery({
     queryKey: ['my-card'],
     queryFn: ({ signal }) => fetchOwnCard(signal),
     staleTime: 0,
-    subscribed: useIsFocused(),
+    subscribed,
     refetchInterval: ({ state: { data } }) =>
-      data?.limitOverride?.status === 'requested' && POLL_INTERVAL_MS,
+      data?.limitOverride?.status === 'requested' ? POLL_INTERVAL_MS : refetchInterval,
     ...persistAs('my-card'),
   });
 }

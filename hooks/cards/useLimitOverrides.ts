@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 
+import { usePurchasePolling } from '@/hooks/transactions/useTransactions';
 import { type ApiMutation, useApiMutation } from '@/hooks/useApiMutation';
 import { type PagedQuery, usePagedQuery } from '@/hooks/usePagedQuery';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
@@ -25,7 +25,7 @@ export function useLimitOverrides(status: OverrideFilter): PagedQuery<Schema<'Li
     queryKey: [...OVERRIDES_QUERY_KEY, status],
     fetchPage: (cursor, signal) => fetchLimitOverrides({ status, cursor }, signal),
     staleTime: 0,
-    subscribed: useIsFocused(),
+    ...usePurchasePolling(),
   });
 }
 

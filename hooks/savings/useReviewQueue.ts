@@ -7,7 +7,7 @@ import type { Schema } from '@/types/schema';
 const QUERY_KEY = ['cards', 'flagged-purchases'];
 
 export function useFlaggedPurchases(): PagedQuery<Schema<'FlaggedPurchasePage'>> {
-  return usePagedQuery({ queryKey: QUERY_KEY, fetchPage: fetchFlaggedPurchases });
+  return usePagedQuery({ queryKey: QUERY_KEY, fetchPage: fetchFlaggedPurchases, staleTime: 0 });
 }
 
 export function useMarkReviewed(): ApiMutation<void, string> {

@@ -3,7 +3,7 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 import { CARD_STATES } from '@/constants/cards';
 import { fetchCards } from '@/services/cardsApi';
 import { listUsers } from '@/services/usersApi';
-import { formatCardName } from '@/utils/cards';
+import { formatCardName, formatDriverName } from '@/utils/cards';
 
 export type FilterSubject = 'cards' | 'drivers';
 
@@ -18,7 +18,7 @@ async function fetchCardOptions(search: string, signal: AbortSignal): Promise<Fi
   const options = items.map(({ id, last4, driver, state }) => ({
     value: id,
     label: formatCardName(last4),
-    description: `${driver?.name ?? 'Unassigned'} · ${CARD_STATES[state].label}`,
+    description: `${formatDriverName(driver)} · ${CARD_STATES[state].label}`,
   }));
   return { options, hasMore: nextCursor !== null };
 }

@@ -28,8 +28,10 @@ interface FilterState {
 
 type Params = RouteParams['Transactions'];
 
-function readParams({ cardId, driverId }: Params = {}): TransactionFilters {
+function readParams({ cardId, driverId, dates }: Params = {}): TransactionFilters {
   return {
+    // A link's query string can set `dates` to a string.
+    dates: dates?.startDate ? dates : undefined,
     card: cardId ? { value: cardId } : undefined,
     driver: driverId ? { value: driverId } : undefined,
   };

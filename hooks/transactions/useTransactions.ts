@@ -12,7 +12,7 @@ import type { Schema } from '@/types/schema';
 const POLL_INTERVAL_MS = 15_000;
 const RECENT_TRANSACTION_COUNT = 5;
 
-/** Purchases happen outside the app, so a query that shows them polls while its screen is open. */
+/** Purchases happen outside the app, so a query that they affect polls while it is on screen. */
 export function usePurchasePolling(): { subscribed: boolean; refetchInterval: number } {
   return { subscribed: useIsFocused(), refetchInterval: POLL_INTERVAL_MS };
 }
@@ -25,13 +25,11 @@ export function useTransactionList(query: TransactionQuery): PagedQuery<Schema<'
   });
 }
 
-export function useRecentTransactions(
-  query: TransactionQuery,
-): UseQueryResult<Schema<'TransactionPage'>> {
+export function useRecentTransactions(driverId: string): UseQueryResult<Schema<'TransactionPage'>> {
   return useQuery({
-    queryKey: ['transactions', 'recent', query],
+    queryKey: ['transactions', 'recent', driverId],
     queryFn: ({ signal }) =>
-      listTransactions({ ...query, limit: RECENT_TRANSACTION_COUNT }, signal),
+      listTransactions({ driverId, limit: RECENT_TRANSACTION_COUNT }, signal),
     ...usePurchasePolling(),
   });
 }
