@@ -6,6 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { ToastHost } from '@/components/ui';
 import { useStoredSession } from '@/hooks/auth/useStoredSession';
+import { useTokenRevocation } from '@/hooks/auth/useTokenRevocation';
 import { AdaptersContext } from '@/hooks/useAdapters';
 import { useDeviceEvents } from '@/hooks/useDeviceEvents';
 import { erasePersistedQueries } from '@/services/queryClient';
@@ -22,6 +23,7 @@ export function AppProviders({
 }: PropsWithChildren<{ adapters: Adapters }>): ReactNode {
   useDeviceEvents(adapters);
   const isRestored = useStoredSession(adapters.secureStorage);
+  useTokenRevocation();
   const user = useSessionStore((state) => state.session?.user ?? null);
   const accessKey = useSessionStore(selectAccessKey);
 

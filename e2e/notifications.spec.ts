@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { expect, test } from './support';
+import { expect, pressButton, test } from './support';
+import { signOut } from './support/auth';
 
 async function turnOnPush(page: Page): Promise<string> {
   const registration = page.waitForResponse(
@@ -62,4 +63,22 @@ test("a driver's inbox lists a change to their card until it is read", async ({
 
   await expect(page.getByRole('button', { name: /^Card disabled/ })).toBeVisible();
   await expect(page.getByRole('tab', { name: 'Alerts', exact: true })).toBeVisible();
+});
+
+test('a sign-out made offline revokes the session when the network returns', async ({
+  page,
+  signIn,
+  createFleet,
+  network,
+}) => {
+  await signIn((await createFleet()).manager, 'notification-settings');
+  await turnOnPush(page);
+  await pressButton(page, 'Back');
+  await network.setOffline(true);
+  await signOut(page);
+  const revocation = page.waitForResponse(/\/auth\/logout$/);
+
+  await network.setOffline(false);
+
+  expect((await revocation).status()).toBe(204);
 });

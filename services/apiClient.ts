@@ -38,18 +38,17 @@ export function getAccessToken(): string | null {
   return credentials?.token ?? null;
 }
 
-/** Gives `send` the session's Authorization header, and ends that session on a 401. */
+/** Gives `send` the Authorization header of `token`. A 401 for the current token ends the session. */
 export async function sendAuthorized<Result>(
   send: (authHeaders: Record<string, string>) => Promise<Result>,
+  token: string | null = getAccessToken(),
 ): Promise<Result> {
-  const sentCredentials = credentials;
   try {
-    return await send(credentials ? { Authorization: `Bearer ${credentials.token}` } : {});
+    return await send(token ? { Authorization: `Bearer ${token}` } : {});
   } catch (cause) {
     const error = isAxiosError(cause) && !isCancel(cause) ? new ApiError(cause) : cause;
     const isRejected = error instanceof ApiError && error.status === 401;
-    // A late 401 for a previous session must not end the current one.
-    if (isRejected && sentCredentials === credentials) credentials?.onRejected();
+    if (isRejected && token === credentials?.token) credentials.onRejected();
     throw error;
   }
 }

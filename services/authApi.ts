@@ -1,7 +1,7 @@
 import type { Schema } from '@/types/schema';
 import type { Profile, Session } from '@/types/session';
 
-import { sendRequest } from './apiClient';
+import { httpClient, sendAuthorized, sendRequest } from './apiClient';
 
 export function signInWithPassword(body: Schema<'PasswordSignIn'>): Promise<Session> {
   return sendRequest('post', '/auth/login', { body });
@@ -19,8 +19,9 @@ export function acceptInvite(token: string): Promise<Session> {
   return sendRequest('post', '/auth/invite/accept', { body: { token } });
 }
 
-export async function revokeSession(): Promise<void> {
-  await sendRequest('post', '/auth/logout');
+/** Takes its own `token`, because the session has already ended on the phone. */
+export async function revokeSession(token: string): Promise<void> {
+  await sendAuthorized((headers) => httpClient.post('/auth/logout', undefined, { headers }), token);
 }
 
 export function fetchProfile(signal: AbortSignal): Promise<Profile> {

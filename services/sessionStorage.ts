@@ -6,6 +6,7 @@ import type { SecureStorageAdapter } from '@/types/adapters/secureStorage';
 import type { Session } from '@/types/session';
 
 const SESSION_KEY = 'session';
+const UNREVOKED_TOKENS_KEY = 'unrevoked-tokens';
 
 const storedSessionSchema = v.pipe(
   v.string(),
@@ -31,11 +32,28 @@ const storedSessionSchema = v.pipe(
   }),
 );
 
-/** Returns null when the stored session is absent, unreadable or corrupt. */
-export async function readSession(storage: SecureStorageAdapter): Promise<Session | null> {
-  const text = await storage.getItem(SESSION_KEY).catch(() => null);
-  const result = v.safeParse(storedSessionSchema, text);
+const storedTokensSchema = v.pipe(v.string(), v.parseJson(), v.array(v.string()));
+
+/** Returns null when the item is absent, unreadable or corrupt. */
+async function readItem<Value>(
+  storage: SecureStorageAdapter,
+  key: string,
+  schema: v.GenericSchema<string, Value>,
+): Promise<Value | null> {
+  const result = v.safeParse(schema, await storage.getItem(key).catch(() => null));
   return result.success ? result.output : null;
+}
+
+function writeItem(
+  storage: SecureStorageAdapter,
+  key: string,
+  value: object | null,
+): Promise<void> {
+  return value ? storage.setItem(key, JSON.stringify(value)) : storage.removeItem(key);
+}
+
+export function readSession(storage: SecureStorageAdapter): Promise<Session | null> {
+  return readItem(storage, SESSION_KEY, storedSessionSchema);
 }
 
 /** The profile is stored with the token, so that an offline cold start opens signed in. */
@@ -43,7 +61,16 @@ export function writeSession(
   storage: SecureStorageAdapter,
   session: Session | null,
 ): Promise<void> {
-  return session
-    ? storage.setItem(SESSION_KEY, JSON.stringify(session))
-    : storage.removeItem(SESSION_KEY);
+  return writeItem(storage, SESSION_KEY, session);
+}
+
+export async function readUnrevokedTokens(storage: SecureStorageAdapter): Promise<string[]> {
+  return (await readItem(storage, UNREVOKED_TOKENS_KEY, storedTokensSchema)) ?? [];
+}
+
+export function writeUnrevokedTokens(
+  storage: SecureStorageAdapter,
+  tokens: string[],
+): Promise<void> {
+  return writeItem(storage, UNREVOKED_TOKENS_KEY, tokens.length > 0 ? tokens : null);
 }
