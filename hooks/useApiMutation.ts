@@ -22,6 +22,8 @@ interface ApiMutationOptions<Data, Variables, Values extends FieldValues> {
   form?: FormErrorTarget<Values>;
   /** The caller displays `errorMessage`, so a refusal shows no toast. */
   isErrorInline?: boolean;
+  /** The caller offers its own retry, so an unknown outcome shows no toast. */
+  isRetryInline?: boolean;
 }
 
 export interface ApiMutation<Data, Variables> {
@@ -59,7 +61,7 @@ function listFieldErrors<Values extends FieldValues>(
 export function useApiMutation<Data, Variables = void, Values extends FieldValues = FieldValues>(
   options: ApiMutationOptions<Data, Variables, Values>,
 ): ApiMutation<Data, Variables> {
-  const { send, invalidates = [], successMessage, form, isErrorInline } = options;
+  const { send, invalidates = [], successMessage, form, isErrorInline, isRetryInline } = options;
   const queryClient = useQueryClient();
   const isInFlight = useRef(false);
   const unresolvedAttempt = useRef<Attempt | null>(null);
@@ -83,6 +85,7 @@ export function useApiMutation<Data, Variables = void, Values extends FieldValue
     const title = getErrorMessage(error);
     if (isRetryable(error)) {
       invalidateQueries();
+      if (isRetryInline) return;
       const action = { label: 'Retry', onPress: () => submit(variables) };
       return showToast({ tone: 'danger', title, action });
     }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner, Button, Card, DetailRow, Divider, Text } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import type { PaymentAttempt } from '@/hooks/billing/usePayment';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 import type { Invoice, PaymentOrder } from '@/types/billing';
 import { describeAccount } from '@/utils/invoices';
 import { formatMoney, toCents } from '@/utils/money';
@@ -15,6 +16,18 @@ interface PaymentConfirmationProps {
   order: PaymentOrder;
   attempt: PaymentAttempt;
   onEdit: () => void;
+}
+
+function UnknownOutcomeBanner(): ReactNode {
+  const title = "We couldn't confirm this payment";
+  useVoiceOverAnnouncement(title);
+  return (
+    <Banner
+      tone="warning"
+      title={title}
+      message="It's safe to retry. You won't be charged twice."
+    />
+  );
 }
 
 export function PaymentConfirmation({
@@ -31,7 +44,7 @@ export function PaymentConfirmation({
       footer={
         <>
           <Button
-            label={`Pay ${amount}`}
+            label={attempt.isOutcomeUnknown ? 'Retry payment' : `Pay ${amount}`}
             icon="lock-closed"
             needsNetwork
             isLoading={attempt.isSending}
@@ -47,13 +60,7 @@ export function PaymentConfirmation({
         </>
       }
     >
-      {attempt.isOutcomeUnknown && (
-        <Banner
-          tone="warning"
-          title="We couldn't confirm this payment"
-          message="It's safe to try again. You won't be charged twice."
-        />
-      )}
+      {attempt.isOutcomeUnknown && <UnknownOutcomeBanner />}
       {attempt.refusalMessage !== null && <Banner tone="danger" message={attempt.refusalMessage} />}
       <Card style={styles.card}>
         <View accessible style={styles.figure}>

@@ -83,7 +83,7 @@ test('paying', async ({ page, signIn, fleet, devApi, processor, network, capture
   await expect(page.getByText("We couldn't confirm this payment")).toBeVisible();
   await capture('pay-unconfirmed');
   await network.restore();
-  await pressButton(page, 'Retry');
+  await pressButton(page, 'Retry payment');
   await expect(page.getByText('Still owed')).toBeVisible();
   await capture('pay-receipt');
   await pressButton(page, 'Done');

@@ -7,7 +7,6 @@ import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { buildAccountKey } from '@/services/accountStorage';
 import { isRetryable } from '@/services/apiError';
 import { payInvoice } from '@/services/invoicesApi';
-import { dismissErrorToast } from '@/stores/toastStore';
 import type { InvoiceDetail, Payment, PaymentOrder } from '@/types/billing';
 
 import { useBillingInvalidation } from './useBillingInvalidation';
@@ -48,6 +47,7 @@ export function usePayment(invoice: InvoiceDetail): PaymentAttempt {
     },
     invalidates: BILLING_QUERY_KEYS,
     isErrorInline: true,
+    isRetryInline: true,
     // The payment may exist although its response was lost.
     onError: invalidateBilling,
   });
@@ -58,9 +58,7 @@ export function usePayment(invoice: InvoiceDetail): PaymentAttempt {
   const hasOutcome = payment !== undefined && !mutation.isPending;
 
   useEffect(() => {
-    if (!hasOutcome) return;
-    dismissErrorToast();
-    void AsyncStorage.removeItem(storageKey);
+    if (hasOutcome) void AsyncStorage.removeItem(storageKey);
   }, [hasOutcome, storageKey]);
 
   return {
