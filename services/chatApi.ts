@@ -4,7 +4,7 @@ import type { Schema } from '@/types/schema';
 import { sendRequest } from './apiClient';
 
 export function fetchChatHistory(
-  query: { cursor?: string; afterSequence?: number },
+  query: { cursor?: string },
   signal?: AbortSignal,
 ): Promise<ChatHistory> {
   return sendRequest('get', '/chat/history', { query, signal });

@@ -8,15 +8,19 @@ const STATUS_CHANGE_TEXTS = {
   closed: 'closed the chat',
 };
 
+export function describeMessage({ kind, senderName, body }: ChatMessage): string {
+  return kind === 'message'
+    ? `${senderName}: ${body}`
+    : `${senderName} ${STATUS_CHANGE_TEXTS[kind]}`;
+}
+
 function buildStoredRow(
   message: ChatMessage,
   previous: ChatMessage | undefined,
   userId: string,
 ): ChatRow {
-  const { id, kind, senderId, senderName, clientMessageId, body, at } = message;
-  if (kind !== 'message') {
-    return { key: id, type: 'statusChange', text: `${senderName} ${STATUS_CHANGE_TEXTS[kind]}` };
-  }
+  const { id, kind, senderId, clientMessageId, body, at } = message;
+  if (kind !== 'message') return { key: id, type: 'statusChange', text: describeMessage(message) };
   if (senderId === userId) {
     const key = clientMessageId ?? id;
     return { key, type: 'own', message: { clientMessageId: key, body, at, status: 'sent' } };

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { io } from 'socket.io-client';
 
 import { useOptionalUser } from '@/hooks/useCurrentUser';
@@ -7,6 +8,7 @@ import {
   fillField,
   getRequests,
   pressButton,
+  renderApp,
   renderWithProviders,
   stubApi,
   stubFailure,
@@ -171,6 +173,44 @@ describe('thread state', () => {
   });
 });
 
+describe('screen reader', () => {
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
+  beforeEach(() => announce.mockClear());
+
+  it('announces a new reply once, and not the loaded history', async () => {
+    await openChat();
+
+    await deliverMessage(2);
+    await deliverMessage(2);
+
+    await waitFor(() => expect(announce.mock.calls).toEqual([['Casey Brooks: Message 2']]));
+  });
+
+  it('announces a reply that arrives above an unsent message', async () => {
+    await openChat();
+    await sendMessage('Hello');
+
+    await deliverMessage(2);
+
+    await waitFor(() => expect(announce).toHaveBeenCalledWith('Casey Brooks: Message 2'));
+  });
+
+  it('announces the agent who joins', async () => {
+    await openChat();
+
+    const message = buildChatMessage(2, { kind: 'agent_joined' });
+    await socket.deliverEvent('agent_joined', { message, thread: buildThread(2) });
+
+    await waitFor(() => expect(announce).toHaveBeenCalledWith('Casey Brooks joined the chat'));
+  });
+
+  it('names the sender of each consecutive message', async () => {
+    await openChat(buildHistory(1, 2));
+
+    expect(screen.getByLabelText(/^Casey Brooks: Message 2, \d+:\d\d/)).toBeOnTheScreen();
+  });
+});
+
 describe('timers', () => {
   it('hides the typing indicator when no reply follows', async () => {
     await openChat();
@@ -226,6 +266,27 @@ describe('sending', () => {
     expect(screen.getByText('Wait a minute.')).toBeOnTheScreen();
   });
 
+  it('disables Retry while reconnecting', async () => {
+    await openChat();
+    await sendMessage('Hello');
+
+    await socket.dropConnection();
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeDisabled();
+  });
+
+  it('asks before leaving a message that is still sending', async () => {
+    stubApi('get', '/chat/history', buildHistory(1, 1));
+    await renderApp({ path: 'chat' });
+    await screen.findByText('Message 1');
+    await socket.acceptConnection();
+    await sendMessage('Hello');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   it('deletes a failed message', async () => {
     await openChat();
     await sendMessage('Hello');
@@ -257,13 +318,20 @@ describe('sending', () => {
 });
 
 describe('connection', () => {
-  it('shows a banner and disables the composer after a drop, keeping the draft', async () => {
+  it('shows a banner after a drop', async () => {
+    await openChat();
+
+    await socket.dropConnection();
+
+    expect(screen.getByText('Connection lost. Reconnecting…')).toBeOnTheScreen();
+  });
+
+  it('keeps the draft in a disabled composer after a drop', async () => {
     await openChat();
     await fillField('Message', 'Draft');
 
     await socket.dropConnection();
 
-    expect(screen.getByText('Connection lost. Reconnecting…')).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Draft')).toBeDisabled();
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   });

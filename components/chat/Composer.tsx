@@ -76,7 +76,7 @@ export function Composer({ chat }: { chat: Chat }): ReactNode {
           style={StyleSheet.absoluteFill}
         />
       )}
-      <DiscardGuard hasChanges={body !== '' || chat.hasFailedMessage} />
+      <DiscardGuard hasChanges={body !== '' || chat.hasUnsentMessage} />
     </View>
   );
 }

@@ -6,6 +6,7 @@ import type { ColorName } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { ChatMessage, OutgoingMessage } from '@/types/chat';
+import { describeMessage } from '@/utils/chatRows';
 import { formatTime } from '@/utils/dates';
 
 const AVATAR_SIZE = 28;
@@ -21,12 +22,14 @@ const DELIVERY_MARKS: Record<
 
 interface IncomingBubbleProps extends PropsWithChildren {
   avatar: ReactNode;
+  /** What a screen reader says in place of the avatar and `children`. */
+  label: string;
 }
 
-export function IncomingBubble({ avatar, children }: IncomingBubbleProps): ReactNode {
+export function IncomingBubble({ avatar, label, children }: IncomingBubbleProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.incomingRow}>
+    <View accessible aria-label={label} style={styles.incomingRow}>
       <View style={styles.avatar}>{avatar}</View>
       <View style={[styles.bubble, styles.incomingBubble]}>{children}</View>
     </View>
@@ -47,7 +50,10 @@ export function IncomingMessage({ message, hasSenderName }: IncomingMessageProps
   const { senderName, senderRole, body, at } = message;
   const isAgent = senderRole === 'agent';
   return (
-    <IncomingBubble avatar={hasSenderName && <SenderAvatar name={senderName} isAgent={isAgent} />}>
+    <IncomingBubble
+      avatar={hasSenderName && <SenderAvatar name={senderName} isAgent={isAgent} />}
+      label={`${describeMessage(message)}, ${formatTime(at)}`}
+    >
       {hasSenderName && (
         <Text variant="label" color={isAgent ? 'accent' : 'textSecondary'}>
           {senderName}
@@ -65,18 +71,23 @@ export function IncomingMessage({ message, hasSenderName }: IncomingMessageProps
 
 interface OwnMessageProps {
   message: OutgoingMessage;
+  canRetry: boolean;
   onRetry: () => void;
   onDelete: () => void;
 }
 
-export function OwnMessage({ message, onRetry, onDelete }: OwnMessageProps): ReactNode {
+export function OwnMessage({ message, canRetry, onRetry, onDelete }: OwnMessageProps): ReactNode {
   const styles = useStyles();
   const { body, at, status, failureReason } = message;
   const mark = DELIVERY_MARKS[status];
   const hasFailed = status === 'failed';
   return (
     <View style={styles.ownColumn}>
-      <View style={[styles.bubble, styles.ownBubble, hasFailed && styles.failedBubble]}>
+      <View
+        accessible
+        aria-label={`You: ${body}`}
+        style={[styles.bubble, styles.ownBubble, hasFailed && styles.failedBubble]}
+      >
         <Text
           selectable
           variant="bodyLarge"
@@ -86,7 +97,7 @@ export function OwnMessage({ message, onRetry, onDelete }: OwnMessageProps): Rea
           {body}
         </Text>
       </View>
-      <View style={styles.marks}>
+      <View accessible style={styles.marks}>
         {status === 'sent' && (
           <Text variant="micro" color="textHint">
             {formatTime(at)}
@@ -105,7 +116,15 @@ export function OwnMessage({ message, onRetry, onDelete }: OwnMessageProps): Rea
       {hasFailed && (
         <View style={styles.marks}>
           <Button label="Delete" variant="ghost" size="small" onPress={onDelete} />
-          <Button label="Retry" icon="refresh" variant="secondary" size="small" onPress={onRetry} />
+          <Button
+            label="Retry"
+            icon="refresh"
+            variant="secondary"
+            size="small"
+            needsNetwork
+            isDisabled={!canRetry}
+            onPress={onRetry}
+          />
         </View>
       )}
     </View>

@@ -4,7 +4,6 @@ import { ActivityIndicator, FlatList, View } from 'react-native';
 import { Badge, Banner, Text } from '@/components/ui';
 import { GUTTER, SPACING } from '@/constants/theme';
 import type { Chat } from '@/hooks/chat/useChat';
-import { useReplyAnnouncement } from '@/hooks/chat/useReplyAnnouncement';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 import { getErrorMessage } from '@/services/apiError';
 import type { ChatRow, ChatThread } from '@/types/chat';
@@ -23,7 +22,6 @@ export function Transcript({ chat, thread }: { chat: Chat; thread: ChatThread })
   const { rows, earlier } = chat;
 
   const newestRow = rows[0];
-  useReplyAnnouncement(newestRow);
   const newestOwnKey = newestRow?.type === 'own' ? newestRow.key : null;
   useEffect(() => {
     if (newestOwnKey) listRef.current?.scrollToOffset({ offset: 0 });
@@ -53,6 +51,7 @@ export function Transcript({ chat, thread }: { chat: Chat; thread: ChatThread })
         return (
           <OwnMessage
             message={row.message}
+            canRetry={chat.connectionState === 'connected'}
             onRetry={() => chat.resendMessage(row.message)}
             onDelete={() => chat.discardMessage(row.message)}
           />

@@ -28,8 +28,11 @@ function Dot({ delayMs }: { delayMs: number }): ReactNode {
 export function TypingIndicator({ agentName }: { agentName: string }): ReactNode {
   const styles = useStyles();
   return (
-    <IncomingBubble avatar={<SenderAvatar name={agentName} isAgent />}>
-      <View accessible role="status" aria-label={`${agentName} is typing`} style={styles.dots}>
+    <IncomingBubble
+      avatar={<SenderAvatar name={agentName} isAgent />}
+      label={`${agentName} is typing`}
+    >
+      <View style={styles.dots}>
         {DOT_DELAYS_MS.map((delayMs) => (
           <Dot key={delayMs} delayMs={delayMs} />
         ))}

@@ -4,7 +4,6 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { showOfflineToast } from '@/stores/toastStore';
 import type {
   ChatHistory,
   ChatRow,
@@ -17,6 +16,7 @@ import { buildChatRows } from '@/utils/chatRows';
 import { useChatConnection } from './useChatConnection';
 import { type EarlierMessages, useChatHistory } from './useChatHistory';
 import { useMarkChatRead } from './useChatUnreadCount';
+import { useMessageAnnouncement } from './useMessageAnnouncement';
 
 export interface Chat {
   historyQuery: UseQueryResult<ChatHistory>;
@@ -24,7 +24,8 @@ export interface Chat {
   rows: ChatRow[];
   connectionState: ConnectionState;
   isAgentTyping: boolean;
-  hasFailedMessage: boolean;
+  /** A message is sending or has failed, so leaving the screen could lose it. */
+  hasUnsentMessage: boolean;
   sendMessage: (body: string) => void;
   /** Reuses the message's id, so the server stores it once even if the first attempt arrived. */
   resendMessage: (message: NewMessage) => void;
@@ -40,6 +41,7 @@ export function useChat(): Chat {
   const [attempts, setAttempts] = useState<OutgoingMessage[]>([]);
   const lastSequence = query.data?.thread.lastSequence ?? 0;
   useMarkChatRead(lastSequence, isFocused && connection.state === 'connected');
+  useMessageAnnouncement(query.data, user.id);
 
   const stored = query.data?.items ?? [];
   const storedIds = new Set(stored.map((message) => message.clientMessageId));
@@ -70,14 +72,13 @@ export function useChat(): Chat {
     rows: buildChatRows(stored, outgoing, user.id),
     connectionState: connection.state,
     isAgentTyping: connection.isAgentTyping,
-    hasFailedMessage: outgoing.some(({ status }) => status === 'failed'),
+    hasUnsentMessage: outgoing.some(({ status }) => status !== 'sent'),
     sendMessage(body) {
       const message = { clientMessageId: randomUUID(), body, at: new Date().toISOString() };
       setAttempts((current) => [...current, { ...message, status: 'sending' }]);
       void deliverMessage(message);
     },
     resendMessage(message) {
-      if (connection.state === 'offline') return showOfflineToast();
       updateAttempt(message.clientMessageId, { status: 'sending' });
       void deliverMessage(message);
     },

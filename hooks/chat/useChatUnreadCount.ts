@@ -1,14 +1,12 @@
-import { focusManager, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { useIsManager } from '@/hooks/useCurrentUser';
+import { useIsForeground } from '@/hooks/useIsForeground';
 import { fetchChatUnreadCount, markChatRead } from '@/services/chatApi';
 
 const QUERY_KEY = ['chat', 'unread-count'];
 const POLL_INTERVAL_MS = 20_000;
-
-const subscribeToForeground = (listener: () => void): (() => void) =>
-  focusManager.subscribe(listener);
 
 /** Polls, because the socket is open only on the chat screen. A driver's count is 0. */
 export function useChatUnreadCount(): number {
@@ -24,7 +22,7 @@ export function useChatUnreadCount(): number {
 /** Marks the messages up to `sequence` read once the app is in the foreground and `isEnabled`. */
 export function useMarkChatRead(sequence: number, isEnabled: boolean): void {
   const queryClient = useQueryClient();
-  const isForeground = useSyncExternalStore(subscribeToForeground, () => focusManager.isFocused());
+  const isForeground = useIsForeground();
   const { mutate } = useMutation({
     mutationFn: (readSequence: number) => markChatRead(readSequence),
     async onSuccess(unreadCount) {
