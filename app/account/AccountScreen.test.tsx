@@ -74,6 +74,14 @@ describe('password change', () => {
     expect(await screen.findByText('Use at least 10 characters.')).toBeVisible();
   });
 
+  it("shows the server's refusal of a password over 72 bytes beside the field", async () => {
+    const fields = { password: 'That password is too long.' };
+    stubRefusal('put', '/me/password', { status: 422, reason: 'Check the form.', fields });
+    await renderApp({ route: { name: 'SetPassword' } });
+    await submitPassword('é'.repeat(37));
+    expect(await screen.findByText(fields.password)).toBeVisible();
+  });
+
   it("asks for the current password once a link's waiver has ended", async () => {
     stubRefusal('put', '/me/password', WRONG_PASSWORD);
     const user = buildUser({ needsCurrentPassword: false });

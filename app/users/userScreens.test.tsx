@@ -38,6 +38,12 @@ describe('list', () => {
     );
   });
 
+  it.each(['=SUM(A1)', '<b>Lee</b>'])('shows the name %s as text', async (name) => {
+    stubUsers(MANAGER, buildFleetUser({ name }));
+    await renderApp({ path: 'users' });
+    expect(await screen.findByText(name)).toBeVisible();
+  });
+
   it('shows the empty state to the only user', async () => {
     stubUsers(MANAGER);
     await renderApp({ path: 'users' });
