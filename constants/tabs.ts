@@ -8,6 +8,8 @@ export interface Tab {
   icon: IconName;
   selectedIcon: IconName;
   isRaised?: boolean;
+  /** The tab's relative width, 1 by default. The tabs on each side of a raised one sum equally. */
+  flex?: number;
 }
 
 const FINDER_TAB: Tab = {
@@ -26,11 +28,23 @@ const ACCOUNT_TAB: Tab = {
 /** A role opens on its first tab. Any screen that is not one of its tabs opens on the stack. */
 export const TABS: Record<Role, Tab[]> = {
   manager: [
-    { name: 'Dashboard', label: 'Dashboard', icon: 'grid-outline', selectedIcon: 'grid' },
-    { name: 'Cards', label: 'Cards', icon: 'card-outline', selectedIcon: 'card' },
-    { ...FINDER_TAB, icon: 'search', selectedIcon: 'search', isRaised: true },
-    { name: 'Transactions', label: 'Activity', icon: 'receipt-outline', selectedIcon: 'receipt' },
-    ACCOUNT_TAB,
+    {
+      name: 'Dashboard',
+      label: 'Dashboard',
+      icon: 'grid-outline',
+      selectedIcon: 'grid',
+      flex: 1.04,
+    },
+    { name: 'Cards', label: 'Cards', icon: 'card-outline', selectedIcon: 'card', flex: 0.96 },
+    { ...FINDER_TAB, icon: 'search', selectedIcon: 'search', isRaised: true, flex: 0.72 },
+    {
+      name: 'Transactions',
+      label: 'Transactions',
+      icon: 'receipt-outline',
+      selectedIcon: 'receipt',
+      flex: 1.14,
+    },
+    { ...ACCOUNT_TAB, flex: 0.86 },
   ],
   driver: [
     FINDER_TAB,

@@ -25,7 +25,7 @@ function TabItem({ tab, isSelected, badgeCount, onPress }: TabItemProps): ReactN
       aria-label={badgeCount > 0 ? `${tab.label}, ${badgeCount} unread` : tab.label}
       aria-selected={isSelected}
       onPress={onPress}
-      style={[styles.item, tab.isRaised && styles.raisedItem]}
+      style={[styles.item, { flex: tab.flex ?? 1 }, tab.isRaised && styles.raisedItem]}
     >
       {tab.isRaised ? (
         <View style={[styles.disc, isSelected && styles.selectedDisc]}>
@@ -104,8 +104,8 @@ const useStyles = createThemedStyles((colors) => ({
   scrim: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
-    left: SPACING.md,
-    right: SPACING.md,
+    left: SPACING.sm,
+    right: SPACING.sm,
     height: TAB_BAR.height,
     flexDirection: 'row',
     paddingHorizontal: SPACING.xs,
@@ -115,8 +115,8 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     ...SHADOWS.raised,
   },
-  item: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 3, paddingBottom: 11 },
-  raisedItem: { flex: 0.85, marginTop: -SPACING.lg },
+  item: { alignItems: 'center', justifyContent: 'flex-end', gap: 3, paddingBottom: 11 },
+  raisedItem: { marginTop: -SPACING.lg },
   disc: {
     width: 48,
     height: 48,
