@@ -62,6 +62,7 @@ class Charge:
 @dataclass
 class ProcessorState:
     charges: dict[str, Charge] = field(default_factory=dict)
+    revoked_tokens: set[str] = field(default_factory=set)
     next_behavior: Behavior = Behavior.SETTLE
 
 
@@ -73,14 +74,21 @@ def tokenize_bank_account() -> ResponseReturnValue:
         reason = "The bank couldn't find that account. Check the account number."
         return {"reason": reason}, HTTPStatus.UNPROCESSABLE_ENTITY
     identity = f"{body['customerId']} {body['routingNumber']} {body['accountNumber']}"
-    digest = hmac.new(
-        get_gateway_settings().processor_api_key.encode(), identity.encode(), "sha256"
-    )
+    token = _derive_token(identity)
+    while token in get_state(ProcessorState).revoked_tokens:
+        token = _derive_token(token)
     return {
-        "token": f"ba_{digest.hexdigest()[:24]}",
+        "token": token,
         "bankName": BANK_NAMES[int(body["routingNumber"]) % len(BANK_NAMES)],
         "last4": body["accountNumber"][-4:],
     }
+
+
+@blueprint.post("/revocations")
+def revoke_token() -> ResponseReturnValue:
+    _check_api_key()
+    get_state(ProcessorState).revoked_tokens.add(request.get_json()["token"])
+    return "", HTTPStatus.NO_CONTENT
 
 
 @blueprint.put("/charges/<payment_id>")
@@ -90,7 +98,7 @@ def submit_charge(payment_id: str) -> ResponseReturnValue:
     body = request.get_json()
     behavior = state.next_behavior
     status = "pending" if behavior is Behavior.SETTLE_LATE else "settled"
-    if body["amount"] == DECLINED_AMOUNT:
+    if body["amount"] == DECLINED_AMOUNT or body["token"] in state.revoked_tokens:
         status = "failed"
     new_charge = Charge(payment_id, body["customerId"], body["amount"], status)
     charge = state.charges.setdefault(payment_id, new_charge)
@@ -119,6 +127,11 @@ def list_charges() -> ResponseReturnValue:
     return [charge.to_json() for charge in get_state(ProcessorState).charges.values()]
 
 
+@blueprint.get("/revoked-tokens")
+def list_revoked_tokens() -> ResponseReturnValue:
+    return sorted(get_state(ProcessorState).revoked_tokens)
+
+
 @blueprint.post("/next-behavior")
 def set_next_behavior() -> ResponseReturnValue:
     behavior = Behavior(request.form["behavior"])
@@ -137,6 +150,11 @@ def report_charge_status(payment_id: str, status: str) -> ResponseReturnValue:
     response = post_webhook("/processor/events", event, secret)
     flash(f"Reported {charge.reference} as {status}. The API answered {response.status_code}.")
     return redirect(url_for(".show_page"))
+
+
+def _derive_token(text: str) -> str:
+    digest = hmac.new(get_gateway_settings().processor_api_key.encode(), text.encode(), "sha256")
+    return f"ba_{digest.hexdigest()[:24]}"
 
 
 def _check_api_key() -> None:

@@ -14,9 +14,11 @@ from netgallon.billing.schemas import BankAccountInput
 from netgallon.core.clock import get_utc_now
 from netgallon.core.database import db
 from netgallon.core.errors import ConflictError, InvalidInputError, NotFoundError, UnavailableError
+from netgallon.outbox.service import enqueue_message, register_handler
 
 logger = logging.getLogger(__name__)
 
+REVOKE_BANK_ACCOUNT = "revoke_bank_account"
 MAX_METHOD_COUNT = 10
 
 
@@ -47,6 +49,7 @@ def add_payment_method(fleet: Fleet, account: BankAccountInput) -> PaymentMethod
     methods = list_payment_methods(fleet)
     method = next((item for item in methods if item.processor_token == tokenized.token), None)
     if method is None:
+        _check_token_is_new(fleet, tokenized.token)
         if len(methods) >= MAX_METHOD_COUNT:
             raise ConflictError(
                 f"fleet_id={fleet.id} already has method_count={len(methods)}",
@@ -95,7 +98,27 @@ def remove_payment_method(fleet: Fleet, method_id: uuid.UUID) -> None:
     remaining_methods = list_payment_methods(fleet)
     if remaining_methods and not any(item.is_default for item in remaining_methods):
         remaining_methods[0].is_default = True
+    enqueue_message(REVOKE_BANK_ACCOUNT, method_id=method.id)
     db.session.commit()
+
+
+@register_handler(REVOKE_BANK_ACCOUNT)
+def revoke_bank_account(method_id: uuid.UUID) -> None:
+    method = db.session.get_one(PaymentMethod, method_id)
+    processor.revoke_token(method.fleet_id, method.processor_token)
+
+
+def _check_token_is_new(fleet: Fleet, token: str) -> None:
+    """Refuse a removed account's token, which the processor returns until its revocation."""
+    token_exists = exists().where(
+        PaymentMethod.fleet_id == fleet.id, PaymentMethod.processor_token == token
+    )
+    if db.session.scalar(select(token_exists)):
+        raise ConflictError(
+            f"processor returned the token of a removed payment method of fleet_id={fleet.id}",
+            code="removal_in_progress",
+            reason="We're still removing this account. Add it again in a few minutes.",
+        )
 
 
 def _tokenize_account(fleet: Fleet, account: BankAccountInput) -> processor.TokenizedAccount:

@@ -1,5 +1,6 @@
 """The HTTP client of the payment processor. docs/processor-contract.md defines the calls."""
 
+import uuid
 from functools import cache
 from http import HTTPStatus
 
@@ -55,6 +56,11 @@ def tokenize_bank_account(fleet: Fleet, account: BankAccountInput) -> TokenizedA
     return _parse_response(response, TokenizedAccount, HTTPStatus.OK)
 
 
+def revoke_token(fleet_id: uuid.UUID, token: str) -> None:
+    body = {"customerId": str(fleet_id), "token": token}
+    _check_status(_send_request("POST", "revocations", body), HTTPStatus.NO_CONTENT)
+
+
 def submit_charge(payment: Payment) -> Charge:
     """Create the charge of `payment`, or get its current state if the processor already has it."""
     body = {
@@ -86,14 +92,19 @@ def _send_request(method: str, path: str, body: dict[str, str]) -> httpx.Respons
         raise ProcessorUnavailableError(f"{method} {path} failed: {error!r}") from error
 
 
+def _check_status(response: httpx.Response, expected_status: HTTPStatus) -> None:
+    if response.status_code != expected_status:
+        raise ProcessorUnavailableError(
+            f"{response.url.path} returned status={response.status_code}"
+        )
+
+
 def _parse_response[Model: InputModel](
     response: httpx.Response, model: type[Model], expected_status: HTTPStatus
 ) -> Model:
-    description = f"{response.request.method} {response.request.url.path}"
-    if response.status_code != expected_status:
-        raise ProcessorUnavailableError(f"{description} returned status={response.status_code}")
+    _check_status(response, expected_status)
     try:
         return model.model_validate_json(response.content)
     except ValidationError:
         # The cause is dropped because it quotes the body, which could echo a bank number.
-        raise ProcessorUnavailableError(f"{description} returned an invalid body") from None
+        raise ProcessorUnavailableError(f"{response.url.path} returned an invalid body") from None

@@ -24,6 +24,9 @@ class FakeProcessor:
     def list_charges(self):
         return self._send("GET", "charges").json()
 
+    def list_revoked_tokens(self):
+        return self._send("GET", "revoked-tokens").json()
+
     def _send(self, method, path, **options):
         return httpx.request(method, f"{self.url}/{path}", timeout=60, trust_env=False, **options)
 

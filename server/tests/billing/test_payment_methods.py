@@ -3,8 +3,11 @@ from functools import partial
 
 import pytest
 
+from netgallon.billing.models import PaymentMethod
 from netgallon.billing.payment_methods import MAX_METHOD_COUNT
+from netgallon.core.clock import get_utc_now
 from netgallon.core.database import Base, db
+from netgallon.outbox.service import FIRST_RETRY_DELAY, dispatch_due_messages
 from tests.billing.factories import create_payment_method
 from tests.billing.support import post_payment
 from tests.support.clients import run_concurrently
@@ -138,6 +141,45 @@ def test_removed_account_cannot_be_charged(manager_client, invoice, method):
     manager_client.delete(f"/payment-methods/{method.id}")
 
     assert post_payment(manager_client, invoice, method, "1.00").status_code == 404
+
+
+def test_removal_revokes_the_token_at_the_processor(manager_client, method, processor):
+    manager_client.delete(f"/payment-methods/{method.id}")
+
+    dispatch_due_messages()
+
+    assert processor.list_revoked_tokens() == [method.processor_token]
+
+
+def test_revocation_is_retried_after_a_processor_outage(
+    manager_client, method, processor, settings, monkeypatch, time_machine
+):
+    monkeypatch.setattr(settings, "processor_url", CLOSED_URL)
+    assert manager_client.delete(f"/payment-methods/{method.id}").status_code == 204
+    dispatch_due_messages()
+    monkeypatch.setattr(settings, "processor_url", processor.url)
+    time_machine.move_to(get_utc_now() + FIRST_RETRY_DELAY)
+
+    dispatch_due_messages()
+
+    assert processor.list_revoked_tokens() == [method.processor_token]
+
+
+def test_account_cannot_be_added_again_before_its_revocation(manager_client):
+    manager_client.delete(f"/payment-methods/{add_account(manager_client).json['id']}")
+
+    response = add_account(manager_client)
+
+    assert (response.status_code, response.json["code"]) == (409, "removal_in_progress")
+
+
+def test_account_that_is_added_again_after_its_revocation_can_pay(manager_client, invoice):
+    manager_client.delete(f"/payment-methods/{add_account(manager_client).json['id']}")
+    dispatch_due_messages()
+
+    method = db.session.get(PaymentMethod, add_account(manager_client).json["id"])
+
+    assert post_payment(manager_client, invoice, method, "1.00").json["status"] == "settled"
 
 
 def test_account_with_a_pending_payment_cannot_be_removed(
