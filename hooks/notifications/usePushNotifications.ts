@@ -13,6 +13,7 @@ const NOTIFIED_QUERY_KEYS = [
   ['cards'],
   ['limit-overrides'],
   ['invoices'],
+  ['chat', 'unread-count'],
 ];
 
 /** Registers the phone and handles pushes for as long as a member is signed in. */

@@ -9,11 +9,12 @@ from redis import Redis
 from netgallon.accounts.models import Role
 from netgallon.app import create_app
 from netgallon.core.database import db
+from tests.notifications.support import PushService
 from tests.support.clients import ApiClient, create_client
 from tests.support.databases import create_temporary_database, delete_all_rows
 from tests.support.factories import create_fleet, create_user
 from tests.support.mail import MailSink
-from tests.support.network import find_free_port
+from tests.support.network import find_free_port, serve_wsgi_app
 from tests.support.settings import create_settings
 
 pytest_plugins = ["tests.routing.fixtures"]
@@ -96,3 +97,11 @@ def geodata_dir():
     if not directory or not Path(directory).is_dir():
         pytest.skip("GEODATA_DIR does not name a directory of real map data")
     return Path(directory)
+
+
+@pytest.fixture
+def push_service(settings, monkeypatch):
+    service = PushService()
+    with serve_wsgi_app(service.app) as url:
+        monkeypatch.setattr(settings, "push_host", url)
+        yield service

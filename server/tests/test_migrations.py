@@ -1,3 +1,5 @@
+from contextlib import contextmanager
+
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
 from alembic.operations import Operations
@@ -5,9 +7,16 @@ from alembic.script import ScriptDirectory
 from geoalchemy2 import alembic_helpers
 from sqlalchemy import NullPool, create_engine, insert, inspect, make_url, select, sql
 
+from netgallon.billing.payment_methods import REVOKE_BANK_ACCOUNT
+from netgallon.cards.models import LimitOverride
+from netgallon.core.clock import get_utc_now
 from netgallon.core.database import Base, db
+from netgallon.outbox.models import OutboxMessage
+from netgallon.transactions.models import Transaction
+from tests.billing.factories import create_payment_method
 from tests.support.databases import create_temporary_database
 from tests.support.populated_fleet import populate_fleet
+from tests.transactions.factories import create_hold
 
 
 def test_models_and_migrations_agree():
@@ -20,9 +29,46 @@ def test_models_and_migrations_agree():
 
 def test_rows_stored_at_each_revision_survive_every_later_migration(app):
     populate_fleet()
+
+    with migrate_copy(app) as (connection, stored_rows):
+        upgraded_rows = {
+            table: read_rows(connection, table, rows[0].keys() if rows else table.c.keys())
+            for table, rows in stored_rows.items()
+        }
+
+    assert len(stored_rows[Base.metadata.tables["transactions"]]) > 0
+    assert upgraded_rows == stored_rows
+
+
+def test_upgrade_revokes_removed_bank_accounts_whose_token_is_not_in_use(app, fleet):
+    removal = {"removed_at": get_utc_now(), "is_default": False}
+    removed_method = create_payment_method(fleet, **removal)
+    create_payment_method(
+        fleet, processor_token=create_payment_method(fleet).processor_token, **removal
+    )
+
+    with migrate_copy(app) as (connection, _):
+        messages = connection.execute(select(OutboxMessage.kind, OutboxMessage.payload)).all()
+
+    assert messages == [(REVOKE_BANK_ACCOUNT, {"method_id": str(removed_method.id)})]
+
+
+def test_upgrade_links_a_hold_to_its_limit_override(app):
+    populate_fleet()
+    override = db.session.scalars(select(LimitOverride)).one()
+    override.transaction_id = create_hold(override.card).id
+    db.session.commit()
+
+    with migrate_copy(app) as (connection, _):
+        statement = select(Transaction.id).filter_by(limit_override_id=override.id)
+        assert connection.scalars(statement).all() == [override.transaction_id]
+
+
+@contextmanager
+def migrate_copy(app):
+    """Run every migration on a new database, filling each table as soon as it exists."""
     scripts = ScriptDirectory(app.extensions["migrate"].directory)
     stored_rows = {}
-
     with create_temporary_database() as database_url:
         url = make_url(database_url).set(drivername="postgresql+psycopg")
         with create_engine(url, poolclass=NullPool).begin() as connection:
@@ -30,13 +76,7 @@ def test_rows_stored_at_each_revision_survive_every_later_migration(app):
                 with Operations.context(MigrationContext.configure(connection)):
                     script.module.upgrade()
                 stored_rows |= fill_new_tables(connection, set(stored_rows))
-            upgraded_rows = {
-                table: read_rows(connection, table, rows[0].keys() if rows else table.c.keys())
-                for table, rows in stored_rows.items()
-            }
-
-    assert len(stored_rows[Base.metadata.tables["transactions"]]) > 0
-    assert upgraded_rows == stored_rows
+            yield connection, stored_rows
 
 
 def fill_new_tables(connection, filled_tables):

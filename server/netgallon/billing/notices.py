@@ -3,14 +3,16 @@
 import uuid
 from datetime import date
 
-from sqlalchemy import exists, select
-
-from netgallon.accounts.models import Fleet, Role, User
+from netgallon.accounts.models import Fleet, User
 from netgallon.billing.models import Invoice, InvoiceKind, Payment, PaymentStatus, Reminder
 from netgallon.core.database import db
 from netgallon.core.money import format_money
 from netgallon.notifications.models import NotificationEvent
-from netgallon.notifications.service import NotificationContent, notify_managers
+from netgallon.notifications.service import (
+    NotificationContent,
+    notify_managers,
+    select_active_managers,
+)
 from netgallon.outbox.mail import MailContent, send_mail
 from netgallon.outbox.service import enqueue_message, register_handler
 
@@ -65,13 +67,8 @@ def _notify_fleet(invoice: Invoice, event: NotificationEvent, title: str, body: 
 def mail_billing_contact(fleet_id: uuid.UUID, content: NotificationContent) -> None:
     """Mail the billing contact, unless it is a manager, whose own preferences apply."""
     fleet = db.session.get_one(Fleet, fleet_id)
-    manager_exists = exists().where(
-        User.email == fleet.billing_email,
-        User.fleet_id == fleet.id,
-        User.role == Role.MANAGER,
-        User.active,
-    )
-    if db.session.scalar(select(manager_exists)):
+    managers = select_active_managers(fleet.id)
+    if db.session.scalar(managers.where(User.email == fleet.billing_email)):
         return
     mail = MailContent(
         subject=content.title,

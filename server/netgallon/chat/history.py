@@ -2,7 +2,7 @@
 
 import uuid
 
-from sqlalchemy import func, select
+from sqlalchemy import Select, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from netgallon.accounts.models import User
@@ -62,12 +62,17 @@ def build_history_page(thread: ChatThread | None, query: ChatHistoryQuery) -> Ch
 
 
 def count_unread_messages(user: User) -> int:
-    """Count the agents' messages after the user's read marker, since the user was created."""
     thread = find_fleet_thread(user.fleet_id)
     if thread is None:
         return 0
+    unread_messages = select_unread_messages(thread, user).limit(MAX_UNREAD_COUNT).subquery()
+    return db.session.execute(select(func.count()).select_from(unread_messages)).scalar_one()
+
+
+def select_unread_messages(thread: ChatThread, user: User) -> Select[uuid.UUID]:
+    """Select the agents' messages after the user's read marker, since the user was created."""
     marker = db.session.get(ChatReadMarker, (thread.id, user.id))
-    unread_messages = (
+    return (
         select(ChatMessage.id)
         .where(
             ChatMessage.thread_id == thread.id,
@@ -76,10 +81,8 @@ def count_unread_messages(user: User) -> int:
             ChatMessage.kind == MessageKind.MESSAGE,
             ChatMessage.at >= user.created_at,
         )
-        .limit(MAX_UNREAD_COUNT)
-        .subquery()
+        .order_by(ChatMessage.sequence)
     )
-    return db.session.execute(select(func.count()).select_from(unread_messages)).scalar_one()
 
 
 def mark_messages_read(user: User, sequence: int) -> None:

@@ -17,6 +17,7 @@ from netgallon.chat.models import (
     SenderRole,
     ThreadStatus,
 )
+from netgallon.chat.reply_pushes import enqueue_reply_push
 from netgallon.chat.schemas import ChatUpdate, NewChatMessage
 from netgallon.core.clock import get_utc_now
 from netgallon.core.database import db
@@ -46,6 +47,7 @@ def send_agent_message(agent: Agent, thread_id: uuid.UUID, details: NewChatMessa
         _check_assignment(thread, agent)
         message = _append_message(thread, agent, MessageKind.MESSAGE, details)
         thread.waiting_since = None
+        enqueue_reply_push(message)
     _commit_and_publish(thread, message)
 
 
@@ -166,6 +168,7 @@ def _append_message(
 ) -> ChatMessage:
     thread.last_sequence += 1
     message = ChatMessage(
+        id=uuid.uuid4(),
         thread_id=thread.id,
         sequence=thread.last_sequence,
         kind=kind,

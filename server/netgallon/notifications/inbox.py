@@ -16,14 +16,14 @@ MAX_UNREAD_COUNT = 100
 
 
 def list_notifications(user: User, query: PageQuery) -> Page[Notification]:
-    statement = select(Notification).where(_build_visibility_filter(user))
+    statement = select(Notification).where(_build_inbox_filter(user))
     return fetch_page(statement, [Notification.created_at, Notification.id], query)
 
 
 def count_unread(user: User) -> int:
     unread = (
         select(Notification.id)
-        .where(_build_visibility_filter(user), Notification.read_at.is_(None))
+        .where(_build_inbox_filter(user), Notification.read_at.is_(None))
         .limit(MAX_UNREAD_COUNT)
     )
     return db.session.execute(select(func.count()).select_from(unread.subquery())).scalar_one()
@@ -47,10 +47,14 @@ def mark_read(user: User, notification_id: uuid.UUID) -> None:
 def mark_all_read(user: User) -> None:
     db.session.execute(
         update(Notification)
-        .where(_build_visibility_filter(user), Notification.read_at.is_(None))
+        .where(_build_inbox_filter(user), Notification.read_at.is_(None))
         .values(read_at=get_utc_now())
     )
     db.session.commit()
+
+
+def _build_inbox_filter(user: User) -> ColumnElement[bool]:
+    return and_(_build_visibility_filter(user), Notification.event.is_not(None))
 
 
 def _build_visibility_filter(user: User) -> ColumnElement[bool]:

@@ -30,7 +30,8 @@ class Notification(Base):
 
     id: Mapped[UuidKey]
     user_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("users.id"))
-    event: Mapped[NotificationEvent]
+    # Null for a push that has no inbox entry, mail or preference.
+    event: Mapped[NotificationEvent | None]
     title: Mapped[str]
     body: Mapped[str]
     # The deep link path of the screen that a tap opens.

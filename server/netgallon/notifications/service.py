@@ -4,7 +4,7 @@ import uuid
 from collections.abc import Iterable
 from dataclasses import asdict, dataclass
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 
 from netgallon.accounts.models import Role, User
 from netgallon.core.database import db
@@ -16,17 +16,24 @@ FAN_OUT_NOTIFICATIONS = "fan_out_notifications"
 
 @dataclass(frozen=True)
 class NotificationContent:
-    event: NotificationEvent
+    # None for a push that has no inbox entry, mail or preference.
+    event: NotificationEvent | None
     title: str
     body: str
     path: str
 
 
+def select_active_managers(fleet_id: uuid.UUID) -> Select[User]:
+    return select(User).where(User.fleet_id == fleet_id, User.role == Role.MANAGER, User.active)
+
+
 def notify_managers(fleet_id: uuid.UUID, content: NotificationContent) -> None:
-    manager_ids = db.session.scalars(
-        select(User.id).where(User.fleet_id == fleet_id, User.role == Role.MANAGER, User.active)
-    )
+    manager_ids = db.session.scalars(select_active_managers(fleet_id).with_only_columns(User.id))
     _add_notifications(manager_ids.all(), content, is_for_managers=True)
+
+
+def notify_manager(manager: User, content: NotificationContent) -> None:
+    _add_notifications([manager.id], content, is_for_managers=True)
 
 
 def notify_user(user_id: uuid.UUID, content: NotificationContent) -> None:

@@ -22,10 +22,11 @@ def fan_out_notifications(notification_ids: list[uuid.UUID]) -> None:
     deliveries: list[PushDelivery] = []
     statement = select(Notification).where(Notification.id.in_(notification_ids))
     for notification in db.session.scalars(statement).all():
-        preference = get_preference(notification.user_id, notification.event)
-        if preference.email:
+        event = notification.event
+        preference = get_preference(notification.user_id, event) if event else None
+        if preference and preference.email:
             enqueue_message(SEND_NOTIFICATION_MAIL, notification_id=notification.id)
-        if preference.push:
+        if preference is None or preference.push:
             session_ids = db.session.scalars(
                 select(PushToken.session_id)
                 .join(UserSession)

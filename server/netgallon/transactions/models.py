@@ -3,11 +3,11 @@ from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Numeric
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Numeric, false
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from netgallon.accounts.models import User
-from netgallon.cards.models import Card
+from netgallon.cards.models import Card, LimitOverride
 from netgallon.core.database import (
     Base,
     MoneyColumn,
@@ -120,6 +120,10 @@ class Transaction(Base):
 
     # The amount that the authorization approved. It is held while the status is pending.
     approved_amount: Mapped[MoneyColumn | None]
+    # Whether `approved_amount` was the fleet's remaining credit, which a driver must not see.
+    is_capped_by_credit: Mapped[bool] = mapped_column(server_default=false())
+    # The approval that the hold needed. It stays set after a release, for a late capture.
+    limit_override_id: Mapped[uuid.UUID | None] = mapped_column(ForeignKey("limit_overrides.id"))
     decline_code: Mapped[DeclineCode | None]
     # What the station charged or refunded, before the discount.
     pump_amount: Mapped[MoneyColumn | None]
@@ -146,6 +150,7 @@ class Transaction(Base):
 
     card: Mapped[Card] = relationship()
     driver: Mapped[User | None] = relationship(foreign_keys=[driver_id])
+    limit_override: Mapped[LimitOverride | None] = relationship()
     station: Mapped[Station | None] = relationship(foreign_keys=[station_id])
     cheaper_station: Mapped[Station | None] = relationship(foreign_keys=[cheaper_station_id])
     reviewed_by: Mapped[User | None] = relationship(foreign_keys=[reviewed_by_id])
