@@ -12,10 +12,10 @@ interface CardCheckProps {
   onOpenMyCard: () => void;
 }
 
-function describeAllowance({ maxGallons, maxAmount }: Schema<'CardCheck'>): string {
-  if (maxGallons !== null) return `Up to ${maxGallons.toLocaleString('en-US')} gal on your card`;
-  if (maxAmount !== null) return `Up to ${formatMoney(maxAmount)} on your card`;
-  return 'Your card works here';
+function describeAllowance({ maxGallons }: Schema<'CardCheck'>, maxAmount: string): string {
+  const quantity =
+    maxGallons === null ? formatMoney(maxAmount) : `${maxGallons.toLocaleString('en-US')} gal`;
+  return `Up to ${quantity} on your card`;
 }
 
 /** What the pump would answer now for the user's card. */
@@ -33,8 +33,18 @@ export function CardCheck({ stationId, fuel, onOpenMyCard }: CardCheckProps): Re
     );
   }
   if (!check) return <Banner tone="neutral" icon="card-outline" message="Checking your card…" />;
-  if (check.isAllowed)
-    return <Banner tone="success" icon="card" message={describeAllowance(check)} />;
+  if (check.isAllowed && check.maxAmount !== null) {
+    const allowance = describeAllowance(check, check.maxAmount);
+    if (!check.mayStopEarlier) return <Banner tone="success" icon="card" message={allowance} />;
+    return (
+      <Banner
+        tone="warning"
+        icon="card"
+        title={allowance}
+        message="The fleet's account may stop the pump earlier."
+      />
+    );
+  }
 
   const reason = check.reason ?? 'The pump would decline it.';
   if (check.code === 'no_card')

@@ -91,7 +91,7 @@ def enable_card(card_id: uuid.UUID) -> CardDetail:
 def activate_card(card_id: uuid.UUID) -> CardSummary:
     fleet = get_current_fleet()
     card = service.activate_card(fleet, get_current_user(), card_id)
-    return views.build_card_summary(fleet, card)
+    return views.build_member_summary(fleet, card)
 
 
 @blueprint.post("/cards/<uuid:card_id>/cancel")

@@ -25,16 +25,21 @@ from netgallon.transactions.spending import calculate_remaining_limits, sum_card
 
 
 def build_card_page(fleet: Fleet, page: Page[Card]) -> CardPage:
-    return CardPage(items=_build_summaries(fleet, page.items), next_cursor=page.next_cursor)
+    usage_by_card = _calculate_usage(fleet, page.items)
+    items = [_build_summary(fleet, card, usage_by_card[card.id]) for card in page.items]
+    return CardPage(items=items, next_cursor=page.next_cursor)
 
 
-def build_card_summary(fleet: Fleet, card: Card) -> CardSummary:
-    return _build_summaries(fleet, [card])[0]
+def build_member_summary(fleet: Fleet, card: Card) -> CardSummary:
+    """Build a summary that a driver may see."""
+    usage_by_card = _calculate_usage(fleet, [card], omits_capped_holds=True)
+    return _build_summary(fleet, card, usage_by_card[card.id])
 
 
 def build_card_detail(fleet: Fleet, card: Card) -> CardDetail:
+    usage_by_card = _calculate_usage(fleet, [card])
     return CardDetail(
-        **dict(build_card_summary(fleet, card)),
+        **dict(_build_summary(fleet, card, usage_by_card[card.id])),
         fleet_fuels=fleet.allowed_fuels,
         replaces=card.predecessor,
         is_replaced_card_enabled=card.working_predecessor is not None,
@@ -51,7 +56,7 @@ def build_driver_card(fleet: Fleet, user: User) -> DriverCard:
     usable_card = card.working_predecessor or card
     recent_override = overrides.find_recent_override(card)
     return DriverCard(
-        card=build_card_summary(fleet, card),
+        card=build_member_summary(fleet, card),
         previous_card=card.working_predecessor,
         limit_override=recent_override,
         can_request_override=overrides.can_request_override(usable_card, recent_override),
@@ -82,33 +87,33 @@ def build_override_page(fleet: Fleet, page: Page[LimitOverride]) -> LimitOverrid
     return LimitOverridePage(items=items, next_cursor=page.next_cursor)
 
 
-def _build_summaries(fleet: Fleet, cards: Sequence[Card]) -> list[CardSummary]:
-    usage_by_card = _calculate_usage(fleet, cards)
-    return [
-        CardSummary(
-            id=card.id,
-            last4=card.last4,
-            status=card.status,
-            state=get_state(card),
-            disabled_at=card.disabled_at,
-            driver=card.driver,
-            per_txn_limit=card.per_txn_limit,
-            daily_limit=card.daily_limit,
-            monthly_limit=card.monthly_limit,
-            allowed_fuels=card.allowed_fuels,
-            effective_fuels=card.get_effective_fuels(fleet),
-            version=card.version,
-            created_at=card.created_at,
-            order=card.order,
-            usage=usage_by_card[card.id],
-        )
-        for card in cards
-    ]
+def _build_summary(fleet: Fleet, card: Card, usage: CardUsage) -> CardSummary:
+    return CardSummary(
+        id=card.id,
+        last4=card.last4,
+        status=card.status,
+        state=get_state(card),
+        disabled_at=card.disabled_at,
+        driver=card.driver,
+        per_txn_limit=card.per_txn_limit,
+        daily_limit=card.daily_limit,
+        monthly_limit=card.monthly_limit,
+        allowed_fuels=card.allowed_fuels,
+        effective_fuels=card.get_effective_fuels(fleet),
+        version=card.version,
+        created_at=card.created_at,
+        order=card.order,
+        usage=usage,
+    )
 
 
-def _calculate_usage(fleet: Fleet, cards: Sequence[Card]) -> dict[uuid.UUID, CardUsage]:
+def _calculate_usage(
+    fleet: Fleet, cards: Sequence[Card], *, omits_capped_holds: bool = False
+) -> dict[uuid.UUID, CardUsage]:
     lineage_ids = [card.lineage_id for card in cards]
-    spending_by_lineage = sum_card_spending(lineage_ids, fleet.time_zone, get_utc_now())
+    spending_by_lineage = sum_card_spending(
+        lineage_ids, fleet.time_zone, get_utc_now(), omits_capped_holds=omits_capped_holds
+    )
     usage_by_card = {}
     for card in cards:
         spending = spending_by_lineage[card.lineage_id]

@@ -32,6 +32,9 @@ def find_usable_override(card: Card, now: datetime) -> LimitOverride | None:
 
 
 def use_override(override: LimitOverride, transaction_id: uuid.UUID) -> None:
+    """Bind the approval to `transaction_id`, so that only that purchase's release restores it."""
+    if override.transaction_id == transaction_id:
+        return
     override.recorded_status = LimitOverrideStatus.USED
     override.transaction_id = transaction_id
     record_event(override.card, CardEventKind.OVERRIDE_USED, None, describe_amount(override))

@@ -31,39 +31,58 @@ DECLINE_REASONS = {
 
 
 @dataclass(frozen=True)
-class Allowance:
-    """Either an `amount` of at least MIN_ALLOWANCE or a `decline_code`."""
+class CardAllowance:
+    """What the card's tightest limit leaves, and the approval that extends it."""
 
-    amount: Decimal = Decimal(0)
-    decline_code: DeclineCode | None = None
-    # What the card's own limits leave, and the approval that extends them.
-    limit_amount: Decimal = Decimal(0)
-    override: LimitOverride | None = None
-    is_capped_by_credit: bool = False
+    limit_code: DeclineCode
+    limit_amount: Decimal
+    override: LimitOverride | None
+
+    @property
+    def amount(self) -> Decimal:
+        return self.limit_amount + (self.override.amount if self.override else 0)
+
+
+@dataclass(frozen=True)
+class Allowance:
+    """At least MIN_ALLOWANCE, within both the card's allowance and the fleet's credit."""
+
+    amount: Decimal
+    card: CardAllowance
 
 
 def calculate_allowance(
     fleet: Fleet, card: Card, station: Station | None, fuel: Fuel | None, now: datetime
-) -> Allowance:
+) -> Allowance | DeclineCode:
     """`fuel` is None while the pump does not know it, and `station` when it was never imported."""
     if decline_code := _find_block(fleet, card, station, fuel):
-        return Allowance(decline_code=decline_code)
+        return decline_code
 
     credit = fleet.available_credit - sum_holds(fleet.id, now).amount
     if credit < MIN_ALLOWANCE:
-        return Allowance(decline_code=DeclineCode.CREDIT_UNAVAILABLE)
+        return DeclineCode.CREDIT_UNAVAILABLE
 
-    limit_code, limit_amount = _find_tightest_limit(fleet, card, now)
-    override = find_usable_override(card, now)
-    card_amount = limit_amount + (override.amount if override else 0)
-    if card_amount < MIN_ALLOWANCE:
-        return Allowance(decline_code=limit_code)
-    return Allowance(
-        amount=min(card_amount, credit),
-        limit_amount=limit_amount,
-        override=override,
-        is_capped_by_credit=credit < card_amount,
+    card_allowance = calculate_card_allowance(fleet, card, now)
+    if card_allowance.amount < MIN_ALLOWANCE:
+        return card_allowance.limit_code
+    return Allowance(min(card_allowance.amount, credit), card_allowance)
+
+
+def calculate_card_allowance(
+    fleet: Fleet, card: Card, now: datetime, *, omits_capped_holds: bool = False
+) -> CardAllowance:
+    spending = sum_card_spending(
+        [card.lineage_id], fleet.time_zone, now, omits_capped_holds=omits_capped_holds
     )
+    remaining = calculate_remaining_limits(card, spending[card.lineage_id])
+    # On a tie the limit that lasts longest comes first, because it is the one to wait for.
+    limits = [
+        (DeclineCode.MONTHLY_LIMIT, remaining.month),
+        (DeclineCode.DAILY_LIMIT, remaining.today),
+        (DeclineCode.PER_TXN_LIMIT, card.per_txn_limit),
+    ]
+    limit_code, limit_amount = min(limits, key=lambda limit: limit[1])
+    return CardAllowance(limit_code, limit_amount, find_usable_override(card, now))
 
 
 def _find_block(
@@ -81,15 +100,3 @@ def _find_block(
     if not allowed_fuels or (fuel is not None and fuel not in allowed_fuels):
         return DeclineCode.FUEL_NOT_ALLOWED
     return None
-
-
-def _find_tightest_limit(fleet: Fleet, card: Card, now: datetime) -> tuple[DeclineCode, Decimal]:
-    spending = sum_card_spending([card.lineage_id], fleet.time_zone, now)[card.lineage_id]
-    remaining = calculate_remaining_limits(card, spending)
-    # On a tie the limit that lasts longest comes first, because it is the one to wait for.
-    limits = [
-        (DeclineCode.MONTHLY_LIMIT, remaining.month),
-        (DeclineCode.DAILY_LIMIT, remaining.today),
-        (DeclineCode.PER_TXN_LIMIT, card.per_txn_limit),
-    ]
-    return min(limits, key=lambda limit: limit[1])

@@ -47,8 +47,8 @@ def authorize_purchase(request: AuthorizationRequest) -> AuthorizationDecision:
         allowance = calculate_allowance(fleet, card, station, request.fuel, now)
         purchase = build_purchase(request, card, station, now)
         purchase.fuel = request.fuel
-        if allowance.decline_code:
-            _record_decline(purchase, card, allowance.decline_code)
+        if isinstance(allowance, DeclineCode):
+            _record_decline(purchase, card, allowance)
         else:
             _record_hold(purchase, request.amount, allowance)
     db.session.commit()
@@ -83,13 +83,17 @@ def expire_holds() -> None:
 
 
 def _record_hold(purchase: Transaction, requested_amount: Decimal, allowance: Allowance) -> None:
+    card = allowance.card
     is_nominal = requested_amount == NOMINAL_AMOUNT
-    amount = allowance.amount if is_nominal else min(requested_amount, allowance.amount)
+    card_amount = card.amount if is_nominal else min(requested_amount, card.amount)
+    amount = min(card_amount, allowance.amount)
     purchase.status = TransactionStatus.PENDING
     purchase.approved_amount = amount
+    purchase.is_capped_by_credit = amount < card_amount
+    if card.override and amount > card.limit_amount:
+        purchase.limit_override_id = card.override.id
+        use_override(card.override, purchase.id)
     db.session.add(purchase)
-    if allowance.override and amount > allowance.limit_amount:
-        use_override(allowance.override, purchase.id)
 
 
 def _release_hold(hold: Transaction, status: TransactionStatus) -> None:

@@ -1,4 +1,4 @@
-"""Tells a driver, before the drive, what the pump would answer."""
+"""Tells a driver, before the drive, what the pump would answer. No figure depends on credit."""
 
 from netgallon.accounts.models import Fleet, User
 from netgallon.cards.queries import find_usable_card
@@ -7,8 +7,12 @@ from netgallon.core.database import db
 from netgallon.core.fuels import Fuel
 from netgallon.stations.hours import is_station_open
 from netgallon.stations.models import FuelPrice, Station
-from netgallon.transactions.allowance import DECLINE_REASONS, calculate_allowance
-from netgallon.transactions.models import LIMIT_DECLINE_CODES
+from netgallon.transactions.allowance import (
+    DECLINE_REASONS,
+    calculate_allowance,
+    calculate_card_allowance,
+)
+from netgallon.transactions.models import LIMIT_DECLINE_CODES, DeclineCode
 from netgallon.transactions.schemas import CardCheck
 
 
@@ -19,12 +23,12 @@ def check_card(user: User, fleet: Fleet, station: Station, fuel: Fuel) -> CardCh
 
     now = get_utc_now()
     allowance = calculate_allowance(fleet, card, station, fuel, now)
-    if code := allowance.decline_code:
+    if isinstance(allowance, DeclineCode):
         return CardCheck(
             is_allowed=False,
-            code=code,
-            reason=DECLINE_REASONS[code],
-            is_overridable=code in LIMIT_DECLINE_CODES,
+            code=allowance,
+            reason=DECLINE_REASONS[allowance],
+            is_overridable=allowance in LIMIT_DECLINE_CODES,
         )
     # Hours are not part of the allowance: a pump that asks is open, whatever its listing says.
     if is_station_open(station.hours, station.time_zone, now) is False:
@@ -32,10 +36,12 @@ def check_card(user: User, fleet: Fleet, station: Station, fuel: Fuel) -> CardCh
             is_allowed=False, code="station_closed", reason="This station is closed right now."
         )
 
+    max_amount = calculate_card_allowance(fleet, card, now, omits_capped_holds=True).amount
     # A pump counts the approved amount at its posted price.
     price = db.session.get(FuelPrice, (station.id, fuel))
     return CardCheck(
         is_allowed=True,
-        max_gallons=int(allowance.amount // price.posted) if price else None,
-        max_amount=None if allowance.is_capped_by_credit else allowance.amount,
+        max_gallons=int(max_amount // price.posted) if price else None,
+        max_amount=max_amount,
+        may_stop_earlier=allowance.amount < max_amount,
     )

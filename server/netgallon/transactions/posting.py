@@ -6,6 +6,7 @@ from decimal import Decimal
 from sqlalchemy import func, select
 
 from netgallon.accounts.models import Fleet
+from netgallon.cards.override_usage import use_override
 from netgallon.core.clock import get_utc_now
 from netgallon.core.database import db
 from netgallon.core.errors import ConflictError, InvalidFieldError
@@ -48,6 +49,9 @@ def capture_purchase(event: CaptureEvent) -> None:
     purchase.odometer = event.odometer
     purchase.pump_amount = round_to_cents(event.gallons * event.ppg)
     purchase.total = total
+    # A reversal or an expiry before this capture has released the approval.
+    if purchase.limit_override:
+        use_override(purchase.limit_override, purchase.id)
     _post_transaction(fleet, purchase, BalanceEntryKind.PURCHASE)
 
 

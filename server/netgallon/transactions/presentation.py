@@ -1,4 +1,4 @@
-"""Builds transaction responses. Review flags are for managers only."""
+"""Builds transaction responses. Review flags and figures of credit are for managers only."""
 
 from netgallon.accounts.models import Role, User
 from netgallon.transactions.allowance import DECLINE_REASONS
@@ -39,4 +39,6 @@ def _build_response[Item: TransactionItem](
         item.decline_reason = DECLINE_REASONS[transaction.decline_code]
     if viewer.role is Role.MANAGER and transaction.flags:
         item.needs_review = transaction.reviewed_at is None
+    if viewer.role is Role.DRIVER and transaction.is_capped_by_credit:
+        item.approved_amount = None
     return item

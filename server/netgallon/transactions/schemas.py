@@ -67,7 +67,10 @@ class TransactionStation(OutputModel):
 
 
 class TransactionItem(OutputModel):
-    """`total` is zero unless the status is posted, and negative for a refund."""
+    """`total` is zero unless the status is posted, and negative for a refund.
+
+    For a driver, `approvedAmount` is null when it was the fleet's remaining credit.
+    """
 
     id: uuid.UUID
     kind: TransactionKind
@@ -131,7 +134,7 @@ class TransactionPage(PageModel[TransactionItem]):
 
 
 class CardCheck(OutputModel):
-    """`maxAmount` is null when it would reveal the fleet's available credit."""
+    """The maximums are the card's own. With `mayStopEarlier`, the pump would approve less."""
 
     is_allowed: bool
     code: DeclineCode | Literal["no_card", "station_closed"] | None = None
@@ -139,3 +142,4 @@ class CardCheck(OutputModel):
     is_overridable: bool = False
     max_gallons: int | None = None
     max_amount: Money | None = None
+    may_stop_earlier: bool = False

@@ -33,6 +33,9 @@ _CARD_SPENDING = (
     )
     .group_by(Transaction.lineage_id)
 )
+_CARD_SPENDING_WITHOUT_CAPPED_HOLDS = _CARD_SPENDING.where(
+    ~(IS_PENDING & Transaction.is_capped_by_credit)
+)
 _FLEET_HOLDS = select(func.count(), func.coalesce(func.sum(Transaction.approved_amount), 0)).where(
     Transaction.fleet_id == bindparam("fleet_id"), _IS_LIVE_HOLD
 )
@@ -57,11 +60,16 @@ class Holds:
 
 
 def sum_card_spending(
-    lineage_ids: Collection[uuid.UUID], time_zone: str, now: datetime
+    lineage_ids: Collection[uuid.UUID],
+    time_zone: str,
+    now: datetime,
+    *,
+    omits_capped_holds: bool = False,
 ) -> dict[uuid.UUID, CardSpending]:
     """Sum the purchases and live holds of each card and its replacements.
 
     Refunds are left out, so that the refund of an old purchase does not raise today's limit.
+    A sum that a driver sees needs `omits_capped_holds`, because such a hold reveals the credit.
     """
     today = get_local_date(now, time_zone)
     parameters = {
@@ -70,7 +78,8 @@ def sum_card_spending(
         "day_start": get_day_start(today, time_zone),
         "month_start": get_day_start(today.replace(day=1), time_zone),
     }
-    rows = db.session.execute(_CARD_SPENDING, parameters)
+    statement = _CARD_SPENDING_WITHOUT_CAPPED_HOLDS if omits_capped_holds else _CARD_SPENDING
+    rows = db.session.execute(statement, parameters)
     sums = {lineage_id: CardSpending(day, month) for lineage_id, day, month in rows}
     return dict.fromkeys(lineage_ids, CardSpending()) | sums
 

@@ -74,6 +74,28 @@ def test_reversal_makes_the_override_usable_again(card, pump):
     assert pump.authorize("p2")["approvedAmount"] == "80.00"
 
 
+def test_capture_after_a_reversal_uses_the_override(card, pump):
+    create_purchase(card, "300.00")
+    pump.authorize("p1")
+    pump.reverse("p1")
+
+    pump.capture("p1")
+
+    assert pump.authorize("p2")["declineCode"] == "daily_limit"
+
+
+def test_override_stays_used_when_a_second_hold_ends_after_the_late_capture(card, pump):
+    create_purchase(card, "300.00")
+    pump.authorize("p1")
+    pump.reverse("p1")
+    pump.authorize("p2")
+    pump.capture("p1")
+
+    pump.reverse("p2")
+
+    assert pump.authorize("p3")["declineCode"] == "daily_limit"
+
+
 def test_override_of_an_expired_hold_does_not_outlive_its_24_hours(clock, pump):
     pump.authorize("p1")
     clock.shift(timedelta(hours=24))
