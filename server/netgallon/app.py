@@ -12,7 +12,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from netgallon.auth.access import authorize_request
 from netgallon.config import Settings, load_settings
-from netgallon.core.database import db
+from netgallon.core.database import close_session, db
 from netgallon.core.error_handlers import register_error_handlers
 from netgallon.core.logs import register_request_logging
 from netgallon.core.rate_limits import limiter
@@ -76,6 +76,8 @@ def _configure_database(app: APIFlask, settings: Settings) -> None:
         },
     )
     db.init_app(app)
+    # Teardown functions run in reverse order, so this one precedes Flask-SQLAlchemy's.
+    app.teardown_appcontext(close_session)
     Migrate(
         app,
         db,

@@ -1,5 +1,6 @@
 """The SQLAlchemy base class, session and column types that every feature shares."""
 
+import logging
 import uuid
 from datetime import datetime
 from decimal import Decimal
@@ -9,9 +10,12 @@ from typing import Annotated, Any, ClassVar
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import CheckConstraint, DateTime, Enum, MetaData, Numeric, Text
 from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 from netgallon.core.clock import get_utc_now
+
+logger = logging.getLogger(__name__)
 
 UuidKey = Annotated[uuid.UUID, mapped_column(primary_key=True, default=uuid.uuid4)]
 CreationTime = Annotated[datetime, mapped_column(default=get_utc_now)]
@@ -56,3 +60,14 @@ class Base(DeclarativeBase):
 
 
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+
+
+def close_session(_error: BaseException | None) -> None:
+    """End the session's last transaction without replacing a finished response by a 500.
+
+    PostgreSQL rolls back the transaction of a lost connection itself.
+    """
+    try:
+        db.session.close()
+    except OperationalError:
+        logger.warning("The database connection was lost before the session was closed")
