@@ -37,5 +37,7 @@ export const PIN_COLORS = {
   selected: { fill: MAP_COLORS.selected, text: '#FFFFFF' },
 } as const;
 
+/** The height at the bottom of the visible map that buttons leave free for the data credit. */
+export const MAP_CREDIT_CLEARANCE = 26;
 export const ROUTE_WIDTH = 5;
 export const ROUTE_CASING_WIDTH = 9;

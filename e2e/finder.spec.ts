@@ -90,9 +90,9 @@ test.describe('with location allowed', () => {
 
     await page.getByRole('button', { name: 'Filters' }).click();
     await page.getByRole('checkbox', { name: 'Showers' }).click();
-    await page.getByRole('button', { name: 'Show stations' }).click();
+    await page.getByRole('button', { name: 'Show 2 stations' }).click();
 
-    await expect(page.getByText('2 stations')).toBeVisible();
+    await expect(page.getByText('2 stations', { exact: true })).toBeVisible();
   });
 
   test('dragging the slider changes the radius', async ({ page, signIn }) => {

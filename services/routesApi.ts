@@ -1,8 +1,7 @@
 import type { PositionFix } from '@/types/adapters/location';
 import type { Coordinate } from '@/types/geo';
-import type { RouteResponse } from '@/types/route';
+import type { RouteResponse, VehicleQuery } from '@/types/route';
 import { formatCoordinate } from '@/utils/geo';
-import type { VehicleQuery } from '@/utils/vehicle';
 
 import { sendRequest } from './apiClient';
 

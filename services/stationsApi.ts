@@ -1,13 +1,9 @@
 import type { Fuel } from '@/constants/fuels';
 import type { StationPage, StationSearch } from '@/types/finder';
-import type { Coordinate } from '@/types/geo';
 import type { Schema } from '@/types/schema';
+import { formatCoordinate } from '@/utils/geo';
 
 import { sendRequest } from './apiClient';
-
-function formatCoordinate({ lat, lng }: Coordinate): string {
-  return `${lat},${lng}`;
-}
 
 export async function searchStations(
   search: StationSearch,

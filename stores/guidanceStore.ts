@@ -3,7 +3,8 @@ import { create } from 'zustand';
 import { fetchRoute } from '@/services/routesApi';
 import type { PositionFix } from '@/types/adapters/location';
 import type { Coordinate } from '@/types/geo';
-import { isAccuracyPoor } from '@/utils/location';
+import type { VehicleQuery } from '@/types/route';
+import { isAccuracyPoor } from '@/utils/accuracy';
 import { shouldRecalculate } from '@/utils/recalculationPolicy';
 import {
   advanceProgress,
@@ -13,7 +14,6 @@ import {
   type RouteProgress,
   summarizeProgress,
 } from '@/utils/routeProgress';
-import type { VehicleQuery } from '@/utils/vehicle';
 
 interface Trip {
   destination: Coordinate;

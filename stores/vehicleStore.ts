@@ -4,13 +4,8 @@ import * as v from 'valibot';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import {
-  buildVehicleQuery,
-  DEFAULT_VEHICLE,
-  type Vehicle,
-  type VehicleQuery,
-  vehicleSchema,
-} from '@/utils/vehicle';
+import type { VehicleQuery } from '@/types/route';
+import { buildVehicleQuery, DEFAULT_VEHICLE, type Vehicle, vehicleSchema } from '@/utils/vehicle';
 
 import { useSessionStore } from './sessionStore';
 
@@ -42,7 +37,6 @@ export function useVehicle(): Vehicle {
   return useVehicleStore((state) => (userId && state.vehicleByUserId[userId]) || DEFAULT_VEHICLE);
 }
 
-/** The query parameters that make a route or a road distance fit the user's vehicle. */
 export function useVehicleQuery(): VehicleQuery {
   const vehicle = useVehicle();
   return useMemo(() => buildVehicleQuery(vehicle), [vehicle]);

@@ -2,8 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-export const useVoiceStore = create<{ isMuted: boolean }>()(
-  persist(() => ({ isMuted: false as boolean }), {
+const INITIAL_STATE = { isMuted: false };
+
+export const useVoiceStore = create<typeof INITIAL_STATE>()(
+  persist(() => INITIAL_STATE, {
     name: 'voice',
     storage: createJSONStorage(() => AsyncStorage),
   }),

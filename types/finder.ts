@@ -1,11 +1,13 @@
 import type { Fuel } from '@/constants/fuels';
 
 import type { Coordinate } from './geo';
+import type { VehicleQuery } from './route';
 import type { Schema } from './schema';
 
 export type Place = Schema<'GeocodeResult'>;
 export type Amenity = Schema<'Amenity'>;
 export type StationPrice = Schema<'Price'>;
+export type Detour = NonNullable<Schema<'StationItem'>['detour']>;
 export type Station = Schema<'StationItem'> & { milesAhead?: number };
 
 interface FillUp {
@@ -27,7 +29,7 @@ export interface SearchCriteria extends StationFilters {
   isAlongRoute: boolean;
   /** Sorts by the total cost of this fill-up. Null sorts by net price. */
   fillUp: FillUp | null;
-  vehicle: { heightFeet?: number; weightPounds?: number };
+  vehicle: VehicleQuery;
 }
 
 export interface StationSearch {

@@ -14,3 +14,9 @@ export interface RouteDestination extends Coordinate {
 export interface RouteStart extends Coordinate {
   label: string;
 }
+
+/** The query parameters that restrict a route to a truck's roads. A car has none. */
+export interface VehicleQuery {
+  heightFeet?: number;
+  weightPounds?: number;
+}

@@ -1,11 +1,15 @@
 import type { PositionFix } from '@/types/adapters/location';
 
-import { formatDistance } from './distance';
-import { METERS_PER_MILE } from './geo';
+import { formatMeters } from './distance';
 
+const POOR_ACCURACY_METERS = 200;
 /** A smaller radius would be rounded to "0 ft". */
 const MIN_DISPLAYED_METERS = 3;
 
+export function isAccuracyPoor({ accuracyMeters }: PositionFix): boolean {
+  return accuracyMeters > POOR_ACCURACY_METERS;
+}
+
 export function formatAccuracy({ accuracyMeters }: PositionFix): string {
-  return formatDistance(Math.max(accuracyMeters, MIN_DISPLAYED_METERS) / METERS_PER_MILE);
+  return formatMeters(Math.max(accuracyMeters, MIN_DISPLAYED_METERS));
 }

@@ -49,7 +49,7 @@ export function offsetCoordinate(
   };
 }
 
-function measureOffsetMeters(start: Coordinate, end: Coordinate) {
+function measureOffsetMeters(start: Coordinate, end: Coordinate): Record<'east' | 'north', number> {
   return {
     east: (end.lng - start.lng) * getMetersPerLongitudeDegree((start.lat + end.lat) / 2),
     north: (end.lat - start.lat) * METERS_PER_DEGREE,

@@ -2,7 +2,7 @@ import type { PositionFix } from '@/types/adapters/location';
 import type { Coordinate } from '@/types/geo';
 
 import { measureDistanceMeters } from './geo';
-import { isAccuracyPoor } from './location';
+import { isAccuracyPoor } from './accuracy';
 
 export const RECALCULATION_COOLDOWN_MS = 5000;
 const MIN_MOVEMENT_METERS = 50;

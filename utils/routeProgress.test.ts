@@ -21,7 +21,7 @@ const outAndBackRoute = measureRoute(
   ]),
 );
 
-function drive(route: MeasuredRoute, positions: Coordinate[]) {
+function simulateDrive(route: MeasuredRoute, positions: Coordinate[]) {
   const progress = positions.reduce(
     (previous, position) => advanceProgress(route, previous, position),
     INITIAL_PROGRESS,
@@ -31,7 +31,7 @@ function drive(route: MeasuredRoute, positions: Coordinate[]) {
 
 describe('route progress', () => {
   it('measures the distance to the next maneuver and the time that remains', () => {
-    const result = drive(sampleRoute, [locatePoint(3000, 20)]);
+    const result = simulateDrive(sampleRoute, [locatePoint(3000, 20)]);
 
     expect(result.stepIndex).toBe(0);
     expect(result.metersToManeuver).toBeCloseTo(1000, 0);
@@ -39,34 +39,34 @@ describe('route progress', () => {
   });
 
   it('advances to the next step after the turn', () => {
-    expect(drive(sampleRoute, [locatePoint(4000, 30)]).stepIndex).toBe(1);
+    expect(simulateDrive(sampleRoute, [locatePoint(4000, 30)]).stepIndex).toBe(1);
   });
 
   it('skips the steps driven during a gap in the fixes', () => {
-    expect(drive(sampleRoute, [locatePoint(5000, 300)]).stepIndex).toBe(2);
+    expect(simulateDrive(sampleRoute, [locatePoint(5000, 300)]).stepIndex).toBe(2);
   });
 
   it.each([
     [99, false],
     [101, true],
   ])('at %d m from the route reports isOffRoute=%s', (meters, expected) => {
-    expect(drive(sampleRoute, [locatePoint(1000, meters)]).isOffRoute).toBe(expected);
+    expect(simulateDrive(sampleRoute, [locatePoint(1000, meters)]).isOffRoute).toBe(expected);
   });
 
   it('treats driving the wrong way as off the route', () => {
-    expect(drive(sampleRoute, [locatePoint(1000), locatePoint(850)]).isOffRoute).toBe(true);
+    expect(simulateDrive(sampleRoute, [locatePoint(1000), locatePoint(850)]).isOffRoute).toBe(true);
   });
 
   it('stays on step 1 for a fix on the shared segment of an out-and-back route', () => {
-    expect(drive(outAndBackRoute, [locatePoint(400, 8)]).stepIndex).toBe(0);
+    expect(simulateDrive(outAndBackRoute, [locatePoint(400, 8)]).stepIndex).toBe(0);
   });
 
   it('stays on step 1 of an out-and-back route when a fix jitters backward', () => {
-    expect(drive(outAndBackRoute, [locatePoint(400), locatePoint(370)]).stepIndex).toBe(0);
+    expect(simulateDrive(outAndBackRoute, [locatePoint(400), locatePoint(370)]).stepIndex).toBe(0);
   });
 
   it('advances to step 2 on the way back', () => {
-    expect(drive(outAndBackRoute, [locatePoint(980), locatePoint(960)]).stepIndex).toBe(1);
+    expect(simulateDrive(outAndBackRoute, [locatePoint(980), locatePoint(960)]).stepIndex).toBe(1);
   });
 
   it('does not arrive when passing the destination on the way out', () => {
@@ -77,14 +77,16 @@ describe('route progress', () => {
       ]),
     );
 
-    expect(drive(loop, [locatePoint(500, 15)]).hasArrived).toBe(false);
+    expect(simulateDrive(loop, [locatePoint(500, 15)]).hasArrived).toBe(false);
   });
 
   it('arrives at once on a route of zero length', () => {
     const start = locatePoint(0);
     const legs: Leg[] = [{ maneuver: 'depart', instruction: 'Drive north', end: start }];
 
-    expect(drive(measureRoute(buildRouteResponse(start, legs)), [start]).hasArrived).toBe(true);
+    expect(simulateDrive(measureRoute(buildRouteResponse(start, legs)), [start]).hasArrived).toBe(
+      true,
+    );
   });
 });
 
@@ -100,8 +102,8 @@ describe('route progress on any route', () => {
   it('never moves backward or adds time, whatever the fixes', () => {
     fc.assert(
       fc.property(route, points, (anyRoute, positions) => {
-        const before = drive(anyRoute, positions.slice(0, -1));
-        const after = drive(anyRoute, positions);
+        const before = simulateDrive(anyRoute, positions.slice(0, -1));
+        const after = simulateDrive(anyRoute, positions);
 
         expect(after.stepIndex).toBeGreaterThanOrEqual(before.stepIndex);
         expect(after.remainingMeters).toBeLessThanOrEqual(before.remainingMeters);
@@ -113,7 +115,7 @@ describe('route progress on any route', () => {
   it('always has a next step and no negative distance', () => {
     fc.assert(
       fc.property(route, points, (anyRoute, positions) => {
-        const result = drive(anyRoute, positions);
+        const result = simulateDrive(anyRoute, positions);
 
         expect(anyRoute.steps[result.stepIndex + 1]).toBeDefined();
         expect(result.metersToManeuver).toBeGreaterThanOrEqual(0);
@@ -125,8 +127,8 @@ describe('route progress on any route', () => {
   it('is unchanged by a repeated fix', () => {
     fc.assert(
       fc.property(route, point, (anyRoute, position) => {
-        expect(drive(anyRoute, [position, position]).traveledMeters).toBeCloseTo(
-          drive(anyRoute, [position]).traveledMeters,
+        expect(simulateDrive(anyRoute, [position, position]).traveledMeters).toBeCloseTo(
+          simulateDrive(anyRoute, [position]).traveledMeters,
         );
       }),
     );

@@ -51,6 +51,13 @@ export interface RouteSummary {
   hasArrived: boolean;
 }
 
+interface RoutePosition {
+  coordinate: Coordinate;
+  headingDegrees: number;
+  /** The part of the route's shape after `coordinate`. */
+  remainingShape: Coordinate[];
+}
+
 export const INITIAL_PROGRESS: RouteProgress = { traveledMeters: 0, isOffRoute: false };
 
 export function measureRoute(response: RouteResponse): MeasuredRoute {
@@ -64,7 +71,8 @@ export function measureRoute(response: RouteResponse): MeasuredRoute {
     totalMeters += measureDistanceMeters(start, end);
     segments.push({ start, end, startMeters, endMeters: totalMeters });
   });
-  const getMetersAt = (shapeIndex: number) => segments[shapeIndex]?.startMeters ?? totalMeters;
+  const getMetersAt = (shapeIndex: number): number =>
+    segments[shapeIndex]?.startMeters ?? totalMeters;
   const steps = response.steps.map((step) => ({
     ...step,
     startMeters: getMetersAt(step.beginShapeIndex),
@@ -114,8 +122,7 @@ export function summarizeProgress(route: MeasuredRoute, progress: RouteProgress)
   };
 }
 
-/** Returns the point `traveledMeters` along the route, its heading and the shape after it. */
-export function locateOnRoute(route: MeasuredRoute, traveledMeters: number) {
+export function locateOnRoute(route: MeasuredRoute, traveledMeters: number): RoutePosition {
   const index = route.segments.findLastIndex((segment) => segment.startMeters <= traveledMeters);
   const segment = route.segments[index];
   if (!segment) throw new RangeError(`traveledMeters=${traveledMeters} precedes the route`);

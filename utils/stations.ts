@@ -1,6 +1,7 @@
 import type { MapPin } from '@/types/adapters/map';
-import type { Station, StationPrice } from '@/types/finder';
+import type { Detour, Station, StationPrice } from '@/types/finder';
 
+import { formatRelativeTime } from './dates';
 import { formatDistance, formatDuration } from './distance';
 import { formatMoney, formatPricePerGallon } from './money';
 
@@ -35,6 +36,14 @@ export function buildStationPins(stations: Station[]): MapPin[] {
     });
 }
 
+export function hasDiscount({ discount }: StationPrice): boolean {
+  return Number(discount) > 0;
+}
+
+export function describeDiscount(price: StationPrice): string {
+  return hasDiscount(price) ? `${formatPricePerGallon(price.discount)} off` : 'No discount';
+}
+
 export function describeDistance({ milesAhead, tripDistance, distanceMiles }: Station): string {
   if (milesAhead !== undefined) return `${formatDistance(milesAhead)} ahead`;
   if (!tripDistance) return formatDistance(distanceMiles);
@@ -43,11 +52,7 @@ export function describeDistance({ milesAhead, tripDistance, distanceMiles }: St
   return `${formatDistance(miles)} by road · ${formatDuration(durationSeconds)}`;
 }
 
-export function describeDetour({
-  miles,
-  minutes,
-  isDirect,
-}: NonNullable<Station['detour']>): string {
+export function describeDetour({ miles, minutes, isDirect }: Detour): string {
   if (isDirect) return `${formatDistance(miles)} detour, direct`;
   if (minutes === 0) return 'No detour';
   return `${formatDuration(minutes * 60)} detour (${formatDistance(miles)})`;
@@ -61,6 +66,29 @@ export function describeSaving(saving: string | null): string {
   return amount > 0
     ? `Saves ${formatMoney(amount)} against the nearest`
     : `${formatMoney(-amount)} more than the nearest`;
+}
+
+export function describeBest({ totalCost }: Station): string {
+  return totalCost ? 'Lowest total' : 'Cheapest';
+}
+
+/** The accessibility label of a station's card, with the facts that decide a stop first. */
+export function buildStationLabel(station: Station, isBest: boolean): string {
+  const { name, price, isOpen, detour, totalCost, savingAgainstNearest } = station;
+  return [
+    name,
+    isBest && describeBest(station),
+    isOpen === false && 'Closed',
+    price ? `${formatPricePerGallon(price.net)} net` : 'No price',
+    price && isPriceOutdated(price) && 'May be outdated',
+    describeDistance(station),
+    detour && describeDetour(detour),
+    totalCost && `${formatMoney(totalCost)} total, ${describeSaving(savingAgainstNearest)}`,
+    price && `${formatPricePerGallon(price.posted)} posted, ${describeDiscount(price)}`,
+    price && `Updated ${formatRelativeTime(price.observedAt)}`,
+  ]
+    .filter(Boolean)
+    .join(', ');
 }
 
 export function hasOnlyDirectDistances(stations: Station[]): boolean {

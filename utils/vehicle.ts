@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import type { VehicleQuery } from '@/types/route';
+
 const INCHES_PER_FOOT = 12;
 const MIN_HEIGHT_FEET = 6;
 const MAX_HEIGHT_FEET = 20;
@@ -14,11 +16,6 @@ export const vehicleSchema = v.object({
 });
 
 export type Vehicle = v.InferOutput<typeof vehicleSchema>;
-
-export interface VehicleQuery {
-  heightFeet?: number;
-  weightPounds?: number;
-}
 
 export const DEFAULT_VEHICLE: Vehicle = { kind: 'truck', heightInches: 162, weightPounds: 80_000 };
 
@@ -58,7 +55,7 @@ export function formatVehicle(vehicle: Vehicle): string {
   return `${feet} ft${inches === '0' ? '' : ` ${inches} in`} · ${pounds} lb`;
 }
 
-function buildIntegerSchema(minimum: number, maximum: number) {
+function buildIntegerSchema(minimum: number, maximum: number): v.GenericSchema<string, number> {
   const message = `Enter a whole number from ${formatInteger(minimum)} to ${formatInteger(maximum)}.`;
   return v.pipe(
     v.string(),

@@ -46,7 +46,8 @@ async function renderDirections(
 
 const getBanner = () => screen.getByTestId('maneuver-banner');
 const getSteps = () => within(screen.getByLabelText('Steps'));
-const press = (name: string) => act(async () => fireEvent.press(screen.getByLabelText(name)));
+const pressControl = (name: string) =>
+  act(async () => fireEvent.press(screen.getByLabelText(name)));
 
 beforeEach(() => {
   useVehicleStore.setState(useVehicleStore.getInitialState());
@@ -101,17 +102,37 @@ describe('guidance', () => {
     expect(screen.getByText('Offline · Following the saved route')).toBeOnTheScreen();
     expect(getBanner()).toHaveTextContent(/Turn right onto US 20/);
   });
+});
 
-  it('follows the driver, pauses on a pan and resumes on Recenter', async () => {
+describe('camera', () => {
+  it('follows the driver in the direction of travel', async () => {
+    const { moveTo, map } = await renderDirections();
+
+    await moveTo(500);
+
+    expect(map.getLastCamera()).toMatchObject({
+      kind: 'follow',
+      headingDegrees: expect.closeTo(90),
+    });
+  });
+
+  it('stops following after a pan', async () => {
     const { moveTo, map } = await renderDirections();
     await moveTo(500);
     const cameraBeforePan = map.getLastCamera();
-    expect(cameraBeforePan).toMatchObject({ kind: 'follow', headingDegrees: expect.closeTo(90) });
 
     act(() => map.simulatePan());
     await moveTo(900);
+
     expect(map.getLastCamera()).toBe(cameraBeforePan);
-    await press('Recenter');
+  });
+
+  it('follows again on Recenter', async () => {
+    const { moveTo, map } = await renderDirections();
+    act(() => map.simulatePan());
+    await moveTo(900);
+
+    await pressControl('Recenter');
 
     expect(map.getLastCamera()).toMatchObject({
       center: { lng: expect.closeTo(locatePoint(900).lng, 5) },
@@ -135,7 +156,7 @@ describe('voice', () => {
   it('is silent after Mute', async () => {
     const { moveTo, speech } = await renderDirections();
 
-    await press('Mute voice');
+    await pressControl('Mute voice');
     await moveTo(3200);
 
     expect(speech.stop).toHaveBeenCalled();
@@ -162,6 +183,16 @@ describe('off the route', () => {
     expect(screen.getByText('Recalculating')).toBeOnTheScreen();
   });
 
+  it('shows the next maneuver when the driver returns during a recalculation', async () => {
+    const { moveTo } = await renderDirections();
+    stubPending('get', '/route');
+    await moveTo(1000, -150);
+
+    await moveTo(1200);
+
+    expect(getBanner()).toHaveTextContent(/Turn left onto Mill Road/);
+  });
+
   it('shows the accuracy banner and sends no request for a fix with 300 m accuracy', async () => {
     const { moveTo } = await renderDirections();
 
@@ -171,15 +202,23 @@ describe('off the route', () => {
     expect(getRequests('get', '/route')).toHaveLength(1);
   });
 
-  it('keeps the old route and offers a retry when the recalculation times out', async () => {
+  it('keeps the old route and its steps when the recalculation times out', async () => {
     const { moveTo, map } = await renderDirections();
     stubFailure('get', '/route', 'timeout');
 
     await moveTo(1000, -150);
+
     expect(getSteps().getByText('Turn left onto Mill Road')).toBeOnTheScreen();
     expect(map.getLastProps()?.route).toHaveLength(4);
+  });
+
+  it('offers a retry when the recalculation times out', async () => {
+    const { moveTo } = await renderDirections();
+    stubFailure('get', '/route', 'timeout');
+    await moveTo(1000, -150);
     stubApi('get', '/route', RECALCULATED_ROUTE);
-    await press('Retry');
+
+    await pressControl('Retry');
 
     expect(getBanner()).toHaveTextContent(/Turn left onto Depot Road/);
   });
@@ -199,7 +238,7 @@ describe('typed start address', () => {
   it('switches to live guidance', async () => {
     await renderDirections({ start: TYPED_START });
 
-    await press('Use my location');
+    await pressControl('Use my location');
 
     expect(getBanner()).toHaveTextContent(/Turn left onto Mill Road/);
   });
@@ -207,8 +246,8 @@ describe('typed start address', () => {
   it('returns to the preview when location is refused', async () => {
     await renderDirections({ start: TYPED_START, access: 'denied' });
 
-    await press('Use my location');
-    await press('Back');
+    await pressControl('Use my location');
+    await pressControl('Back');
 
     expect(getSteps().getByText('Turn left onto Mill Road')).toBeOnTheScreen();
   });
@@ -218,7 +257,7 @@ describe('without a route', () => {
   it('requests no route when location is blocked, and opens Settings', async () => {
     const { location } = await renderDirections({ access: 'blocked' });
 
-    await press('Open Settings');
+    await pressControl('Open Settings');
 
     expect(location.openSettings).toHaveBeenCalled();
     expect(getRequests('get', '/route')).toHaveLength(0);
@@ -242,9 +281,9 @@ describe('without a route', () => {
     expect(screen.getByText('No route for this truck')).toBeOnTheScreen();
     stubApi('get', '/route', SAMPLE_ROUTE);
 
-    await press('Vehicle: 13 ft 6 in · 80,000 lb');
+    await pressControl('Vehicle: 13 ft 6 in · 80,000 lb');
     fireEvent.press(await screen.findByText('Car or van'));
-    await press('Save vehicle');
+    await pressControl('Save vehicle');
 
     const requests = getRequests('get', '/route');
     expect(requests.map(({ query }) => [query.heightFeet, query.weightPounds])).toEqual([
@@ -259,7 +298,7 @@ describe('without a route', () => {
     await renderDirections();
     stubApi('get', '/route', SAMPLE_ROUTE);
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(getBanner()).toBeOnTheScreen();
   });

@@ -31,12 +31,12 @@ export function DirectionsScreen({ route: { params } }: ScreenProps<'Directions'
 
   const trip = { destination, start, fix };
   // Going back from a failed live start returns to the preview.
-  const leave = isLive && !active ? () => setIsLive(false) : goBack;
+  const handleBack = isLive && !active ? () => setIsLive(false) : goBack;
 
   function renderContent(): ReactNode {
     if (!active || hasArrived) {
       return (
-        <OverviewLayout {...trip} onBack={leave}>
+        <OverviewLayout {...trip} onBack={handleBack}>
           {hasArrived ? (
             <ArrivalPanel destination={destination} onDone={goBack} />
           ) : (
@@ -76,7 +76,7 @@ export function DirectionsScreen({ route: { params } }: ScreenProps<'Directions'
             <ManeuverBanner
               active={active}
               destinationName={destination.name}
-              isRecalculating={guidance.isRequestPending}
+              isRequestPending={guidance.isRequestPending}
             />
             <GuidanceNotice guidance={guidance} />
           </>

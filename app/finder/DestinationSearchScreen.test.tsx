@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { signOut } from '@/stores/sessionStore';
 import { useTripStore } from '@/stores/tripStore';
-import { getRequests, renderApp, stubApi, stubFailure } from '@/testing';
+import { getRequests, pressButton, renderApp, stubApi, stubFailure } from '@/testing';
 import { createFakeLocation } from '@/testing/fakes/location';
 import { buildPlace, buildStation, POSITION, stubStations } from '@/testing/stations';
 import type { Place } from '@/types/finder';
@@ -21,20 +21,24 @@ async function openSearch(buttonName: string | RegExp, access: 'granted' | 'deni
   const location = createFakeLocation({ access, fix: POSITION });
   const app = await renderApp({ role: 'driver', adapters: { location } });
   if (access === 'granted') await screen.findByText('Northway Fuel');
-  fireEvent.press(await screen.findByRole('button', { name: buttonName }));
+  await pressButton(buttonName);
   await screen.findByRole('searchbox');
   return app;
 }
 
 async function chooseBriarwood() {
   typeText('bri');
-  fireEvent.press(await screen.findByRole('button', { name: BRIARWOOD.label }));
+  await pressButton(BRIARWOOD.label);
 }
 
+// The list and the sheets update from timers, which `findBy` runs inside `act` when they are fake.
 beforeEach(() => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   stubStations(buildStation());
   stubPlaces(BRIARWOOD);
 });
+
+afterEach(() => jest.useRealTimers());
 
 it('reruns the Finder around the chosen destination', async () => {
   await openSearch('Search a destination');
@@ -127,7 +131,7 @@ it('starts the Finder at a typed address when permission is denied', async () =>
 it('returns from a typed start to the position', async () => {
   await openSearch(/Change start/);
   await chooseBriarwood();
-  fireEvent.press(await screen.findByRole('button', { name: /^Briarwood.*Change start/ }));
+  await pressButton(/^Briarwood.*Change start/);
 
   fireEvent.press(await screen.findByText('Use my location'));
 

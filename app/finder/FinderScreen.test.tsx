@@ -2,43 +2,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Slider from '@react-native-community/slider';
 import { FlashList } from '@shopify/flash-list';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { ReducedMotionConfig, ReduceMotion } from 'react-native-reanimated';
 
 import * as stationList from '@/components/finder/StationList';
+import * as skeleton from '@/components/ui/Skeleton';
 import { setStart } from '@/stores/tripStore';
-import {
-  buildUser,
-  getRequests,
-  renderWithProviders,
-  stubApi,
-  stubFailure,
-  stubPending,
-} from '@/testing';
+import { buildUser, getRequests, pressButton, stubApi, stubFailure, stubPending } from '@/testing';
 import { createFakeLocation } from '@/testing/fakes/location';
+import { getLastStationQuery, renderFinder } from '@/testing/finder';
 import { buildPlace, buildPrice, buildStation, POSITION, stubStations } from '@/testing/stations';
-
-import { FinderScreen } from './FinderScreen';
-
-// The skeleton's endless animation would fill every millisecond that fake timers advance.
-const subject = (
-  <>
-    <ReducedMotionConfig mode={ReduceMotion.Always} />
-    <FinderScreen />
-  </>
-);
-
-async function renderFinder(location = createFakeLocation({ fix: POSITION }), options = {}) {
-  const app = await renderWithProviders(subject, {
-    role: 'driver',
-    adapters: { location },
-    ...options,
-  });
-  return { ...app, location };
-}
-
-function getLastQuery() {
-  return getRequests('get', '/stations').at(-1)?.query;
-}
 
 async function waitForStoredList() {
   await screen.findByText('Northway Fuel');
@@ -48,7 +19,11 @@ async function waitForStoredList() {
   });
 }
 
-beforeEach(() => stubStations(buildStation()));
+// The list and the sheets update from timers, which `findBy` runs inside `act` when they are fake.
+beforeEach(() => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  stubStations(buildStation());
+});
 
 afterEach(() => {
   jest.useRealTimers();
@@ -60,16 +35,16 @@ describe('results', () => {
     await renderFinder();
 
     await screen.findByText('Northway Fuel');
-    expect(getLastQuery()).toEqual({ ...POSITION, fuel: 'diesel', radiusMiles: 10 });
+    expect(getLastStationQuery()).toEqual({ ...POSITION, fuel: 'diesel', radiusMiles: 10 });
   });
 
   it('starts with an allowed fuel when the fleet excludes diesel', async () => {
     const user = buildUser({ role: 'driver' });
     user.fleet!.allowedFuels = ['regular'];
 
-    await renderFinder(undefined, { user });
+    await renderFinder({ user });
 
-    await waitFor(() => expect(getLastQuery()?.fuel).toBe('regular'));
+    await waitFor(() => expect(getLastStationQuery()?.fuel).toBe('regular'));
   });
 
   it('shows the posted price, discount and net price of a station', async () => {
@@ -90,11 +65,29 @@ describe('results', () => {
     expect(card).not.toHaveTextContent(/\$|Cheapest/);
   });
 
-  it('marks a closed station and an outdated price', async () => {
-    stubStations(buildStation({ isOpen: false, price: buildPrice({ isOutdated: true }) }));
+  it('marks a closed station', async () => {
+    stubStations(buildStation({ isOpen: false }));
     await renderFinder();
 
-    expect(await screen.findByTestId('station-card')).toHaveTextContent(/Closed.*May be outdated/);
+    expect(await screen.findByTestId('station-card')).toHaveTextContent(/Closed/);
+  });
+
+  it('marks an outdated price', async () => {
+    stubStations(buildStation({ price: buildPrice({ isOutdated: true }) }));
+    await renderFinder();
+
+    expect(await screen.findByTestId('station-card')).toHaveTextContent(/May be outdated/);
+  });
+
+  it('marks the nearer of two stations with the same net price as the cheapest', async () => {
+    const price = buildPrice({ posted: '3.499', discount: '0.100' });
+    stubStations(
+      buildStation({ name: 'Near', distanceMiles: 2, price }),
+      buildStation({ name: 'Far', distanceMiles: 5 }),
+    );
+    await renderFinder();
+
+    expect(await screen.findByRole('button', { name: /, Cheapest,/ })).toHaveTextContent(/Near/);
   });
 
   it('opens station detail from a map pin', async () => {
@@ -151,7 +144,7 @@ describe('results', () => {
     stubStations();
     await renderFinder();
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Search within 25 mi' }));
+    await pressButton('Search within 25 mi');
 
     expect(await screen.findByText('No stations within 25 mi')).toBeOnTheScreen();
   });
@@ -165,33 +158,57 @@ describe('filters', () => {
 
     fireEvent.press(screen.getByRole('radio', { name: 'Premium' }));
 
-    await waitFor(() => expect(getLastQuery()?.fuel).toBe('premium'));
+    await waitFor(() => expect(getLastStationQuery()?.fuel).toBe('premium'));
     expect(screen.queryByText('Northway Fuel')).toBeNull();
   });
 
-  it('sends the amenities and the radius', async () => {
+  it('sends the checked amenities', async () => {
     await renderFinder();
-    fireEvent.press(screen.getByRole('button', { name: 'Filters' }));
+    await pressButton('Filters');
 
     fireEvent.press(await screen.findByRole('checkbox', { name: 'Showers' }));
     fireEvent.press(await screen.findByRole('checkbox', { name: 'DEF' }));
+
+    await waitFor(() => expect(getLastStationQuery()?.amenities).toBe('def,showers'));
+  });
+
+  it('sends the radius when the slider is released', async () => {
+    await renderFinder();
+    await pressButton('Filters');
+    await screen.findByText('Search radius');
+
     fireEvent(screen.UNSAFE_getByType(Slider), 'slidingComplete', 35);
 
-    await screen.findByText('within 35 mi', { includeHiddenElements: true });
-    expect(getLastQuery()).toMatchObject({ amenities: 'def,showers', radiusMiles: 35 });
+    await waitFor(() => expect(getLastStationQuery()?.radiusMiles).toBe(35));
+  });
+
+  it.each([
+    [0, 'No stations match'],
+    [2, 'Show 2 stations'],
+  ])('labels the sheet’s button for stationCount=%d', async (stationCount, expectedLabel) => {
+    stubStations(...['A', 'B'].slice(0, stationCount).map((name) => buildStation({ name })));
+    await renderFinder();
+
+    await pressButton('Filters');
+
+    expect(await screen.findByRole('button', { name: expectedLabel })).toBeOnTheScreen();
   });
 });
 
 describe('position', () => {
   it('shows the accuracy, with no banner at 200 m', async () => {
-    await renderFinder(createFakeLocation({ fix: { ...POSITION, accuracyMeters: 200 } }));
+    await renderFinder({
+      location: createFakeLocation({ fix: { ...POSITION, accuracyMeters: 200 } }),
+    });
 
     expect(await screen.findByText('Accurate to 0.1 mi')).toBeOnTheScreen();
     expect(screen.queryByText('Low location accuracy')).toBeNull();
   });
 
   it('shows a banner when the accuracy is worse than 200 m', async () => {
-    await renderFinder(createFakeLocation({ fix: { ...POSITION, accuracyMeters: 201 } }));
+    await renderFinder({
+      location: createFakeLocation({ fix: { ...POSITION, accuracyMeters: 201 } }),
+    });
 
     expect(await screen.findByText('Low location accuracy')).toBeOnTheScreen();
   });
@@ -216,12 +233,12 @@ describe('position', () => {
 
     act(() => location.emitFix({ ...POSITION, lat: 42 }));
 
-    await waitFor(() => expect(getLastQuery()?.lat).toBe(42));
+    await waitFor(() => expect(getLastStationQuery()?.lat).toBe(42));
     expect(screen.getByText('Northway Fuel')).toBeOnTheScreen();
   });
 
   it('asks for a start address when permission is denied, and searches nowhere', async () => {
-    await renderFinder(createFakeLocation({ access: 'denied' }));
+    await renderFinder({ location: createFakeLocation({ access: 'denied' }) });
 
     expect(await screen.findByRole('button', { name: 'Enter a start address' })).toBeOnTheScreen();
     expect(screen.queryByTestId('map')).toBeNull();
@@ -229,16 +246,22 @@ describe('position', () => {
   });
 
   it('opens the settings when permission is blocked', async () => {
-    const { location } = await renderFinder(createFakeLocation({ access: 'blocked' }));
+    const { location } = await renderFinder({
+      location: createFakeLocation({ access: 'blocked' }),
+    });
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Open Settings' }));
+    await pressButton('Open Settings');
 
     expect(location.openSettings).toHaveBeenCalled();
   });
+});
+
+describe('position timeout', () => {
+  // The skeleton's endless animation would run a frame for each millisecond of fake time.
+  beforeEach(() => void jest.spyOn(skeleton, 'SkeletonList').mockReturnValue(null));
 
   it('asks for a start address after 10 s without a fix', async () => {
-    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
-    await renderFinder(createFakeLocation());
+    await renderFinder({ location: createFakeLocation() });
 
     act(() => jest.advanceTimersByTime(9_900));
     expect(screen.queryByText('Where are you starting?')).toBeNull();
@@ -247,9 +270,8 @@ describe('position', () => {
   });
 
   it('keeps a typed start when a fix arrives at 12 s', async () => {
-    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
     const start = buildPlace('Corvin');
-    const { location } = await renderFinder(createFakeLocation());
+    const { location } = await renderFinder({ location: createFakeLocation() });
     act(() => jest.advanceTimersByTime(11_000));
     act(() => setStart(start));
 

@@ -3,23 +3,19 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { updateFinderPreferences } from '@/stores/finderPreferencesStore';
 import { setDestination } from '@/stores/tripStore';
-import { getRequests, renderWithProviders, stubApi, stubRefusal } from '@/testing';
-import { createFakeLocation } from '@/testing/fakes/location';
-import { createFakeMap } from '@/testing/fakes/map';
+import { pressButton, stubApi, stubRefusal } from '@/testing';
+import type { FakeLocation } from '@/testing/fakes/location';
+import { getLastStationQuery, renderFinder } from '@/testing/finder';
 import { buildPlace, buildStation, POSITION, stubStations } from '@/testing/stations';
-
-import { FinderScreen } from './FinderScreen';
 
 const DESTINATION = buildPlace('Briarwood');
 const DETOUR = { miles: 2, minutes: 4, isDirect: false };
 const DEFAULT_TRUCK = { heightFeet: 13.5, weightPounds: 80_000 };
 
-async function renderFinder() {
-  const map = createFakeMap();
-  const location = createFakeLocation({ fix: POSITION });
-  await renderWithProviders(<FinderScreen />, { role: 'driver', adapters: { location, map } });
+async function renderResults(options?: { zoom: number }) {
+  const app = await renderFinder(options);
   await screen.findByText('Northway Fuel');
-  return map;
+  return app;
 }
 
 async function submitFillUp(gallons: string, mpg: string) {
@@ -29,15 +25,17 @@ async function submitFillUp(gallons: string, mpg: string) {
   fireEvent.press(screen.getByRole('button', { name: 'Sort by total cost' }));
 }
 
-function getLastQuery() {
-  return getRequests('get', '/stations').at(-1)?.query;
-}
+// The list and the sheets update from timers, which `findBy` runs inside `act` when they are fake.
+beforeEach(() => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  stubStations(buildStation());
+});
 
-beforeEach(() => stubStations(buildStation()));
+afterEach(() => jest.useRealTimers());
 
 describe('destination', () => {
   it('lists its stations with the road distance for the truck', async () => {
-    await renderFinder();
+    await renderResults();
     stubStations(
       buildStation({ tripDistance: { miles: 46.8, durationSeconds: 3900, isDirect: false } }),
     );
@@ -45,7 +43,7 @@ describe('destination', () => {
     act(() => setDestination(DESTINATION));
 
     expect(await screen.findByText('46.8 mi by road · 1 hr 5 min')).toBeOnTheScreen();
-    expect(getLastQuery()).toMatchObject({
+    expect(getLastStationQuery()).toMatchObject({
       lat: DESTINATION.lat,
       from: '41.95,-93.2',
       ...DEFAULT_TRUCK,
@@ -53,7 +51,7 @@ describe('destination', () => {
   });
 
   it('labels direct distances outside the road data', async () => {
-    await renderFinder();
+    await renderResults();
     stubStations(
       buildStation({ tripDistance: { miles: 33.4, durationSeconds: null, isDirect: true } }),
     );
@@ -65,10 +63,10 @@ describe('destination', () => {
   });
 
   it('is cleared by its button', async () => {
-    await renderFinder();
+    await renderResults();
     act(() => setDestination(DESTINATION));
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Clear destination' }));
+    await pressButton('Clear destination');
 
     expect(await screen.findByRole('button', { name: 'Search a destination' })).toBeOnTheScreen();
   });
@@ -76,7 +74,7 @@ describe('destination', () => {
 
 describe('total cost', () => {
   it('shows the total, the detour and the saving for the typed fill-up', async () => {
-    await renderFinder();
+    await renderResults();
     stubStations(
       buildStation({ totalCost: '70.68', detour: DETOUR, savingAgainstNearest: '4.20' }),
     );
@@ -86,25 +84,25 @@ describe('total cost', () => {
     expect(await screen.findByText('$70.68')).toBeOnTheScreen();
     expect(screen.getByText('Saves $4.20 against the nearest')).toBeOnTheScreen();
     expect(screen.getByText('4 min detour (2.0 mi)')).toBeOnTheScreen();
-    expect(getLastQuery()).toMatchObject({ sort: 'totalCost', gallons: 20, mpg: 6.5 });
+    expect(getLastStationQuery()).toMatchObject({ sort: 'totalCost', gallons: 20, mpg: 6.5 });
   });
 
   it.each(['', '0', '1,000', 'ten'])('refuses mpg=%j inline', async (mpg) => {
-    await renderFinder();
+    await renderResults();
 
     await submitFillUp('20', mpg);
 
     expect(await screen.findByText(/Enter a number from 1 to 100/)).toBeOnTheScreen();
-    expect(getLastQuery()?.sort).toBeUndefined();
+    expect(getLastStationQuery()?.sort).toBeUndefined();
   });
 
   it('does not ask again for a saved fill-up', async () => {
-    await renderFinder();
+    await renderResults();
     act(() => updateFinderPreferences({ fillUp: { gallons: 100, mpg: 7 } }));
 
     fireEvent.press(screen.getByRole('radio', { name: 'Total cost' }));
 
-    await waitFor(() => expect(getLastQuery()).toMatchObject({ gallons: 100, mpg: 7 }));
+    await waitFor(() => expect(getLastStationQuery()).toMatchObject({ gallons: 100, mpg: 7 }));
     expect(screen.queryByLabelText('Gallons you buy')).toBeNull();
   });
 });
@@ -127,7 +125,7 @@ describe('along the route', () => {
 
   it('draws the route and lists miles ahead, detour and net price', async () => {
     stubAlongRoute(800);
-    const map = await renderFinder();
+    const { map } = await renderResults();
 
     await selectAlongRoute();
 
@@ -138,17 +136,27 @@ describe('along the route', () => {
 
   it('says how much of a long route was searched', async () => {
     stubAlongRoute(300);
-    await renderFinder();
+    await renderResults();
 
     await selectAlongRoute();
 
     expect(await screen.findByText('in the next 300 mi')).toBeOnTheScreen();
   });
 
+  it('does not count the radius as an active filter', async () => {
+    stubAlongRoute(800);
+    await renderResults();
+    act(() => updateFinderPreferences({ radiusMiles: 25 }));
+
+    await selectAlongRoute();
+
+    expect(await screen.findByRole('button', { name: 'Filters' })).toBeOnTheScreen();
+  });
+
   it('shows the reason when there is no route', async () => {
     const reason = 'No route fits this truck.';
     stubRefusal('get', '/stations/along-route', { status: 422, code: 'no_truck_route', reason });
-    await renderFinder();
+    await renderResults();
 
     await selectAlongRoute();
 
@@ -157,24 +165,40 @@ describe('along the route', () => {
 });
 
 describe('camera', () => {
-  async function moveDevice(location: ReturnType<typeof createFakeLocation>) {
+  async function moveDevice(location: FakeLocation) {
     stubStations(buildStation({ name: 'Summit', lat: 43 }));
     act(() => location.emitFix({ ...POSITION, lat: 43 }));
     await screen.findByText('Summit');
   }
 
-  it('stays where the user panned it until Recenter is pressed', async () => {
-    const map = createFakeMap();
-    const location = createFakeLocation({ fix: POSITION });
-    await renderWithProviders(<FinderScreen />, { role: 'driver', adapters: { location, map } });
-    await screen.findByText('Northway Fuel');
+  it('stays where the user panned it when new results arrive', async () => {
+    const { map, location } = await renderResults();
     act(() => map.simulatePan());
     const pannedCamera = map.getLastCamera();
 
     await moveDevice(location);
-    expect(map.getLastCamera()).toBe(pannedCamera);
 
-    fireEvent.press(screen.getByRole('button', { name: 'Recenter' }));
+    expect(map.getLastCamera()).toBe(pannedCamera);
+  });
+
+  it('stays on a pressed cluster when new results arrive', async () => {
+    stubStations(buildStation(), buildStation({ name: 'Harbor', lat: 41.971 }));
+    const { map, location } = await renderResults({ zoom: 10 });
+    fireEvent.press(screen.getByLabelText(/and 1 more$/));
+    const clusterCamera = map.getLastCamera();
+
+    await moveDevice(location);
+
+    expect(map.getLastCamera()).toBe(clusterCamera);
+  });
+
+  it('fits the current results on Recenter', async () => {
+    const { map, location } = await renderResults();
+    act(() => map.simulatePan());
+    await moveDevice(location);
+
+    await pressButton('Recenter');
+
     expect(map.getLastCamera()).toMatchObject({ bounds: { north: expect.closeTo(43, 2) } });
   });
 });

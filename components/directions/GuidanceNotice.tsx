@@ -4,8 +4,7 @@ import { Banner } from '@/components/ui';
 import type { Guidance } from '@/hooks/directions/useGuidance';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { getErrorMessage } from '@/services/apiError';
-import { formatMeters } from '@/utils/distance';
-import { isAccuracyPoor } from '@/utils/location';
+import { formatAccuracy, isAccuracyPoor } from '@/utils/accuracy';
 
 /** The most urgent problem during live guidance, if there is one. */
 export function GuidanceNotice({ guidance }: { guidance: Guidance }): ReactNode {
@@ -23,12 +22,11 @@ export function GuidanceNotice({ guidance }: { guidance: Guidance }): ReactNode 
     );
   }
   if (isAccuracyPoor(position.fix)) {
-    const accuracy = formatMeters(position.fix.accuracyMeters);
     return (
       <Banner
         tone="warning"
         title={position.isApproximate ? 'Precise location is off' : 'Weak location signal'}
-        message={`Accurate to ${accuracy}. Steps are paused.`}
+        message={`Accurate to ${formatAccuracy(position.fix)}. Steps are paused.`}
         actionLabel={position.isApproximate ? 'Settings' : undefined}
         onAction={position.openSettings}
       />

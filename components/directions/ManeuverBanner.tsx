@@ -19,16 +19,17 @@ const MAX_FONT_SCALE = 1.3;
 interface ManeuverBannerProps {
   active: ActiveRoute;
   destinationName: string;
-  isRecalculating: boolean;
+  isRequestPending: boolean;
 }
 
 export function ManeuverBanner({
   active: { route, progress, summary },
   destinationName,
-  isRecalculating,
+  isRequestPending,
 }: ManeuverBannerProps): ReactNode {
   const [step, followingStep] = route.steps.slice(summary.stepIndex + 1);
-  if (isRecalculating) {
+  // A driver who is back on the route needs the next maneuver, even while a request is pending.
+  if (progress.isOffRoute && isRequestPending) {
     return (
       <BannerFrame gradient="slate" title="Recalculating" message="Finding a new route">
         <ActivityIndicator size="large" color={MAP_COLORS.text} />

@@ -1,11 +1,12 @@
 import { type PropsWithChildren, type ReactNode, useMemo, useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MapSurface } from '@/components/map/MapSurface';
 import { GUTTER, RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { PositionFix } from '@/types/adapters/location';
+import type { MapCamera } from '@/types/adapters/map';
 import type { RouteDestination, RouteStart } from '@/types/route';
 
 import { TopOverlay } from './TopOverlay';
@@ -28,29 +29,21 @@ export function OverviewLayout({
 }: OverviewLayoutProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
   const [top, setTop] = useState(0);
   const [bottom, setBottom] = useState(0);
   // Later fixes move the marker but not the camera, which the user may have panned.
   const [firstFix, setFirstFix] = useState(fix);
   if (fix && !firstFix) setFirstFix(fix);
   const origin = start ?? firstFix;
-  const padding = useMemo(() => ({ top, bottom, left: 0, right: 0 }), [top, bottom]);
-  // `padding` and `height` are part of the object, so that the map fits again when they change.
-  const camera = useMemo(
-    () => ({
-      kind: 'fit' as const,
-      coordinates: [origin ?? destination, destination],
-      padding,
-      height,
-    }),
-    [origin, destination, padding, height],
+  const camera = useMemo<MapCamera>(
+    () => ({ kind: 'fit', coordinates: [origin ?? destination, destination] }),
+    [origin, destination],
   );
   return (
     <View style={styles.screen}>
       <MapSurface
         camera={camera}
-        padding={padding}
+        padding={{ top, right: 0, bottom, left: 0 }}
         start={start}
         userPosition={fix}
         destination={destination}

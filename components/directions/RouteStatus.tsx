@@ -58,7 +58,7 @@ export function RouteStatus({
   const { position, error } = guidance;
   if (!origin) {
     if (position.status === 'locating' || position.status === 'located') {
-      return <Loading label="Finding your position…" />;
+      return <LoadingStatus label="Finding your position…" />;
     }
     const needsSettings = position.status === 'blocked' || position.status === 'servicesOff';
     return (
@@ -71,7 +71,7 @@ export function RouteStatus({
       </Problem>
     );
   }
-  if (!error) return <Loading label="Finding the best route…" />;
+  if (!error) return <LoadingStatus label="Finding the best route…" />;
 
   const code = (error instanceof ApiError && error.code) || '';
   const noRouteTitle = NO_ROUTE_TITLES[code];
@@ -109,7 +109,7 @@ export function RouteStatus({
   );
 }
 
-function Loading({ label }: { label: string }): ReactNode {
+function LoadingStatus({ label }: { label: string }): ReactNode {
   return (
     <View accessible role="progressbar" aria-label={label} style={styles.loading}>
       <Text variant="heading">{label}</Text>

@@ -1,12 +1,14 @@
-import { type ComponentProps, type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MapButton } from '@/components/map/MapButton';
 import { MapSurface } from '@/components/map/MapSurface';
+import { MAP_CREDIT_CLEARANCE } from '@/constants/map';
 import { MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
 import type { ActiveRoute } from '@/hooks/directions/useGuidance';
 import { useGuidanceMap } from '@/hooks/directions/useGuidanceMap';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { toggleMute, useVoiceStore } from '@/stores/voiceStore';
 import type { PositionFix } from '@/types/adapters/location';
 import type { RouteDestination, RouteStart } from '@/types/route';
@@ -14,11 +16,9 @@ import type { RouteDestination, RouteStart } from '@/types/route';
 import { STEP_ROW_HEIGHT } from './StepRow';
 import { SHEET_HANDLE_HEIGHT, StepSheet } from './StepSheet';
 import { TopOverlay } from './TopOverlay';
+import type { TripAction } from './TripSummary';
 
 const INITIAL_SUMMARY_HEIGHT = 112;
-const SHORT_WINDOW_HEIGHT = 700;
-/** Leaves the map credit visible below the buttons. */
-const BUTTON_MARGIN = 28;
 /** Moves the driver below the map's center, to show more of the road ahead. */
 const LOOKAHEAD_FRACTION = 0.4;
 
@@ -29,7 +29,7 @@ interface RouteViewProps {
   start: RouteStart | undefined;
   fix: PositionFix | null;
   header: ReactNode;
-  action: ComponentProps<typeof StepSheet>['action'];
+  action: TripAction;
 }
 
 /** The route on the map, between `header` and the sheet of steps. */
@@ -46,23 +46,16 @@ export function RouteView({
   const isMuted = useVoiceStore((state) => state.isMuted);
   const [top, setTop] = useState(0);
   const [summaryHeight, setSummaryHeight] = useState(INITIAL_SUMMARY_HEIGHT);
-  const visibleStepCount = (window.height < SHORT_WINDOW_HEIGHT ? 0 : 1.6) + (start ? 1 : 0);
+  const visibleStepCount = (useIsShortWindow() ? 0 : 1.6) + (start ? 1 : 0);
   const bottom =
     SHEET_HANDLE_HEIGHT +
     summaryHeight +
     Math.max(visibleStepCount * STEP_ROW_HEIGHT, insets.bottom);
-  const map = useGuidanceMap(active, fix, destination, `${top},${bottom},${window.height}`);
+  const map = useGuidanceMap(active, fix, destination);
   const isFollowing = map.cameraMode === 'follow';
   const lookaheadHeight = isFollowing ? (window.height - top - bottom) * LOOKAHEAD_FRACTION : 0;
-  const padding = useMemo(
-    () => ({
-      top: top + lookaheadHeight,
-      bottom,
-      left: 0,
-      right: isFollowing ? 0 : MIN_TOUCH_TARGET,
-    }),
-    [top, lookaheadHeight, bottom, isFollowing],
-  );
+  const right = isFollowing ? 0 : MIN_TOUCH_TARGET;
+  const padding = { top: top + lookaheadHeight, right, bottom, left: 0 };
 
   return (
     <View style={styles.screen}>
@@ -73,10 +66,10 @@ export function RouteView({
         start={start}
         destination={destination}
         userPosition={map.userPosition}
-        onUserPan={() => map.setCameraMode('free')}
+        onUserMove={() => map.setCameraMode('free')}
       />
       <TopOverlay onHeightChange={setTop}>{header}</TopOverlay>
-      <View style={[styles.buttons, { bottom: bottom + BUTTON_MARGIN }]}>
+      <View style={[styles.buttons, { bottom: bottom + MAP_CREDIT_CLEARANCE }]}>
         {!start && (
           <MapButton
             icon={isMuted ? 'volume-mute' : 'volume-high'}

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { type ComponentProps, type ReactNode, useMemo, useRef, useState } from 'react';
+import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,14 +9,14 @@ import { useBackButton } from '@/hooks/useBackButton';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { StepRow } from './StepRow';
-import { TripSummary } from './TripSummary';
+import { type TripAction, TripSummary } from './TripSummary';
 
 export const SHEET_HANDLE_HEIGHT = 24;
 
 interface StepSheetProps {
   active: ActiveRoute;
   destinationName: string;
-  action: ComponentProps<typeof TripSummary>['action'];
+  action: TripAction;
   collapsedHeight: number;
   /** The height of the panels at the top, which the expanded sheet leaves visible. */
   topInset: number;

@@ -10,9 +10,15 @@ import { formatDuration, formatMeters } from '@/utils/distance';
 /** The arrival time is in the phone's time zone, like the clock in the status bar. */
 const TIME_FORMAT: Intl.DateTimeFormatOptions = { hour: 'numeric', minute: '2-digit' };
 
+export interface TripAction {
+  label: string;
+  variant: 'primary' | 'danger';
+  onPress: () => void;
+}
+
 interface TripSummaryProps {
   active: ActiveRoute;
-  action: { label: string; variant: 'primary' | 'danger'; onPress: () => void };
+  action: TripAction;
   isExpanded: boolean;
   onToggleSteps: () => void;
 }
@@ -27,7 +33,7 @@ export function TripSummary({
   return (
     <View style={styles.container}>
       <View style={styles.row}>
-        <View accessible testID="trip-summary" style={styles.flexible}>
+        <View accessible testID="trip-summary" style={styles.figures}>
           <Text
             variant="largeTitle"
             color="success"
@@ -64,6 +70,6 @@ const styles = StyleSheet.create({
   container: { gap: 6, paddingHorizontal: GUTTER, paddingBottom: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.sm },
   chips: { flexWrap: 'wrap' },
-  flexible: { flex: 1 },
+  figures: { flex: 1 },
   action: { minWidth: 88, maxWidth: '38%' },
 });

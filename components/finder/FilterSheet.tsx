@@ -1,24 +1,39 @@
-import Slider from '@react-native-community/slider';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Button, Checkbox, Sheet, Text } from '@/components/ui';
 import { AMENITIES, AMENITY_DETAILS } from '@/constants/amenities';
 import { RADIUS_MILES } from '@/constants/finder';
-import { MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
+import { SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { updateFinderPreferences } from '@/stores/finderPreferencesStore';
 import type { Amenity, SearchCriteria } from '@/types/finder';
+import { formatCount } from '@/utils/text';
+
+import { RadiusSlider } from './RadiusSlider';
 
 interface FilterSheetProps {
   criteria: SearchCriteria;
+  /** The number of stations that match `criteria`, once the search has a response. */
+  stationCount: number | undefined;
   isOpen: boolean;
   onClose: () => void;
 }
 
+function describeMatches(stationCount: number | undefined): string {
+  if (stationCount === undefined) return 'Show stations';
+  return stationCount === 0 ? 'No stations match' : `Show ${formatCount(stationCount, 'station')}`;
+}
+
 /** Each change applies at once, so closing the sheet loses nothing. */
-export function FilterSheet({ criteria, isOpen, onClose }: FilterSheetProps): ReactNode {
+export function FilterSheet({
+  criteria,
+  stationCount,
+  isOpen,
+  onClose,
+}: FilterSheetProps): ReactNode {
+  const isLargeText = useIsLargeText();
+
   function toggleAmenity(amenity: Amenity, isRequired: boolean): void {
     const amenities = AMENITIES.filter((candidate) =>
       candidate === amenity ? isRequired : criteria.amenities.includes(candidate),
@@ -34,7 +49,7 @@ export function FilterSheet({ criteria, isOpen, onClose }: FilterSheetProps): Re
       </Text>
       <View style={styles.amenities}>
         {AMENITIES.map((amenity) => (
-          <View key={amenity} style={styles.amenity}>
+          <View key={amenity} style={{ width: isLargeText ? '100%' : '50%' }}>
             <Checkbox
               label={AMENITY_DETAILS[amenity].label}
               value={criteria.amenities.includes(amenity)}
@@ -43,7 +58,7 @@ export function FilterSheet({ criteria, isOpen, onClose }: FilterSheetProps): Re
           </View>
         ))}
       </View>
-      <View style={styles.row}>
+      <View style={[styles.buttons, isLargeText && styles.stackedButtons]}>
         <Button
           label="Reset"
           variant="secondary"
@@ -51,59 +66,15 @@ export function FilterSheet({ criteria, isOpen, onClose }: FilterSheetProps): Re
             updateFinderPreferences({ amenities: [], radiusMiles: RADIUS_MILES.default })
           }
         />
-        <Button label="Show stations" onPress={onClose} style={styles.fill} />
+        <Button label={describeMatches(stationCount)} onPress={onClose} style={styles.submit} />
       </View>
     </Sheet>
   );
 }
 
-function RadiusSlider({ radiusMiles }: { radiusMiles: number }): ReactNode {
-  const { colors } = useTheme();
-  const [draggedMiles, setDraggedMiles] = useState<number | null>(null);
-  // Without its own gesture, the sheet's pan gesture would cancel a drag of the slider.
-  const [sliderGesture] = useState(() =>
-    Gesture.Native().shouldActivateOnStart(true).disallowInterruption(true),
-  );
-
-  function saveRadius(miles: number): void {
-    updateFinderPreferences({ radiusMiles: miles });
-    setDraggedMiles(null);
-  }
-
-  return (
-    <View>
-      <View style={styles.row}>
-        <Text role="heading" variant="cardTitle" style={styles.fill}>
-          Search radius
-        </Text>
-        <Text variant="cardTitle" color="accent" isTabular>
-          {draggedMiles ?? radiusMiles} mi
-        </Text>
-      </View>
-      <GestureDetector gesture={sliderGesture}>
-        <Slider
-          aria-label="Search radius in miles"
-          value={radiusMiles}
-          minimumValue={RADIUS_MILES.minimum}
-          maximumValue={RADIUS_MILES.maximum}
-          step={1}
-          tapToSeek
-          minimumTrackTintColor={colors.accent}
-          maximumTrackTintColor={colors.border}
-          thumbTintColor={colors.accent}
-          onValueChange={setDraggedMiles}
-          onSlidingComplete={saveRadius}
-          style={styles.slider}
-        />
-      </GestureDetector>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  fill: { flex: 1 },
-  slider: { height: MIN_TOUCH_TARGET },
+  buttons: { flexDirection: 'row', gap: SPACING.sm },
+  stackedButtons: { flexDirection: 'column-reverse' },
+  submit: { flexGrow: 1 },
   amenities: { flexDirection: 'row', flexWrap: 'wrap', marginTop: -SPACING.sm },
-  amenity: { width: '50%' },
 });

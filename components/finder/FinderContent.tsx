@@ -59,7 +59,11 @@ export const FinderContent = memo(function FinderContent({
         selectedStationId={selectedStation?.id}
         onStationPress={openStation}
       />
-      <FinderToolbar origin={origin} criteria={criteria} />
+      <FinderToolbar
+        origin={origin}
+        criteria={criteria}
+        stationCount={search.query.data?.pages[0]?.totalCount}
+      />
       {hasHeight && (
         <ResultsPanel
           index={panelIndex}

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MapButton } from '@/components/map/MapButton';
 import { type MapHandle, MapSurface } from '@/components/map/MapSurface';
+import { MAP_CREDIT_CLEARANCE } from '@/constants/map';
 import { GUTTER, SPACING } from '@/constants/theme';
 import { useFinderCamera } from '@/hooks/finder/useFinderCamera';
 import { usePosition } from '@/hooks/finder/usePosition';
@@ -14,7 +15,6 @@ import { decodePolyline, METERS_PER_MILE } from '@/utils/geo';
 import { buildStationPins } from '@/utils/stations';
 
 const MIN_HEIGHT_FOR_ZOOM_BUTTONS = 200;
-const CREDIT_HEIGHT = 24;
 
 interface FinderMapProps {
   origin: Coordinate | null;
@@ -49,8 +49,9 @@ export function FinderMap({
     [center, isAlongRoute, radiusMiles],
   );
   const camera = useFinderCamera(results?.firstPage.items, searchArea, route);
-  // Once the user has moved the map, only new criteria or Recenter move it again.
-  const [pannedCriteria, setPannedCriteria] = useState<SearchCriteria | null>(null);
+  // The criteria under which the user moved the map. Only other criteria or Recenter move it again.
+  const [movedCriteria, setMovedCriteria] = useState<SearchCriteria | null>(null);
+  const handleUserMove = useCallback(() => setMovedCriteria(criteria), [criteria]);
 
   const handlePinPress = useCallback(
     (stationId: string) => {
@@ -61,12 +62,12 @@ export function FinderMap({
   );
 
   function zoomBy(levelCount: number): void {
-    setPannedCriteria(criteria);
+    handleUserMove();
     mapRef.current?.zoomBy(levelCount);
   }
 
   function recenterMap(): void {
-    setPannedCriteria(null);
+    setMovedCriteria(null);
     if (camera) mapRef.current?.moveTo(camera);
   }
 
@@ -74,7 +75,7 @@ export function FinderMap({
     <>
       <MapSurface
         ref={mapRef}
-        camera={pannedCriteria === criteria ? null : camera}
+        camera={movedCriteria === criteria ? null : camera}
         padding={padding}
         pins={pins}
         selectedPinId={selectedStationId}
@@ -84,9 +85,9 @@ export function FinderMap({
         destination={destination}
         route={route}
         searchArea={searchArea}
-        onUserPan={() => setPannedCriteria(criteria)}
+        onUserMove={handleUserMove}
       />
-      <View style={[styles.buttons, { bottom: padding.bottom + CREDIT_HEIGHT }]}>
+      <View style={[styles.buttons, { bottom: padding.bottom + MAP_CREDIT_CLEARANCE }]}>
         {visibleHeight >= MIN_HEIGHT_FOR_ZOOM_BUTTONS && (
           <>
             <MapButton icon="add" label="Zoom in" onPress={() => zoomBy(1)} />

@@ -19,14 +19,16 @@ import { FuelChips } from './FuelChips';
 interface FinderToolbarProps {
   origin: Coordinate | null;
   criteria: SearchCriteria;
+  stationCount: number | undefined;
 }
 
-export function FinderToolbar({ origin, criteria }: FinderToolbarProps): ReactNode {
+export function FinderToolbar({ origin, criteria, stationCount }: FinderToolbarProps): ReactNode {
   const { navigate } = useAppNavigation();
   const paddingTop = useSafeAreaInsets().top + SPACING.md;
   const [isFilterOpen, setIsFilterOpen] = useState(false);
-  const { destination, amenities, radiusMiles, fuel } = criteria;
-  const filterCount = amenities.length + Number(radiusMiles !== RADIUS_MILES.default);
+  const { destination, amenities, radiusMiles, fuel, isAlongRoute } = criteria;
+  const hasRadiusFilter = !isAlongRoute && radiusMiles !== RADIUS_MILES.default;
+  const filterCount = amenities.length + Number(hasRadiusFilter);
 
   return (
     <View style={[styles.toolbar, { paddingTop }]}>
@@ -72,6 +74,7 @@ export function FinderToolbar({ origin, criteria }: FinderToolbarProps): ReactNo
       <FuelChips fuel={fuel} />
       <FilterSheet
         criteria={criteria}
+        stationCount={stationCount}
         isOpen={isFilterOpen}
         onClose={() => setIsFilterOpen(false)}
       />

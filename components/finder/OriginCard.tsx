@@ -8,8 +8,10 @@ import type { DevicePosition } from '@/hooks/location/useDevicePosition';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { Place } from '@/types/finder';
 import type { Coordinate } from '@/types/geo';
-import { formatAccuracy } from '@/utils/accuracy';
-import { isAccuracyPoor } from '@/utils/location';
+import { formatAccuracy, isAccuracyPoor } from '@/utils/accuracy';
+
+/** The panel's header has to fit its collapsed snap point. */
+const MAX_FONT_SCALE = 1.3;
 
 interface OriginCardProps {
   origin: Coordinate | null;
@@ -41,12 +43,22 @@ export function OriginCard({ origin, start }: OriginCardProps): ReactNode {
       />
       <View style={styles.text}>
         <View style={styles.titleRow}>
-          <Text variant="cardTitle" numberOfLines={1} style={styles.title}>
+          <Text
+            variant="cardTitle"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.title}
+          >
             {title}
           </Text>
           <Icon name="chevron-down" size={14} color="textSecondary" />
         </View>
-        <Text variant="caption" color={isPoor ? 'warning' : 'textSecondary'} numberOfLines={1}>
+        <Text
+          variant="caption"
+          color={isPoor ? 'warning' : 'textSecondary'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {subtitle}
         </Text>
       </View>

@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui';
 import { usePosition } from '@/hooks/finder/usePosition';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { formatAccuracy } from '@/utils/accuracy';
-import { isAccuracyPoor } from '@/utils/location';
+import { formatAccuracy, isAccuracyPoor } from '@/utils/accuracy';
 
-/** Warns of a position that is too inexact to search from; otherwise renders nothing. */
+/** Warns of a position that is too inaccurate to search from; otherwise renders nothing. */
 export function PositionBanner(): ReactNode {
   const { navigate } = useAppNavigation();
   const { fix, isApproximate, openSettings } = usePosition();

@@ -30,7 +30,7 @@ function describeArea({ route, search }: StationPage): string {
   if (!route) return `within ${search.criteria.radiusMiles} mi`;
   return route.searchedMiles < route.distanceMiles - 1
     ? `in the next ${formatDistance(route.searchedMiles)}`
-    : `in ${formatDistance(route.distanceMiles)}`;
+    : `along ${formatDistance(route.distanceMiles)}`;
 }
 
 /** The result count, the sort order and, with a destination, the area to search. */

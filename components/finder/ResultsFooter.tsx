@@ -8,11 +8,8 @@ import { useTheme } from '@/hooks/useTheme';
 import { getErrorMessage } from '@/services/apiError';
 import { formatCount } from '@/utils/text';
 
-export function ResultsFooter({
-  search: { query, results },
-}: {
-  search: StationSearchState;
-}): ReactNode {
+export function ResultsFooter({ search }: { search: StationSearchState }): ReactNode {
+  const { query, results } = search;
   const { colors } = useTheme();
   const shownCount = results?.stations.length ?? 0;
   const totalCount = results?.firstPage.totalCount ?? 0;

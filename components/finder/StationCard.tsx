@@ -2,22 +2,24 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Avatar, Badge, Card, Icon, Text } from '@/components/ui';
-import { RADIUS, SPACING, WRAPPING_ROW } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { Station } from '@/types/finder';
 import { formatRelativeTime } from '@/utils/dates';
-import { formatMoney, formatPricePerGallon } from '@/utils/money';
-import {
-  describeDetour,
-  describeDistance,
-  describeSaving,
-  isPriceOutdated,
-} from '@/utils/stations';
+import { formatPricePerGallon } from '@/utils/money';
+import { buildStationLabel, describeBest, describeDistance } from '@/utils/stations';
 
-interface StationCardProps {
+import { StationBadges } from './StationBadges';
+import { TotalCostRow } from './TotalCostRow';
+
+interface StationSummaryProps {
   station: Station;
   isBest: boolean;
+}
+
+interface StationCardProps extends StationSummaryProps {
   onPress: (station: Station) => void;
 }
 
@@ -28,48 +30,47 @@ export const StationCard = memo(function StationCard({
 }: StationCardProps): ReactNode {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
-  const { name, address, price, isOpen, totalCost, tripDistance } = station;
-  const street = tripDistance ? undefined : address?.split(',')[0];
+  const isCompact = useIsShortWindow() && !isLargeText;
+  const Summary = isCompact ? CompactSummary : FullSummary;
+  const { totalCost, detour, savingAgainstNearest } = station;
   return (
     <Card
       testID="station-card"
+      label={buildStationLabel(station, isBest)}
       onPress={() => onPress(station)}
-      style={[styles.card, isBest && styles.bestCard]}
+      style={[styles.card, isCompact && styles.compactCard, isBest && styles.bestCard]}
     >
-      <View style={[styles.row, isLargeText && WRAPPING_ROW.row]}>
-        <Avatar name={name} size={40} tone={isBest ? 'success' : 'neutral'} />
-        <View style={[styles.fill, isLargeText && WRAPPING_ROW.text]}>
+      <Summary station={station} isBest={isBest} />
+      {totalCost && detour && (
+        <TotalCostRow totalCost={totalCost} saving={savingAgainstNearest} detour={detour} />
+      )}
+    </Card>
+  );
+});
+
+function FullSummary({ station, isBest }: StationSummaryProps): ReactNode {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const { name, address, price, isOpen, detour, tripDistance } = station;
+  const street = tripDistance ? undefined : address?.split(',')[0];
+  return (
+    <>
+      <View style={isLargeText ? styles.stack : styles.row}>
+        {!isLargeText && <Avatar name={name} size={40} tone={isBest ? 'success' : 'neutral'} />}
+        <View style={!isLargeText && styles.text}>
           <Text variant="rowTitle" numberOfLines={2}>
             {name}
           </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={street ? 1 : 2}>
+          <Text variant="caption" color="textSecondary" numberOfLines={isLargeText ? 2 : 1}>
             {[describeDistance(station), street].filter(Boolean).join(' · ')}
           </Text>
         </View>
-        {price ? (
-          <View>
-            <Text variant="figure" color={isBest ? 'success' : 'text'} align="right">
-              {formatPricePerGallon(price.net)}
-            </Text>
-            <Text variant="caption" color="textSecondary" align="right">
-              {formatPricePerGallon(price.posted)} posted
-            </Text>
-          </View>
-        ) : (
-          <Text variant="label" color="textHint">
-            No price
-          </Text>
-        )}
+        <StationPrices station={station} isBest={isBest} />
       </View>
-      {station.detour && <TripCost station={station} detour={station.detour} />}
-      {(price || isOpen === false) && (
+      {(price || detour || isOpen === false) && (
         <View style={styles.badges}>
-          {isBest && (
-            <Badge tone="success" icon="trophy" label={totalCost ? 'Lowest total' : 'Cheapest'} />
-          )}
-          {price && <DiscountBadge discount={price.discount} />}
-          {isOpen === false && <Badge tone="danger" label="Closed" />}
-          {price && isPriceOutdated(price) && <Badge tone="warning" label="May be outdated" />}
+          {isBest && <Badge tone="success" icon="trophy" label={describeBest(station)} />}
+          <StationBadges station={station} />
           {price && (
             <Text variant="caption" color="textHint" align="right" style={styles.age}>
               {formatRelativeTime(price.observedAt)}
@@ -77,65 +78,67 @@ export const StationCard = memo(function StationCard({
           )}
         </View>
       )}
-    </Card>
+    </>
   );
-});
-
-function DiscountBadge({ discount }: { discount: string }): ReactNode {
-  if (Number(discount) === 0) return <Badge label="No discount" />;
-  return <Badge tone="accent" icon="pricetag" label={`${formatPricePerGallon(discount)} off`} />;
 }
 
-interface TripCostProps {
-  station: Station;
-  detour: NonNullable<Station['detour']>;
-}
-
-function TripCost({ station, detour }: TripCostProps): ReactNode {
+/** Omits the street and the price's age, so that two stations fit under the map. */
+function CompactSummary({ station, isBest }: StationSummaryProps): ReactNode {
   const styles = useStyles();
-  const { totalCost, savingAgainstNearest } = station;
-  const isSaving = Number(savingAgainstNearest) > 0;
   return (
-    <View style={styles.tripCost}>
-      {!totalCost && <Icon name="git-branch-outline" size={14} color="textSecondary" />}
-      <View style={styles.fill}>
-        {!!totalCost && (
-          <Text variant="label" color={isSaving ? 'success' : 'text'}>
-            {describeSaving(savingAgainstNearest)}
-          </Text>
-        )}
-        <Text variant="caption" color="textSecondary">
-          {describeDetour(detour)}
-        </Text>
-      </View>
-      {!!totalCost && (
-        <View>
-          <Text variant="rowTitle" align="right" isTabular>
-            {formatMoney(totalCost)}
-          </Text>
-          <Text variant="caption" color="textSecondary" align="right">
-            total
+    <View style={styles.row}>
+      <View style={[styles.text, styles.compactText]}>
+        <View style={styles.nameRow}>
+          {isBest && <Icon name="trophy" size={14} color="success" />}
+          <Text variant="rowTitle" numberOfLines={1} style={styles.text}>
+            {station.name}
           </Text>
         </View>
-      )}
+        <View style={styles.badges}>
+          <Text variant="caption" color="textSecondary">
+            {describeDistance(station)}
+          </Text>
+          <StationBadges station={station} />
+        </View>
+      </View>
+      <StationPrices station={station} isBest={isBest} />
+    </View>
+  );
+}
+
+function StationPrices({ station: { price }, isBest }: StationSummaryProps): ReactNode {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  if (!price) {
+    return (
+      <Text variant="label" color="textHint">
+        No price
+      </Text>
+    );
+  }
+  return (
+    <View style={isLargeText ? styles.inlinePrices : styles.prices}>
+      <Text variant="figure" color={isBest ? 'success' : 'text'}>
+        {formatPricePerGallon(price.net)}
+      </Text>
+      <Text variant="caption" color="textSecondary">
+        {formatPricePerGallon(price.posted)} posted
+      </Text>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: SPACING.sm, padding: SPACING.md },
+  compactCard: { paddingVertical: SPACING.sm },
   bestCard: { borderColor: colors.success },
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  fill: { flex: 1, gap: 1 },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  stack: { gap: SPACING.xs },
+  text: { flex: 1, gap: 1 },
+  compactText: { gap: 3 },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  prices: { alignItems: 'flex-end' },
+  inlinePrices: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 10 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 4 },
   age: { flexGrow: 1 },
-  tripCost: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingVertical: 6,
-    paddingHorizontal: 10,
-    borderRadius: RADIUS.md,
-    backgroundColor: colors.muted,
-  },
 }));

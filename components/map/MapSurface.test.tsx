@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { type ComponentProps, createRef } from 'react';
+import { Dimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { renderWithProviders } from '@/testing';
@@ -48,6 +49,16 @@ it('zooms to the members of a pressed cluster', async () => {
 
   expect(map.getLastCamera()).toMatchObject({ bounds: { north: expect.closeTo(42.012, 2) } });
   expect(onPinPress).not.toHaveBeenCalled();
+});
+
+it('fits the camera again when the window size changes', async () => {
+  const window = Dimensions.get('window');
+  const map = await renderMap({ camera: { kind: 'fit', coordinates: PINS } });
+  const firstCamera = map.getLastCamera();
+
+  act(() => Dimensions.set({ window: { ...window, width: window.width / 2 } }));
+
+  expect(map.getLastCamera()).not.toBe(firstCamera);
 });
 
 it('keeps the selected pin out of clusters', async () => {

@@ -8,7 +8,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { Text } from '@/components/ui';
@@ -47,7 +47,7 @@ export interface MapHandle {
 
 interface MapSurfaceProps {
   ref?: Ref<MapHandle>;
-  /** The map animates when this object or the padding changes. Null leaves the map where it is. */
+  /** Applied when it, the padding or the window's size changes. Null leaves the map where it is. */
   camera: MapCamera | null;
   padding: MapPadding;
   /** In order of importance: a cluster shows the label of its first pin. */
@@ -59,7 +59,8 @@ interface MapSurfaceProps {
   destination?: Coordinate | null;
   route?: Coordinate[];
   searchArea?: SearchArea;
-  onUserPan?: () => void;
+  /** Called when the user pans or zooms, including by pressing a cluster. */
+  onUserMove?: () => void;
 }
 
 /** A map that fills its parent. */
@@ -75,7 +76,7 @@ export function MapSurface({
   destination,
   route,
   searchArea,
-  onUserPan,
+  onUserMove,
 }: MapSurfaceProps): ReactNode {
   const { MapView } = useAdapters().map;
   const [view, setView] = useState<MapViewHandle | null>(null);
@@ -83,6 +84,7 @@ export function MapSurface({
   const [zoom, setZoom] = useState<number | null>(null);
   const hasMoved = useRef(false);
   const isMotionReduced = useReducedMotion();
+  const { width, height } = useWindowDimensions();
 
   const moveTo = useCallback(
     (target: MapCamera, isAnimated = true) => {
@@ -98,7 +100,7 @@ export function MapSurface({
     if (!isReady || !camera) return;
     moveTo(camera, hasMoved.current);
     hasMoved.current = true;
-  }, [isReady, camera, moveTo, padding.top, padding.bottom]);
+  }, [isReady, camera, moveTo, padding.top, padding.bottom, width, height]);
 
   useImperativeHandle(ref, () => ({
     moveTo,
@@ -114,13 +116,13 @@ export function MapSurface({
     const selectedPins = pins.filter(({ id }) => id === selectedPinId);
     const clusters = [...clusterPins(unselectedPins, zoom), ...clusterPins(selectedPins, zoom)];
     return clusters.map((cluster) =>
-      buildClusterMarker(cluster, cluster.leader.id === selectedPinId, () =>
-        cluster.members.length > 1
-          ? moveTo({ kind: 'fit', coordinates: cluster.members })
-          : onPinPress?.(cluster.leader.id),
-      ),
+      buildClusterMarker(cluster, cluster.leader.id === selectedPinId, () => {
+        if (cluster.members.length === 1) return onPinPress?.(cluster.leader.id);
+        onUserMove?.();
+        moveTo({ kind: 'fit', coordinates: cluster.members });
+      }),
     );
-  }, [pins, zoom, selectedPinId, onPinPress, moveTo]);
+  }, [pins, zoom, selectedPinId, onPinPress, onUserMove, moveTo]);
 
   const markers = [
     ...pinMarkers,
@@ -147,7 +149,7 @@ export function MapSurface({
         padding={padding}
         onReady={() => setIsReady(true)}
         onZoomChange={setZoom}
-        onUserPan={onUserPan}
+        onUserMove={onUserMove}
       />
       <Text
         variant="micro"

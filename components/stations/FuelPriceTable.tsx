@@ -4,15 +4,16 @@ import { View } from 'react-native';
 import { Text, Touchable } from '@/components/ui';
 import { type Fuel, FUEL_LABELS } from '@/constants/fuels';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { Schema } from '@/types/schema';
 import { formatRelativeTime } from '@/utils/dates';
 import { formatPricePerGallon } from '@/utils/money';
-import { isPriceOutdated } from '@/utils/stations';
+import { describeDiscount, hasDiscount, isPriceOutdated } from '@/utils/stations';
 
 const COLUMN_TITLES = ['Posted', 'Discount', 'Net'];
 /** At large text sizes a price would otherwise wrap between its digits. */
-const SHRINK_TO_FIT = { numberOfLines: 1, adjustsFontSizeToFit: true };
+const CELL_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: 1.5 };
 
 interface FuelPriceTableProps {
   prices: Schema<'StationPrice'>[];
@@ -22,60 +23,79 @@ interface FuelPriceTableProps {
 
 export function FuelPriceTable({ prices, selectedFuel, onSelect }: FuelPriceTableProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   if (prices.length === 0) return null;
   return (
     <View role="radiogroup" aria-label="Prices per gallon" style={styles.table}>
-      <View aria-hidden style={styles.header}>
-        <Text variant="micro" color="textSecondary" style={styles.name}>
-          Per gallon
-        </Text>
+      <View aria-hidden style={[styles.row, styles.header]}>
+        {!isLargeText && (
+          <Text variant="micro" color="textSecondary" style={styles.nameColumn}>
+            Per gallon
+          </Text>
+        )}
         {COLUMN_TITLES.map((title) => (
           <Text
             key={title}
             variant="micro"
             color="textSecondary"
-            {...SHRINK_TO_FIT}
-            style={styles.amount}
+            {...CELL_PROPS}
+            style={styles.cell}
           >
             {title}
           </Text>
         ))}
       </View>
-      {prices.map((price) => {
-        const [posted, discount, net] = [price.posted, price.discount, price.net].map(
-          formatPricePerGallon,
-        );
-        const name = FUEL_LABELS[price.fuel];
-        const isOutdated = isPriceOutdated(price);
-        const age = formatRelativeTime(price.observedAt);
-        return (
-          <Touchable
-            key={price.fuel}
-            role="radio"
-            aria-label={`${name}: ${net} net, ${posted} posted, ${discount} discount, ${age}${isOutdated ? ', may be outdated' : ''}`}
-            aria-checked={price.fuel === selectedFuel}
-            onPress={() => onSelect(price.fuel)}
-            style={[styles.row, price.fuel === selectedFuel && styles.selectedRow]}
-          >
-            <View style={styles.name}>
-              <Text variant="label">{name}</Text>
-              <Text variant="caption" color={isOutdated ? 'warning' : 'textSecondary'}>
-                {age}
-              </Text>
-            </View>
-            <Text color="textSecondary" isTabular {...SHRINK_TO_FIT} style={styles.amount}>
-              {posted}
-            </Text>
-            <Text color="textSecondary" isTabular {...SHRINK_TO_FIT} style={styles.amount}>
-              {Number(price.discount) > 0 ? discount : '–'}
-            </Text>
-            <Text variant="rowTitle" isTabular {...SHRINK_TO_FIT} style={styles.amount}>
-              {net}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {prices.map((price) => (
+        <FuelPriceRow
+          key={price.fuel}
+          price={price}
+          isSelected={price.fuel === selectedFuel}
+          onPress={() => onSelect(price.fuel)}
+        />
+      ))}
     </View>
+  );
+}
+
+interface FuelPriceRowProps {
+  price: Schema<'StationPrice'>;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function FuelPriceRow({ price, isSelected, onPress }: FuelPriceRowProps): ReactNode {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const name = FUEL_LABELS[price.fuel];
+  const posted = formatPricePerGallon(price.posted);
+  const net = formatPricePerGallon(price.net);
+  const age = formatRelativeTime(price.observedAt);
+  const isOutdated = isPriceOutdated(price);
+  const label = `${name}: ${net} net, ${posted} posted, ${describeDiscount(price)}, ${age}`;
+  return (
+    <Touchable
+      role="radio"
+      aria-label={isOutdated ? `${label}, may be outdated` : label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.row, styles.priceRow, isSelected && styles.selectedRow]}
+    >
+      <View style={isLargeText ? styles.nameLine : styles.nameColumn}>
+        <Text variant="label">{name}</Text>
+        <Text variant="caption" color={isOutdated ? 'warning' : 'textSecondary'}>
+          {age}
+        </Text>
+      </View>
+      <Text color="textSecondary" isTabular {...CELL_PROPS} style={styles.cell}>
+        {posted}
+      </Text>
+      <Text color="textSecondary" isTabular {...CELL_PROPS} style={styles.cell}>
+        {hasDiscount(price) ? formatPricePerGallon(price.discount) : '–'}
+      </Text>
+      <Text variant="rowTitle" isTabular {...CELL_PROPS} style={styles.cell}>
+        {net}
+      </Text>
+    </Touchable>
   );
 }
 
@@ -86,17 +106,23 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  header: { flexDirection: 'row', paddingVertical: SPACING.sm, paddingHorizontal: SPACING.md },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
+  row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.md },
+  header: { paddingVertical: SPACING.sm },
+  priceRow: {
+    flexWrap: 'wrap',
     minHeight: MIN_TOUCH_TARGET,
     paddingVertical: SPACING.xs,
-    paddingHorizontal: SPACING.md,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
   selectedRow: { backgroundColor: colors.accentTint },
-  name: { flex: 1.4 },
-  amount: { flex: 1, textAlign: 'right' },
+  nameColumn: { flex: 1.05 },
+  nameLine: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+  },
+  cell: { flex: 1, textAlign: 'right' },
 }));

@@ -8,7 +8,7 @@ import { GRADIENTS, RADIUS, SPACING } from '@/constants/theme';
 import type { StationPrice } from '@/types/finder';
 import { formatRelativeTime } from '@/utils/dates';
 import { formatPricePerGallon } from '@/utils/money';
-import { isPriceOutdated } from '@/utils/stations';
+import { describeDiscount, isPriceOutdated } from '@/utils/stations';
 
 interface PriceHeroProps {
   fuel: Fuel;
@@ -44,9 +44,7 @@ export function PriceHero({ fuel, price }: PriceHeroProps): ReactNode {
             {formatPricePerGallon(price.posted)} posted
           </Text>
           <Text variant="rowTitle" color="onHero" align="right">
-            {Number(price.discount) > 0
-              ? `${formatPricePerGallon(price.discount)} off`
-              : 'No discount'}
+            {describeDiscount(price)}
           </Text>
         </View>
       </View>

@@ -34,9 +34,10 @@ interface OpeningHoursProps {
 }
 
 export function OpeningHours({ hours, isValid }: OpeningHoursProps): ReactNode {
+  const styles = useStyles();
   const text = hours && isValid ? formatOpeningHours(hours).join('\n') : hours;
   return (
-    <View style={useStyles().section}>
+    <View style={styles.section}>
       <Text role="heading" variant="cardTitle">
         Hours
       </Text>

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import type { PositionFix } from '@/types/adapters/location';
 import type { MapCamera } from '@/types/adapters/map';
 import type { Coordinate } from '@/types/geo';
-import { isAccuracyPoor } from '@/utils/location';
+import { isAccuracyPoor } from '@/utils/accuracy';
 import { locateOnRoute } from '@/utils/routeProgress';
 
 import type { ActiveRoute } from './useGuidance';
@@ -29,8 +29,6 @@ export function useGuidanceMap(
   { route, progress, summary }: ActiveRoute,
   fix: PositionFix | null,
   destination: Coordinate,
-  /** The overview is fitted again when this value changes. */
-  layoutKey: string,
 ): GuidanceMap {
   const [selectedMode, setCameraMode] = useState<CameraMode | null>(null);
   if (selectedMode === null && progress.traveledMeters > FOLLOW_AFTER_METERS) {
@@ -47,9 +45,9 @@ export function useGuidanceMap(
     return { ...fix, ...matched.coordinate, headingDegrees: matched.headingDegrees };
   }, [fix, progress.isOffRoute, matched]);
 
-  const overviewCamera = useMemo(
-    () => ({ kind: 'fit' as const, coordinates: [...route.shape, destination], layoutKey }),
-    [route, destination, layoutKey],
+  const overviewCamera = useMemo<MapCamera>(
+    () => ({ kind: 'fit', coordinates: [...route.shape, destination] }),
+    [route, destination],
   );
   const zoom = summary.metersToManeuver < NEAR_MANEUVER_METERS ? NEAR_ZOOM : FAR_ZOOM;
   const followCamera = useMemo<MapCamera | null>(

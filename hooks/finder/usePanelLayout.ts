@@ -14,8 +14,8 @@ const TOOLBAR_HEIGHT = 112;
 const MAP_BUTTON_INSET = 68;
 /** The part of the screen between the toolbar and the tab bar that the split panel takes. */
 const SPLIT_FRACTION = 0.58;
-/** The header, the controls and one station. */
-const MIN_SPLIT_HEIGHT = 250;
+/** The header, the controls and two compact station cards. */
+const MIN_SPLIT_HEIGHT = 264;
 
 interface PanelLayout {
   snapPoints: number[];
@@ -38,7 +38,7 @@ export function usePanelLayout(panelIndex: number): PanelLayout {
   // The expanded panel hides the map, which keeps its split layout.
   const bottom = snapPoints[Math.min(panelIndex, PANEL_INDEXES.split)] ?? 0;
   const mapPadding = useMemo(
-    () => ({ top, right: MAP_BUTTON_INSET, bottom, left: SPACING.md }),
+    () => ({ top, right: MAP_BUTTON_INSET, bottom, left: SPACING.xxl }),
     [top, bottom],
   );
   const hiddenHeight = height - top - (snapPoints[panelIndex] ?? 0) + clearance;

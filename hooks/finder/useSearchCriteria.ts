@@ -9,7 +9,7 @@ import type { SearchCriteria } from '@/types/finder';
 export function useSearchCriteria(): SearchCriteria {
   const preferences = useFinderPreferencesStore();
   const trip = useTripStore();
-  const { heightFeet, weightPounds } = useVehicleQuery();
+  const vehicleQuery = useVehicleQuery();
   const allowedFuels = useCurrentUser().fleet?.allowedFuels ?? [];
   const defaultFuel = allowedFuels.includes('diesel') ? 'diesel' : (allowedFuels[0] ?? 'diesel');
 
@@ -17,7 +17,7 @@ export function useSearchCriteria(): SearchCriteria {
     const { fuel, amenities, radiusMiles, sort } = preferences;
     const fillUp = sort === 'totalCost' && !trip.isAlongRoute ? preferences.fillUp : null;
     const needsRoadDistances = trip.destination !== null || fillUp !== null;
-    const vehicle = needsRoadDistances ? { heightFeet, weightPounds } : {};
+    const vehicle = needsRoadDistances ? vehicleQuery : {};
     return { ...trip, fuel: fuel ?? defaultFuel, amenities, radiusMiles, fillUp, vehicle };
-  }, [preferences, trip, heightFeet, weightPounds, defaultFuel]);
+  }, [preferences, trip, vehicleQuery, defaultFuel]);
 }

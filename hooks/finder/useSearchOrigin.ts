@@ -4,7 +4,7 @@ import type { PositionFix } from '@/types/adapters/location';
 import type { Place } from '@/types/finder';
 import type { Coordinate } from '@/types/geo';
 import { measureDistanceMeters } from '@/utils/geo';
-import { isAccuracyPoor } from '@/utils/location';
+import { isAccuracyPoor } from '@/utils/accuracy';
 
 const NEW_SEARCH_DISTANCE_METERS = 800;
 

@@ -44,7 +44,16 @@ export function useDevicePosition(purpose: LocationPurpose, isEnabled = true): D
 
   useEffect(() => {
     if (!isEnabled || !isPermitted) return;
-    return location.watchPosition(purpose, setFix);
+    // The fix of an earlier watch bridges the wait for a new one, but only until the timeout.
+    const expiryTimer = setTimeout(() => setFix(null), POSITION_TIMEOUT_MS);
+    const stopWatching = location.watchPosition(purpose, (newFix) => {
+      clearTimeout(expiryTimer);
+      setFix(newFix);
+    });
+    return () => {
+      clearTimeout(expiryTimer);
+      stopWatching();
+    };
   }, [location, purpose, isEnabled, isPermitted, attempt]);
 
   // Restarts when access is granted, so the time spent at the system prompt is not counted.

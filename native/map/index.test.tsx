@@ -130,16 +130,29 @@ it('reports the zoom when the camera comes to rest', async () => {
   jest.spyOn(NativeMapView.prototype, 'getCamera').mockResolvedValue(camera);
   const { onZoomChange } = renderReadyMap();
 
-  fireEvent(screen.UNSAFE_getByType(NativeMapView), 'regionChangeComplete');
+  fireEvent(screen.UNSAFE_getByType(NativeMapView), 'regionChangeComplete', {}, {});
 
   await waitFor(() => expect(onZoomChange).toHaveBeenCalledWith(11.5));
+});
+
+it.each([
+  [true, 1],
+  [false, 0],
+])('for isGesture=%s reports %d user moves', async (isGesture, expectedCount) => {
+  jest.spyOn(NativeMapView.prototype, 'getCamera').mockRejectedValue(new Error('no map view'));
+  const onUserMove = jest.fn();
+  renderReadyMap({ onUserMove });
+
+  await getMapProps().onRegionChangeComplete({}, { isGesture });
+
+  expect(onUserMove).toHaveBeenCalledTimes(expectedCount);
 });
 
 it('reports no zoom when the camera is unreadable', async () => {
   jest.spyOn(NativeMapView.prototype, 'getCamera').mockRejectedValue(new Error('no map view'));
   const { onZoomChange } = renderReadyMap();
 
-  await getMapProps().onRegionChangeComplete();
+  await getMapProps().onRegionChangeComplete({}, {});
 
   expect(onZoomChange).not.toHaveBeenCalled();
 });

@@ -1,6 +1,12 @@
 import { type ReactNode, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import NativeMapView, { Circle, Polyline, PROVIDER_GOOGLE, type Region } from 'react-native-maps';
+import NativeMapView, {
+  Circle,
+  type Details,
+  Polyline,
+  PROVIDER_GOOGLE,
+  type Region,
+} from 'react-native-maps';
 
 import { MAP_COLORS, ROUTE_CASING_WIDTH, ROUTE_WIDTH } from '@/constants/map';
 import type { MapAdapter, MapBounds, MapViewProps } from '@/types/adapters/map';
@@ -32,7 +38,7 @@ function GoogleMapView({
   padding,
   onReady,
   onZoomChange,
-  onUserPan,
+  onUserMove,
 }: MapViewProps): ReactNode {
   const mapRef = useRef<NativeMapView>(null);
   const [isReady, setIsReady] = useState(false);
@@ -62,7 +68,9 @@ function GoogleMapView({
     onReady();
   }
 
-  async function reportZoom(): Promise<void> {
+  async function reportRegionChange(_region: Region, { isGesture }: Details): Promise<void> {
+    // A pinch or a double tap fires no `onPanDrag`.
+    if (isGesture) onUserMove?.();
     // The call rejects when the map has been unmounted since the event.
     const camera = await mapRef.current?.getCamera().catch(() => undefined);
     if (camera?.zoom !== undefined) onZoomChange(camera.zoom);
@@ -87,8 +95,8 @@ function GoogleMapView({
       showsIndoors={false}
       toolbarEnabled={false}
       onMapReady={handleMapReady}
-      onPanDrag={onUserPan}
-      onRegionChangeComplete={reportZoom}
+      onPanDrag={onUserMove}
+      onRegionChangeComplete={reportRegionChange}
     >
       {circles.map(({ key, center, radiusMeters, ...colors }) => (
         <Circle key={key} center={toLatLng(center)} radius={radiusMeters} {...colors} />

@@ -58,6 +58,6 @@ export function createFakeMap(zoom = 16): FakeMap {
     getLastProps: () => lastProps,
     getLastCamera: () => lastCamera,
     getLastDurationMs: () => lastDurationMs,
-    simulatePan: () => lastProps?.onUserPan?.(),
+    simulatePan: () => lastProps?.onUserMove?.(),
   };
 }

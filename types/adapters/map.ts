@@ -77,7 +77,8 @@ export interface MapViewProps {
   onReady: () => void;
   /** Called when the camera comes to rest. */
   onZoomChange: (zoom: number) => void;
-  onUserPan?: () => void;
+  /** Called when a gesture pans or zooms the map. */
+  onUserMove?: () => void;
 }
 
 export interface MapAdapter {

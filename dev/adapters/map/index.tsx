@@ -9,6 +9,7 @@ import {
   useRef,
   useState,
 } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { config } from '@/config';
 import type { MapAdapter, MapViewProps } from '@/types/adapters/map';
@@ -31,14 +32,15 @@ function PreviewMapView({
   padding: { top, right, bottom, left },
   onReady,
   onZoomChange,
-  onUserPan,
+  onUserMove,
 }: MapViewProps): ReactNode {
   const containerRef = useRef<HTMLDivElement>(null);
   const [libreMap, setLibreMap] = useState<LibreMap | null>(null);
   const [isIdle, setIsIdle] = useState(false);
+  const { width, height } = useWindowDimensions();
   const reportReady = useEffectEvent(onReady);
   const reportZoom = useEffectEvent(onZoomChange);
-  const reportPan = useEffectEvent(() => onUserPan?.());
+  const reportUserMove = useEffectEvent(() => onUserMove?.());
 
   useEffect(() => {
     if (!containerRef.current) return;
@@ -53,10 +55,12 @@ function PreviewMapView({
       setLibreMap(instance);
       reportReady();
     });
-    instance.on('movestart', () => setIsIdle(false));
+    instance.on('movestart', ({ originalEvent }) => {
+      setIsIdle(false);
+      if (originalEvent) reportUserMove();
+    });
     instance.on('idle', () => setIsIdle(true));
     instance.on('moveend', () => reportZoom(instance.getZoom() + ZOOM_OFFSET));
-    instance.on('dragstart', () => reportPan());
     // The streets fail to load offline. The default handler's console.error would cover the app.
     instance.on('error', ({ error }) => console.warn(error.message));
     return () => instance.remove();
@@ -80,9 +84,9 @@ function PreviewMapView({
   );
 
   useEffect(() => {
-    // The padding changes with the window, before MapLibre has observed the new size.
+    // The camera is fitted to a new window size before MapLibre has observed that size.
     libreMap?.resize().setPadding({ top, right, bottom, left });
-  }, [libreMap, top, right, bottom, left]);
+  }, [libreMap, top, right, bottom, left, width, height]);
 
   useEffect(() => {
     void libreMap?.getSource<GeoJSONSource>('route')?.setData(buildRouteFeature(route ?? []));
