@@ -154,6 +154,19 @@ def test_generation_does_not_wait_for_the_fleet_lock(app, card, fleet):
         assert len(generate_at("2026-04-01T12:00")) == 1
 
 
+def test_refund_does_not_wait_for_the_invoice_that_is_billing_its_purchase(
+    app, card, fleet, monkeypatch
+):
+    purchase = create_purchase(card)
+    with monkeypatch.context() as patch:
+        patch.setattr(db.session, "commit", db.session.flush)
+        issue_invoice_now(fleet)
+
+    with app.app_context():
+        db.session.connection().exec_driver_sql("SET LOCAL lock_timeout = '10s'")
+        assert create_refund(purchase).invoice_id is None
+
+
 def test_billing_contact_is_mailed(card, sent_mail):
     create_purchase(card, at=parse_time("2026-03-10T12:00"))
     generate_at("2026-04-01T12:00")
