@@ -3,15 +3,15 @@
 import uuid
 from datetime import date
 
-from netgallon.accounts.models import Fleet, User
+from netgallon.accounts.models import Fleet
 from netgallon.billing.models import Invoice, InvoiceKind, Payment, PaymentStatus, Reminder
 from netgallon.core.database import db
 from netgallon.core.money import format_money
 from netgallon.notifications.models import NotificationEvent
 from netgallon.notifications.service import (
     NotificationContent,
+    list_active_managers,
     notify_managers,
-    select_active_managers,
 )
 from netgallon.outbox.mail import MailContent, send_mail
 from netgallon.outbox.service import enqueue_message, register_handler
@@ -67,8 +67,7 @@ def _notify_fleet(invoice: Invoice, event: NotificationEvent, title: str, body: 
 def mail_billing_contact(fleet_id: uuid.UUID, content: NotificationContent) -> None:
     """Mail the billing contact, unless it is a manager, whose own preferences apply."""
     fleet = db.session.get_one(Fleet, fleet_id)
-    managers = select_active_managers(fleet.id)
-    if db.session.scalar(managers.where(User.email == fleet.billing_email)):
+    if any(manager.email == fleet.billing_email for manager in list_active_managers(fleet.id)):
         return
     mail = MailContent(
         subject=content.title,

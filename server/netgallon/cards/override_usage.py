@@ -1,7 +1,6 @@
 """Applies approved limit overrides to purchases, in the caller's transaction and fleet lock."""
 
 import uuid
-from datetime import datetime
 
 from sqlalchemy import bindparam, select
 
@@ -10,8 +9,8 @@ from netgallon.cards.models import Card, CardEventKind, LimitOverride, LimitOver
 from netgallon.core.database import db
 from netgallon.core.money import format_money
 
-# This statement runs under the fleet lock on every authorization, so it is built once.
-_SELECT_USABLE_OVERRIDE = (
+# A driver's unused approval, on a card or on one that it replaces.
+SELECT_USABLE_OVERRIDE = (
     select(LimitOverride)
     .join(LimitOverride.card)
     .where(
@@ -23,12 +22,6 @@ _SELECT_USABLE_OVERRIDE = (
     .order_by(LimitOverride.created_at.desc())
     .limit(1)
 )
-
-
-def find_usable_override(card: Card, now: datetime) -> LimitOverride | None:
-    """Return an unused approval for the card's driver, on this card or one that it replaces."""
-    parameters = {"lineage_id": card.lineage_id, "driver_id": card.driver_id, "now": now}
-    return db.session.scalar(_SELECT_USABLE_OVERRIDE, parameters)
 
 
 def use_override(override: LimitOverride, transaction_id: uuid.UUID) -> None:

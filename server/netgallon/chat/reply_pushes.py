@@ -8,8 +8,8 @@ from netgallon.chat.models import ChatMessage
 from netgallon.core.database import db
 from netgallon.notifications.service import (
     NotificationContent,
+    list_active_managers,
     notify_manager,
-    select_active_managers,
 )
 from netgallon.outbox.service import enqueue_message, register_handler
 
@@ -33,6 +33,6 @@ def push_unread_reply(reply_id: uuid.UUID) -> None:
         body="Open the chat to read the reply.",
         path="chat",
     )
-    for manager in db.session.scalars(select_active_managers(thread.fleet_id)).all():
+    for manager in list_active_managers(thread.fleet_id):
         if db.session.scalar(select_unread_messages(thread, manager).limit(1)) == reply.id:
             notify_manager(manager, content)

@@ -1,10 +1,10 @@
 """Writes notifications in the transaction that causes them."""
 
 import uuid
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from dataclasses import asdict, dataclass
 
-from sqlalchemy import Select, select
+from sqlalchemy import bindparam, select
 
 from netgallon.accounts.models import Role, User
 from netgallon.core.database import db
@@ -12,6 +12,11 @@ from netgallon.notifications.models import Notification, NotificationEvent
 from netgallon.outbox.service import enqueue_message
 
 FAN_OUT_NOTIFICATIONS = "fan_out_notifications"
+
+# A declined authorization runs this statement under the fleet lock, so it is built once.
+_SELECT_ACTIVE_MANAGERS = select(User).where(
+    User.fleet_id == bindparam("fleet_id"), User.role == Role.MANAGER, User.active
+)
 
 
 @dataclass(frozen=True)
@@ -23,13 +28,13 @@ class NotificationContent:
     path: str
 
 
-def select_active_managers(fleet_id: uuid.UUID) -> Select[User]:
-    return select(User).where(User.fleet_id == fleet_id, User.role == Role.MANAGER, User.active)
+def list_active_managers(fleet_id: uuid.UUID) -> Sequence[User]:
+    return db.session.scalars(_SELECT_ACTIVE_MANAGERS, {"fleet_id": fleet_id}).all()
 
 
 def notify_managers(fleet_id: uuid.UUID, content: NotificationContent) -> None:
-    manager_ids = db.session.scalars(select_active_managers(fleet_id).with_only_columns(User.id))
-    _add_notifications(manager_ids.all(), content, is_for_managers=True)
+    manager_ids = [manager.id for manager in list_active_managers(fleet_id)]
+    _add_notifications(manager_ids, content, is_for_managers=True)
 
 
 def notify_manager(manager: User, content: NotificationContent) -> None:

@@ -14,7 +14,8 @@ from netgallon.core.jobs import isolate_fleet_failure
 from netgallon.notifications.models import NotificationEvent
 from netgallon.notifications.service import NotificationContent, notify_driver, notify_managers
 from netgallon.stations.external_ids import find_station_by_external_id
-from netgallon.transactions.allowance import DECLINE_REASONS, Allowance, calculate_allowance
+from netgallon.transactions.allowance import Allowance
+from netgallon.transactions.decision import DECLINE_REASONS, decide_purchase
 from netgallon.transactions.issuer_schemas import (
     AuthorizationDecision,
     AuthorizationRequest,
@@ -26,7 +27,7 @@ from netgallon.transactions.models import (
     Transaction,
     TransactionStatus,
 )
-from netgallon.transactions.records import build_purchase, find_transaction, lock_card_fleet
+from netgallon.transactions.records import build_purchase, lock_purchase
 from netgallon.transactions.spending import HOLD_DURATION, IS_PENDING
 
 # A pump asks for this amount when it wants to know how much it may dispense.
@@ -37,28 +38,26 @@ def authorize_purchase(request: AuthorizationRequest) -> AuthorizationDecision:
     """Hold as much of the request as the card allows. A repeated request gets the same answer."""
     station = find_station_by_external_id(request.station_id)
     try:
-        fleet, card = lock_card_fleet(request.card_token)
+        fleet, card, purchase = lock_purchase(request)
     except NotFoundError as error:
         return _build_decline(error.code, error.reason)
 
-    purchase = find_transaction(card, request.purchase_id)
     if purchase is None:
         now = get_utc_now()
-        allowance = calculate_allowance(fleet, card, station, request.fuel, now)
+        outcome = decide_purchase(fleet, card, station, request.fuel, now)
         purchase = build_purchase(request, card, station, now)
         purchase.fuel = request.fuel
-        if isinstance(allowance, DeclineCode):
-            _record_decline(purchase, card, allowance)
+        if isinstance(outcome, DeclineCode):
+            _record_decline(purchase, card, outcome)
         else:
-            _record_hold(purchase, request.amount, allowance)
+            _record_hold(purchase, request.amount, outcome)
     db.session.commit()
     return _build_decision(purchase)
 
 
 def reverse_authorization(event: ReversalEvent) -> None:
     """Release a hold. A reversal that arrives first stops its authorization from holding."""
-    _, card = lock_card_fleet(event.card_token)
-    purchase = find_transaction(card, event.purchase_id)
+    _, card, purchase = lock_purchase(event)
     if purchase is None:
         station = find_station_by_external_id(event.station_id)
         purchase = build_purchase(event, card, station, get_utc_now())
@@ -83,16 +82,15 @@ def expire_holds() -> None:
 
 
 def _record_hold(purchase: Transaction, requested_amount: Decimal, allowance: Allowance) -> None:
-    card = allowance.card
-    is_nominal = requested_amount == NOMINAL_AMOUNT
-    card_amount = card.amount if is_nominal else min(requested_amount, card.amount)
-    amount = min(card_amount, allowance.amount)
+    if requested_amount == NOMINAL_AMOUNT:
+        requested_amount = allowance.card_amount
+    amount = min(requested_amount, allowance.amount)
     purchase.status = TransactionStatus.PENDING
     purchase.approved_amount = amount
-    purchase.is_capped_by_credit = amount < card_amount
-    if card.override and amount > card.limit_amount:
-        purchase.limit_override_id = card.override.id
-        use_override(card.override, purchase.id)
+    purchase.is_capped_by_credit = amount < min(requested_amount, allowance.card_amount)
+    if allowance.override and amount > allowance.limit_amount:
+        purchase.limit_override_id = allowance.override.id
+        use_override(allowance.override, purchase.id)
     db.session.add(purchase)
 
 

@@ -7,11 +7,8 @@ from netgallon.core.database import db
 from netgallon.core.fuels import Fuel
 from netgallon.stations.hours import is_station_open
 from netgallon.stations.models import FuelPrice, Station
-from netgallon.transactions.allowance import (
-    DECLINE_REASONS,
-    calculate_allowance,
-    calculate_card_allowance,
-)
+from netgallon.transactions.allowance import load_allowance
+from netgallon.transactions.decision import DECLINE_REASONS, decide_purchase
 from netgallon.transactions.models import LIMIT_DECLINE_CODES, DeclineCode
 from netgallon.transactions.schemas import CardCheck
 
@@ -22,13 +19,13 @@ def check_card(user: User, fleet: Fleet, station: Station, fuel: Fuel) -> CardCh
         return CardCheck(is_allowed=False, code="no_card", reason="You don't have a card yet.")
 
     now = get_utc_now()
-    allowance = calculate_allowance(fleet, card, station, fuel, now)
-    if isinstance(allowance, DeclineCode):
+    outcome = decide_purchase(fleet, card, station, fuel, now)
+    if isinstance(outcome, DeclineCode):
         return CardCheck(
             is_allowed=False,
-            code=allowance,
-            reason=DECLINE_REASONS[allowance],
-            is_overridable=allowance in LIMIT_DECLINE_CODES,
+            code=outcome,
+            reason=DECLINE_REASONS[outcome],
+            is_overridable=outcome in LIMIT_DECLINE_CODES,
         )
     # Hours are not part of the allowance: a pump that asks is open, whatever its listing says.
     if is_station_open(station.hours, station.time_zone, now) is False:
@@ -36,12 +33,12 @@ def check_card(user: User, fleet: Fleet, station: Station, fuel: Fuel) -> CardCh
             is_allowed=False, code="station_closed", reason="This station is closed right now."
         )
 
-    max_amount = calculate_card_allowance(fleet, card, now, omits_capped_holds=True).amount
+    max_amount = load_allowance(fleet, card, now, omits_capped_holds=True).card_amount
     # A pump counts the approved amount at its posted price.
     price = db.session.get(FuelPrice, (station.id, fuel))
     return CardCheck(
         is_allowed=True,
         max_gallons=int(max_amount // price.posted) if price else None,
         max_amount=max_amount,
-        may_stop_earlier=allowance.amount < max_amount,
+        may_stop_earlier=outcome.amount < max_amount,
     )

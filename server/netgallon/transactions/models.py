@@ -121,7 +121,7 @@ class Transaction(Base):
     # The amount that the authorization approved. It is held while the status is pending.
     approved_amount: Mapped[MoneyColumn | None]
     # Whether `approved_amount` was the fleet's remaining credit, which a driver must not see.
-    is_capped_by_credit: Mapped[bool] = mapped_column(server_default=false())
+    is_capped_by_credit: Mapped[bool] = mapped_column(default=False, server_default=false())
     # The approval that the hold needed. It stays set after a release, for a late capture.
     limit_override_id: Mapped[uuid.UUID | None] = mapped_column(ForeignKey("limit_overrides.id"))
     decline_code: Mapped[DeclineCode | None]

@@ -18,7 +18,7 @@ from netgallon.stations.models import FuelPrice, Station
 from netgallon.stations.prices import find_cheapest_nearby_price, is_price_outdated
 from netgallon.transactions.issuer_schemas import CaptureEvent, RefundEvent
 from netgallon.transactions.models import Transaction, TransactionKind, TransactionStatus
-from netgallon.transactions.records import build_purchase, find_transaction, lock_card_fleet
+from netgallon.transactions.records import build_purchase, find_refund, lock_purchase
 from netgallon.transactions.review import find_review_flags
 from netgallon.transactions.rollups import add_to_rollups
 
@@ -27,8 +27,7 @@ def capture_purchase(event: CaptureEvent) -> None:
     """Post the purchase in the caller's transaction. A rule that it breaks becomes a flag."""
     station = find_station_by_external_id(event.station_id)
     price = db.session.get(FuelPrice, (station.id, event.fuel)) if station else None
-    fleet, card = lock_card_fleet(event.card_token)
-    purchase = find_transaction(card, event.purchase_id)
+    fleet, card, purchase = lock_purchase(event)
     if purchase is None:
         purchase = build_purchase(event, card, station, min(event.occurred_at, get_utc_now()))
     elif purchase.status is TransactionStatus.POSTED:
@@ -57,10 +56,9 @@ def capture_purchase(event: CaptureEvent) -> None:
 
 def refund_purchase(event: RefundEvent) -> None:
     """Credit a refund in the caller's transaction, less its share of the purchase's discount."""
-    fleet, card = lock_card_fleet(event.card_token)
-    if find_transaction(card, event.refund_id, TransactionKind.REFUND):
+    fleet, card, purchase = lock_purchase(event)
+    if find_refund(card, event.refund_id):
         return
-    purchase = find_transaction(card, event.purchase_id)
     if purchase is None or purchase.pump_amount is None:
         raise ConflictError(
             f"purchase_id={event.purchase_id!r} has no capture",

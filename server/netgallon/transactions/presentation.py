@@ -1,7 +1,7 @@
 """Builds transaction responses. Review flags and figures of credit are for managers only."""
 
 from netgallon.accounts.models import Role, User
-from netgallon.transactions.allowance import DECLINE_REASONS
+from netgallon.transactions.decision import DECLINE_REASONS
 from netgallon.transactions.models import Transaction
 from netgallon.transactions.review import FLAG_REASONS
 from netgallon.transactions.schemas import (

@@ -4,14 +4,21 @@ from datetime import timedelta
 import pytest
 import time_machine
 
-from netgallon.cards.override_usage import find_usable_override, release_override, use_override
+from netgallon.accounts.models import Fleet
+from netgallon.cards.override_usage import release_override, use_override
 from netgallon.cards.service import assign_driver_card
 from netgallon.core.clock import get_utc_now
+from netgallon.core.database import db
+from netgallon.transactions.allowance import load_allowance
 from netgallon.transactions.models import DeclineCode
 from tests.cards.factories import get_history, list_notifications
 from tests.support.clients import create_client, run_concurrently
 from tests.support.factories import create_card, create_user
 from tests.transactions.factories import create_decline, create_purchase
+
+
+def find_usable_override(card, now):
+    return load_allowance(db.session.get(Fleet, card.fleet_id), card, now).override
 
 
 def post_request(client, amount="80.00", note="Stuck at Corvin"):
