@@ -3,7 +3,7 @@ from datetime import datetime
 from enum import StrEnum
 
 from geoalchemy2 import Geography, WKBElement
-from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from netgallon.core.database import (
@@ -34,11 +34,16 @@ class Amenity(StrEnum):
 
 class Station(Base):
     __tablename__ = "stations"
-    __table_args__ = (Index(None, "location", postgresql_using="gist"),)
+    __table_args__ = (
+        Index(None, "location", postgresql_using="gist"),
+        # The condition is always true. Changing a column that has a full unique index locks the row
+        # against foreign key checks, so an import would block purchases until it commits.
+        Index(None, "external_id", unique=True, postgresql_where=text("external_id IS NOT NULL")),
+    )
 
     id: Mapped[UuidKey]
     # The id that the station's source, price sheets and the issuer use for it.
-    external_id: Mapped[str] = mapped_column(unique=True)
+    external_id: Mapped[str]
     name: Mapped[str]
     lat: Mapped[float]
     lng: Mapped[float]
