@@ -1,4 +1,5 @@
 from contextlib import contextmanager
+from decimal import Decimal
 
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
@@ -12,9 +13,11 @@ from netgallon.cards.models import LimitOverride
 from netgallon.core.clock import get_utc_now
 from netgallon.core.database import Base, db
 from netgallon.outbox.models import OutboxMessage
+from netgallon.stations.models import Station
 from netgallon.transactions.models import Transaction
 from tests.billing.factories import create_payment_method
 from tests.support.databases import create_temporary_database
+from tests.support.factories import create_price, create_station
 from tests.support.populated_fleet import populate_fleet
 from tests.transactions.factories import create_hold
 
@@ -62,6 +65,15 @@ def test_upgrade_links_a_hold_to_its_limit_override(app):
     with migrate_copy(app) as (connection, _):
         statement = select(Transaction.id).filter_by(limit_override_id=override.id)
         assert connection.scalars(statement).all() == [override.transaction_id]
+
+
+def test_upgrade_copies_net_prices_to_their_stations(app):
+    create_price(create_station(), "3.459", "0.060")
+
+    with migrate_copy(app) as (connection, _):
+        net_prices = connection.execute(select(Station.diesel_net, Station.regular_net)).one()
+
+    assert net_prices == (Decimal("3.399"), None)
 
 
 @contextmanager

@@ -61,6 +61,12 @@ class Station(Base):
     hours: Mapped[str | None]
     flagged_at: Mapped[datetime | None]
     updated_at: Mapped[CreationTime]
+    # Copies of FuelPrice.net, which only the copy_net_prices triggers of fuel_prices write. With
+    # them, the Finder ranks an area's stations without looking up a price for each.
+    regular_net: Mapped[PriceColumn | None] = mapped_column(deferred=True)
+    midgrade_net: Mapped[PriceColumn | None] = mapped_column(deferred=True)
+    premium_net: Mapped[PriceColumn | None] = mapped_column(deferred=True)
+    diesel_net: Mapped[PriceColumn | None] = mapped_column(deferred=True)
 
 
 class StationSource(Base):

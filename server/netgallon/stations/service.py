@@ -16,6 +16,7 @@ from netgallon.routing.matrix import measure_road_distances
 from netgallon.routing.vehicle import Vehicle
 from netgallon.stations.hours import get_open_status
 from netgallon.stations.models import FuelPrice, Station
+from netgallon.stations.price_page import SORT_COLUMN_NAMES, prepare_price_page
 from netgallon.stations.prices import is_price_outdated
 from netgallon.stations.schemas import (
     StationDetail,
@@ -26,7 +27,7 @@ from netgallon.stations.schemas import (
     StationSearchQuery,
     TripDistance,
 )
-from netgallon.stations.search import SORT_COLUMN_NAMES, build_station_item, prepare_price_page
+from netgallon.stations.search import build_station_item
 
 
 def list_stations(query: StationSearchQuery) -> StationList:

@@ -68,6 +68,21 @@ def test_zero_and_blank_prices_sort_last_with_no_price(import_text, driver_clien
     assert [item["price"] and item["price"]["posted"] for item in items] == ["3.459", None, None]
 
 
+@pytest.mark.parametrize(
+    ("price", "expected_numbers"), [("2.999", "213"), ("3.999", "132"), ("0", "132")]
+)
+def test_changed_or_removed_price_reorders_the_finder(
+    import_text, driver_client, price, expected_numbers
+):
+    rows = "".join(f"{number},diesel,3.{number}59,0,2026-03-20\n" for number in (1, 2, 3))
+    import_text("prices", HEADER + rows)
+
+    import_text("prices", HEADER + f"2,diesel,{price},0,2026-03-21\n")
+
+    items = driver_client.get("/stations?lat=41&lng=-90&fuel=diesel").json["items"]
+    assert [item["name"] for item in items] == [f"Station {number}" for number in expected_numbers]
+
+
 def test_zero_price_removes_the_stored_price(import_text):
     import_text("prices", HEADER + DIESEL_ROW)
 

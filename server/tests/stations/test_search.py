@@ -93,6 +93,17 @@ def test_fuel_selects_the_price(driver_client):
     assert item["price"]["posted"] == "3.159"
 
 
+@pytest.mark.parametrize("fuel", Fuel)
+def test_order_follows_the_price_of_the_chosen_fuel(driver_client, fuel):
+    for cheap_fuel in Fuel:
+        station = create_station(name=cheap_fuel, **CENTER)
+        for priced_fuel in Fuel:
+            posted = "3.000" if priced_fuel is cheap_fuel else "4.000"
+            create_price(station, posted, fuel=priced_fuel)
+
+    assert list_names(driver_client, fuel=fuel)[0] == fuel
+
+
 def test_every_amenity_filter_must_match(driver_client):
     create_station_north(1, "Showers only", amenities=[Amenity.SHOWERS])
     create_station_north(2, "Both", amenities=[Amenity.DEF, Amenity.FOOD, Amenity.SHOWERS])
@@ -130,6 +141,13 @@ def test_bounded_page_holds_the_cheapest_and_the_total_count(driver_client):
 
     assert [item["name"] for item in page["items"]] == ["Far"]
     assert page["totalCount"] == 3
+
+
+def test_page_that_ends_within_equal_prices_holds_the_nearest(driver_client):
+    for miles in (4, 3, 1, 2):
+        create_station_north(miles, f"{miles} mi", "3.459")
+
+    assert list_names(driver_client, limit=1) == ["1 mi"]
 
 
 @pytest.mark.parametrize("limit", [1, 2, 3, 7])
