@@ -12,6 +12,8 @@ from netgallon.billing.payment_methods import REVOKE_BANK_ACCOUNT
 from netgallon.cards.models import LimitOverride
 from netgallon.core.clock import get_utc_now
 from netgallon.core.database import Base, db
+from netgallon.geocoding.loading import PlaceRecord, load_places
+from netgallon.geocoding.models import PlaceKind
 from netgallon.outbox.models import OutboxMessage
 from netgallon.stations.models import Station
 from netgallon.transactions.models import Transaction
@@ -74,6 +76,15 @@ def test_upgrade_copies_net_prices_to_their_stations(app):
         net_prices = connection.execute(select(Station.diesel_net, Station.regular_net)).one()
 
     assert net_prices == (Decimal("3.399"), None)
+
+
+def test_upgrade_describes_a_station_without_address_by_its_nearest_town(app):
+    station = create_station(address=None)
+    town = PlaceRecord(PlaceKind.TOWN, "Elmton", station.lat, station.lng, state="IL", prominence=2)
+    load_places([town])
+
+    with migrate_copy(app) as (connection, _):
+        assert connection.scalar(select(Station.display_address)) == "Near Elmton, IL"
 
 
 @contextmanager

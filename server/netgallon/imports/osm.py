@@ -11,7 +11,8 @@ from netgallon.geocoding.models import PlaceKind
 from netgallon.geocoding.us_states import find_state_code
 from netgallon.imports.osm_features import OsmFeature, read_features
 from netgallon.imports.report import ImportReport, Summary
-from netgallon.imports.station_merge import StationRecord, merge_stations
+from netgallon.imports.station_merge import merge_stations
+from netgallon.imports.station_sites import StationRecord
 from netgallon.imports.transaction import run_import_transaction
 from netgallon.imports.values import find_postcode, format_address
 from netgallon.routing.tiles import build_routing_tiles

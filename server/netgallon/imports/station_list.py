@@ -6,7 +6,8 @@ from pathlib import Path
 from netgallon.geocoding.us_states import find_state_code
 from netgallon.imports.errors import ImportFileError, RowError
 from netgallon.imports.report import ImportReport, Summary
-from netgallon.imports.station_merge import StationRecord, merge_stations
+from netgallon.imports.station_merge import merge_stations
+from netgallon.imports.station_sites import StationRecord
 from netgallon.imports.tables import TableLayout, normalize_label, open_table
 from netgallon.imports.transaction import run_import_transaction
 from netgallon.imports.values import (

@@ -3,8 +3,8 @@ from datetime import datetime
 from enum import StrEnum
 
 from geoalchemy2 import Geography, WKBElement
-from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, text
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, func, text
+from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from netgallon.core.database import (
     Base,
@@ -52,7 +52,12 @@ class Station(Base):
         Computed("ST_Point(lng, lat, 4326)::geography", persisted=True),
         deferred=True,
     )
-    address: Mapped[str | None]
+    address: Mapped[str | None] = mapped_column()
+    # Such as "Near Stowe, VT". An import sets it when its source gives no address.
+    approximate_address: Mapped[str | None] = mapped_column(deferred=True)
+    display_address: Mapped[str | None] = column_property(
+        func.coalesce(address, approximate_address), deferred=True
+    )
     state: Mapped[str | None]
     time_zone: Mapped[str]
     accepts: Mapped[bool]

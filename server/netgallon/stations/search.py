@@ -24,7 +24,7 @@ def select_stations(fuel: Fuel, amenities: Sequence[Amenity]) -> StationSelect:
         select(
             Station.id,
             Station.name,
-            Station.address,
+            Station.display_address,
             Station.lat,
             Station.lng,
             Station.amenities,

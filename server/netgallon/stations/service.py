@@ -79,7 +79,7 @@ def get_station_detail(station_id: uuid.UUID) -> StationDetail:
     return StationDetail(
         id=station.id,
         name=station.name,
-        address=station.address,
+        address=station.display_address,
         lat=station.lat,
         lng=station.lng,
         amenities=station.amenities,

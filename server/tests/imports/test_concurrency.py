@@ -4,7 +4,8 @@ from sqlalchemy import select
 
 from netgallon.core.database import db
 from netgallon.imports.report import ImportReport
-from netgallon.imports.station_merge import StationRecord, merge_stations
+from netgallon.imports.station_merge import merge_stations
+from netgallon.imports.station_sites import StationRecord
 from netgallon.stations.models import Station
 from tests.support.factories import create_station
 

@@ -1,7 +1,7 @@
 import pytest
 
 from netgallon.geocoding.service import search_places
-from tests.imports.support import hash_imported_tables, parse_summary
+from tests.imports.support import get_only_station, hash_imported_tables, parse_summary
 
 ADDRESSES = (
     "LON,LAT,NUMBER,STREET,UNIT,CITY,REGION,POSTCODE\n-90,41,12,HOWARD ST,,ELMTON,IL,61201\n"
@@ -59,6 +59,30 @@ def test_cities_give_a_town_to_stations_imported_earlier(import_text):
     import_text("cities", CITIES)
 
     assert find_labels("acme") == ["Acme, Elmton, IL"]
+
+
+@pytest.mark.parametrize(
+    ("address", "expected_address"), [("", "Near Elmton, IL"), ("12 Oak Rd", "12 Oak Rd")]
+)
+def test_station_without_address_is_shown_near_its_town(
+    import_text, driver_client, address, expected_address
+):
+    import_text("cities", CITIES)
+    import_text("stations", f"id,address,lat,lng\n1,{address},41,-90\n")
+
+    [item] = driver_client.get("/stations?lat=41&lng=-90").json["items"]
+    detail = driver_client.get(f"/stations/{item['id']}").json
+
+    assert (item["address"], detail["address"]) == (expected_address, expected_address)
+
+
+def test_moved_station_is_shown_near_its_new_town(import_text):
+    import_text("cities", CITIES + "IL|Oakby city|25|42|-90\n")
+    import_text("stations", "id,lat,lng\n1,41,-90\n")
+
+    import_text("stations", "id,lat,lng\n1,42,-90\n")
+
+    assert get_only_station().display_address == "Near Oakby, IL"
 
 
 def test_zip_code_regains_its_leading_zero(import_text):
