@@ -1,7 +1,6 @@
 import httpx
 import pytest
 
-from netgallon.billing import processor as processor_client
 from netgallon_dev.gateway.context import GatewaySettings
 from netgallon_dev.gateway.server import run_gateway
 from tests.billing.factories import create_invoice, create_payment_method
@@ -35,8 +34,3 @@ def processor(app, settings, monkeypatch):
     with run_gateway(gateway_settings, api_transport=httpx.WSGITransport(app)) as gateway:
         monkeypatch.setattr(settings, "processor_url", f"{gateway.url}/processor")
         yield FakeProcessor(settings.processor_url)
-
-
-@pytest.fixture
-def short_processor_timeout(monkeypatch):
-    monkeypatch.setattr(processor_client, "TIMEOUT", httpx.Timeout(30, read=1))

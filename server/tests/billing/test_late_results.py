@@ -4,20 +4,28 @@ import uuid
 from datetime import timedelta
 from functools import partial
 
+import httpx
 import pytest
 import time_machine
 
+from netgallon.billing import processor as processor_client
 from netgallon.billing.tasks import reconcile_pending_payments
 from netgallon.core.clock import get_utc_now
 from tests.billing.support import list_notifications, post_payment
 from tests.support.clients import run_concurrently
+from tests.support.network import wait_until
 from tests.support.settings import CLOSED_URL
 
 
 @pytest.fixture
-def timed_out_payment(manager_client, invoice, method, processor, short_processor_timeout):
+def timed_out_payment(manager_client, invoice, method, processor, monkeypatch):
     processor.set_next_behavior("time_out")
-    return post_payment(manager_client, invoice, method, "500.00", "key").json
+    # Only this request has the short timeout, which a later one could exceed on a slow machine.
+    with monkeypatch.context() as patch:
+        patch.setattr(processor_client, "TIMEOUT", httpx.Timeout(30, read=1))
+        payment = post_payment(manager_client, invoice, method, "500.00", "key").json
+    wait_until(processor.list_charges)
+    return payment
 
 
 @pytest.fixture

@@ -1,9 +1,7 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from functools import partial
 
 import pytest
-import time_machine
 
 from netgallon.billing import processor as processor_client
 from netgallon.billing.payments import IN_FLIGHT_DURATION
@@ -12,7 +10,6 @@ from tests.billing.factories import create_invoice, create_payment_method
 from tests.billing.support import build_payment_request, post_payment
 from tests.support.clients import run_concurrently
 from tests.support.factories import create_card, create_fleet
-from tests.support.network import wait_until
 
 pytestmark = pytest.mark.usefixtures("processor")
 
@@ -99,17 +96,24 @@ def test_key_with_another_body_is_refused(manager_client, invoice, method):
     assert invoice.paid == 200
 
 
-def test_key_of_a_running_request_is_refused(manager_client, invoice, method, processor):
-    processor.set_next_behavior("time_out")
+def test_key_of_a_running_request_is_refused(
+    manager_client, invoice, method, monkeypatch, time_machine
+):
+    time_machine.move_to(get_utc_now(), tick=False)
     path, options = build_payment_request(invoice, method, "200.00")
+    retries = []
 
-    with time_machine.travel(get_utc_now(), tick=False), ThreadPoolExecutor() as executor:
-        first = executor.submit(manager_client.post, path, **options)
-        wait_until(processor.list_charges)
-        second = manager_client.post(path, **options)
+    def retry_during_charge(_payment):
+        retries.append(manager_client.post(path, **options))
+        raise processor_client.ProcessorUnavailableError
 
-    assert (second.status_code, second.json["code"]) == (409, "payment_in_progress")
-    assert first.result().json["status"] == "pending"
+    monkeypatch.setattr(processor_client, "submit_charge", retry_during_charge)
+    first = manager_client.post(path, **options)
+
+    assert [(retry.status_code, retry.json["code"]) for retry in retries] == [
+        (409, "payment_in_progress")
+    ]
+    assert first.json["status"] == "pending"
 
 
 def test_concurrent_requests_with_one_key_pay_once(manager_client, invoice, method, processor):
