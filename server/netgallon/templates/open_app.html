@@ -10,7 +10,7 @@
     <style>
       :root { color-scheme: light dark; --page: #f9fafb; --card: #fff; --text: #111827; --muted: #4b5563; --border: #e5e7eb; --accent: #2563eb; }
       @media (prefers-color-scheme: dark) {
-        :root { --page: #111827; --card: #1e293b; --text: #f9fafb; --muted: #9ca3af; --border: #374151; --accent: #60a5fa; }
+        :root { --page: #111827; --card: #1e293b; --text: #f9fafb; --muted: #b4bdcb; --border: #374151; --accent: #60a5fa; }
       }
       body { display: grid; place-items: center; min-height: 100vh; margin: 0; background: var(--page); color: var(--text); font: 16px/1.5 Inter, system-ui, sans-serif; }
       main { max-width: 340px; margin: 20px; padding: 32px 24px; border: 1px solid var(--border); border-radius: 24px; background: var(--card); text-align: center; }

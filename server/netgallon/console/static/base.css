@@ -1,3 +1,4 @@
+/* The colors are those of the app, in constants/colors.ts. */
 :root {
   color-scheme: light dark;
   --background: light-dark(#f9fafb, #111827);
@@ -7,8 +8,16 @@
   --text: light-dark(#111827, #f9fafb);
   --text-secondary: light-dark(#4b5563, #b4bdcb);
   --accent: light-dark(#2563eb, #60a5fa);
-  --accent-tint: light-dark(#eff6ff, #1a3157);
+  --accent-tint: light-dark(#eaf2ff, #1a3157);
   --accent-fill: #2563eb;
+  --success: light-dark(#047857, #34d399);
+  --success-tint: light-dark(#dff7ea, #123b35);
+  --warning: light-dark(#a84d08, #fbbf24);
+  --warning-tint: light-dark(#fef4d7, #3d3319);
+  --danger: light-dark(#b91c1c, #fa8585);
+  --danger-tint: light-dark(#fde9e9, #44232c);
+  --neutral: light-dark(#4b5563, #cbd5e1);
+  --neutral-tint: light-dark(#edeff3, #2a3649);
 }
 * {
   box-sizing: border-box;
@@ -104,11 +113,15 @@ textarea {
   font-size: 15px;
   font-weight: 400;
 }
+:is(input, textarea):focus-visible {
+  outline-offset: -1px;
+}
 ::placeholder {
   color: var(--text-secondary);
 }
 [aria-invalid] {
-  border-color: light-dark(#b91c1c, #fa8585);
+  border-color: var(--danger);
+  outline-color: var(--danger);
 }
 
 .card {
@@ -121,8 +134,8 @@ textarea {
   flex: none;
   padding: 2px 8px;
   border-radius: 8px;
-  background: var(--muted);
-  color: var(--text-secondary);
+  background: var(--neutral-tint);
+  color: var(--neutral);
   font-size: 12px;
   font-weight: 600;
   letter-spacing: 0;
@@ -137,16 +150,16 @@ textarea {
   color: var(--accent);
 }
 .success {
-  background: light-dark(#ecfdf5, #123b35);
-  color: light-dark(#047857, #34d399);
+  background: var(--success-tint);
+  color: var(--success);
 }
 .warning {
-  background: light-dark(#fffbeb, #3d3319);
-  color: light-dark(#b45309, #fbbf24);
+  background: var(--warning-tint);
+  color: var(--warning);
 }
 .danger {
-  background: light-dark(#fef2f2, #44232c);
-  color: light-dark(#b91c1c, #fa8585);
+  background: var(--danger-tint);
+  color: var(--danger);
 }
 .empty-state {
   display: grid;

@@ -135,7 +135,7 @@ aside h2 {
   justify-self: center;
   padding: 3px 12px;
   border-radius: 14px;
-  background: var(--muted);
+  background: var(--neutral-tint);
   text-align: center;
 }
 #typing {
