@@ -11,6 +11,8 @@ import {
 } from '@/testing';
 import { buildCard, buildDisabledCard, buildOrderedCard } from '@/testing/cards';
 
+jest.useFakeTimers();
+
 const getToggle = () => screen.getByRole('switch', { name: 'Enable card' });
 
 async function openCard(card = buildCard()) {

@@ -3,6 +3,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fillField, getRequests, pressButton, renderApp, stubApi, stubRefusal } from '@/testing';
 import { buildCard } from '@/testing/cards';
 
+jest.useFakeTimers();
+
 const listSavedBodies = () => getRequests('put', '/cards/{card_id}/limits').map(({ body }) => body);
 
 const LIMIT_ORDER_MESSAGE = "The per-purchase limit can't be more than the daily limit.";

@@ -3,6 +3,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getRequests, renderApp, stubApi, stubFailure } from '@/testing';
 import { buildCard, buildDisabledCard, buildOverride } from '@/testing/cards';
 
+jest.useFakeTimers();
+
 const spareCard = { ...buildDisabledCard(), id: 'card-2', last4: '7702', driver: null };
 
 beforeEach(() => {

@@ -3,6 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { pressButton, renderApp, stubApi, stubRefusal } from '@/testing';
 import { buildOverride } from '@/testing/cards';
 
+jest.useFakeTimers();
+
 const usedOverride = buildOverride({
   status: 'used',
   decidedBy: { id: 'manager-2', name: 'Ana Ruiz', active: true },

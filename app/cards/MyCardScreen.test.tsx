@@ -11,6 +11,8 @@ import {
 import { createFakePush } from '@/testing/fakes/push';
 import type { DriverCard } from '@/types/cards';
 
+jest.useFakeTimers();
+
 async function openMyCard(overrides: Partial<DriverCard> = {}) {
   stubApi('get', '/me/card', buildDriverCard(overrides));
   stubApi('get', '/transactions', { items: [], nextCursor: null, totals: null });
@@ -18,8 +20,6 @@ async function openMyCard(overrides: Partial<DriverCard> = {}) {
   await screen.findByText(/Left today|You don't have a card yet/);
   return result;
 }
-
-afterEach(() => jest.useRealTimers());
 
 it('shows what is left today and this month', async () => {
   await openMyCard();
@@ -33,7 +33,6 @@ it('offers no extra without a limit decline', async () => {
 });
 
 it('updates what is left while the screen stays open', async () => {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   await openMyCard();
   const usage = { ...buildCard().usage, leftToday: '45.00' };
   stubApi('get', '/me/card', buildDriverCard({ card: buildCard({ usage }) }));
@@ -131,5 +130,6 @@ it('shows a status change as soon as its push arrives', async () => {
   await screen.findByText('Left today');
   stubApi('get', '/me/card', buildDriverCard({ card: buildDisabledCard() }));
   act(() => push.listeners?.onReceive());
-  expect(await screen.findByText('Your card is turned off')).toBeVisible();
+  // The timeout is on the fake clock, and ends before the next poll.
+  expect(await screen.findByText('Your card is turned off', {}, { timeout: 1000 })).toBeVisible();
 });

@@ -11,6 +11,8 @@ import {
 } from '@/testing';
 import { buildOrderedCard } from '@/testing/cards';
 
+jest.useFakeTimers();
+
 async function openForm() {
   stubApi('get', '/cards/{card_id}', buildOrderedCard('shipped'));
   stubApi('post', '/cards', buildOrderedCard('shipped'));

@@ -3,6 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { getRequests, pressButton, renderApp, selectOption, stubApi } from '@/testing';
 import { buildCard, buildOrderedCard } from '@/testing/cards';
 
+jest.useFakeTimers();
+
 beforeEach(async () => {
   stubApi('get', '/cards/{card_id}', buildCard());
   await renderApp({ path: 'cards/card-1' });

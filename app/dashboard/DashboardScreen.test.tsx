@@ -8,6 +8,8 @@ import type { Schema } from '@/types/schema';
 
 import { DashboardScreen } from './DashboardScreen';
 
+jest.useFakeTimers();
+
 async function renderDashboard(overrides: Partial<Schema<'Dashboard'>> = {}) {
   stubApi('get', '/dashboard', buildDashboard(overrides));
   const result = await renderWithProviders(<DashboardScreen />);

@@ -7,6 +7,8 @@ import type { Schema } from '@/types/schema';
 
 import { ReviewScreen } from './ReviewScreen';
 
+jest.useFakeTimers();
+
 const REVIEW_PATH = '/transactions/{transaction_id}/review';
 const REASON = "This fuel isn't allowed on the card.";
 const PURCHASE: Schema<'FlaggedPurchase'> = {

@@ -13,6 +13,8 @@ import type { Schema } from '@/types/schema';
 
 import { SavingsScreen } from './SavingsScreen';
 
+jest.useFakeTimers();
+
 const TOTALS = {
   purchaseCount: 12,
   total: '4200.00',

@@ -20,6 +20,8 @@ import type { RouteParams } from '@/types/navigation';
 
 import { TransactionsScreen } from './TransactionsScreen';
 
+jest.useFakeTimers();
+
 function renderScreen(
   params?: RouteParams['Transactions'],
   role: 'manager' | 'driver' = 'manager',
