@@ -1,12 +1,6 @@
-import type { Locator } from '@playwright/test';
-
 import { accounts, expect, test } from '../support';
 import { createActiveCard } from '../support/cards';
-import { buyFuel } from '../support/purchases';
-
-function scrollToTop(locator: Locator): Promise<void> {
-  return locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
-}
+import { buyFuel, scrollToTop } from '../support/purchases';
 
 test('dashboard', async ({ page, signIn, capture, network }) => {
   await signIn(accounts.manager, 'dashboard');
@@ -15,6 +9,8 @@ test('dashboard', async ({ page, signIn, capture, network }) => {
   await page.getByLabel('Spending by day').click();
   await scrollToTop(page.getByText('Spent in the last 30 days'));
   await capture('dashboard-chart');
+  await scrollToTop(page.getByText('Recent transactions'));
+  await capture('dashboard-recent');
   await scrollToTop(page.getByText('Manage', { exact: true }));
   await capture('dashboard-links');
   await network.setOffline(true);
@@ -60,6 +56,8 @@ test('dashboard with large amounts', async ({
   await signIn(accounts.manager, 'dashboard');
   await expect(page.getByText('Credit is running low')).toBeVisible();
   await capture('dashboard-low-credit');
+  await scrollToTop(page.getByTestId('next-invoice'));
+  await capture('dashboard-overdue');
 });
 
 test('transaction list and filters', async ({ page, signIn, capture }) => {
@@ -105,6 +103,8 @@ test('transaction list with large amounts', async ({
   await signIn(accounts.manager, 'transactions');
   await expect(page.getByText('$118,204.17')).toBeVisible();
   await capture('list-large-amounts');
+  await scrollToTop(page.getByRole('button', { name: stationName }).first());
+  await capture('list-long-names');
 });
 
 test('transaction list of a new fleet', async ({ page, signIn, capture, network }) => {
@@ -136,6 +136,12 @@ test('transaction details', async ({ page, signIn, capture, createFleet, devApi,
     await page.getByRole('button', { name }).click();
     await expect(page.getByText('Manage card')).toBeVisible();
     await capture(`detail-${state}`);
+    if (state === 'posted') {
+      await scrollToTop(page.getByText('Charged price'));
+      await capture('detail-prices');
+      await scrollToTop(page.getByText('Odometer'));
+      await capture('detail-facts');
+    }
     await page.getByRole('button', { name: 'Back' }).click();
   }
 });

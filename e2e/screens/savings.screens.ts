@@ -1,6 +1,6 @@
 import { accounts, expect, test } from '../support';
 import { createActiveCard } from '../support/cards';
-import { buyFuel } from '../support/purchases';
+import { buyFuel, scrollToTop } from '../support/purchases';
 import { attachReceiptPhoto } from '../support/receipts';
 
 test('savings report', async ({ page, signIn, network, capture }) => {
@@ -8,10 +8,12 @@ test('savings report', async ({ page, signIn, network, capture }) => {
   await expect(page.getByText('Discounts earned')).toBeVisible();
   await capture('report-filled');
 
-  await page
-    .getByRole('button', { name: /missed/ })
-    .last()
-    .scrollIntoViewIfNeeded();
+  await page.getByRole('radio', { name: 'Gallons' }).click();
+  await page.getByLabel('Gallons by day').click();
+  await scrollToTop(page.getByRole('radio', { name: 'Spending' }));
+  await capture('report-chart');
+
+  await scrollToTop(page.getByText('Missed savings by driver'));
   await capture('report-drivers');
 
   await network.stall('/savings');
