@@ -72,6 +72,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: 6,
     minHeight: 38,
+    paddingVertical: SPACING.xs,
     paddingHorizontal: 14,
     borderRadius: RADIUS.pill,
     borderWidth: 1,

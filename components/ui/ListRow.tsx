@@ -14,6 +14,8 @@ import { Touchable } from './Touchable';
 
 export interface ListRowProps extends PropsWithChildren {
   title: string;
+  /** The lines that `title` may fill. The limit doubles at large text sizes. */
+  titleLineCount?: number;
   subtitle?: string;
   icon?: IconName;
   tone?: Tone | 'primary';
@@ -29,6 +31,7 @@ export interface ListRowProps extends PropsWithChildren {
 /** `children` appear under the subtitle. */
 export function ListRow({
   title,
+  titleLineCount = 2,
   subtitle,
   icon,
   tone,
@@ -44,7 +47,7 @@ export function ListRow({
     <View style={[styles.row, isLargeText && WRAPPING_ROW.row]}>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={[styles.text, isLargeText && WRAPPING_ROW.text]}>
-        <Text variant="rowTitle" numberOfLines={isLargeText ? 4 : 2}>
+        <Text variant="rowTitle" numberOfLines={titleLineCount * (isLargeText ? 2 : 1)}>
           {title}
         </Text>
         {!!subtitle && (

@@ -53,7 +53,7 @@ const useStyles = createThemedStyles((colors) => ({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.xs,
+    padding: SPACING.xs,
     borderRadius: RADIUS.md,
   },
   selected: {

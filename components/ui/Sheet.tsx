@@ -1,6 +1,9 @@
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetHandle,
+  type BottomSheetHandleProps,
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
@@ -26,6 +29,19 @@ interface SheetProps extends PropsWithChildren {
 
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+}
+
+// The library's background and handle are announced as sliders, although they adjust nothing.
+function Background({ style, pointerEvents }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={[style, { pointerEvents }]} />;
+}
+
+function Handle(props: BottomSheetHandleProps): ReactNode {
+  return (
+    <View aria-hidden>
+      <BottomSheetHandle {...props} />
+    </View>
+  );
 }
 
 /** A modal bottom sheet as high as its content. It renders at the app root, above the tab bar. */
@@ -67,10 +83,14 @@ export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps
     <BottomSheetModal
       ref={modalRef}
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       stackBehavior="push"
       keyboardBlurBehavior="restore"
       topInset={insets.top + SPACING.xxl}
       backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
       onDismiss={handleDismiss}
