@@ -1,6 +1,6 @@
 import { accounts, expect, pressButton, test } from '../support';
 import { createActiveCard, getCardVisual } from '../support/cards';
-import { buyFuel, scrollToTop } from '../support/purchases';
+import { buyFuel } from '../support/purchases';
 
 test('card list', async ({ page, signIn, capture, network }) => {
   await signIn(accounts.manager, 'cards');
@@ -44,8 +44,7 @@ test('card states', async ({ page, signIn, capture }) => {
     await expect(getCardVisual(page, status)).toBeVisible();
     await capture(`detail-${name}`);
     if (name === 'shipped') {
-      await scrollToTop(page.getByText('The card is on its way'));
-      await capture('detail-tracking');
+      await capture('detail-tracking', page.getByText('The card is on its way'));
       await pressButton(page, 'Cancel order');
       await capture('detail-cancel-confirm');
       await pressButton(page, 'Keep the order');
@@ -60,10 +59,8 @@ test('active card and its editors', async ({ page, signIn, capture, network }) =
   await pressButton(page, /Dana Whitfield/);
   await expect(page.getByText('Limits changed')).toBeVisible();
   await capture('detail-active');
-  await scrollToTop(page.getByRole('heading', { name: 'Limits' }));
-  await capture('detail-limits');
-  await scrollToTop(page.getByRole('heading', { name: 'History' }));
-  await capture('detail-history');
+  await capture('detail-limits', page.getByRole('heading', { name: 'Limits' }));
+  await capture('detail-history', page.getByRole('heading', { name: 'History' }));
 
   await pressButton(page, /Replace card/);
   await page.getByLabel('Reason').selectOption({ label: 'Stolen' });
@@ -111,8 +108,7 @@ test('card with a long name and the highest limits', async ({
   await signIn(accounts.manager, `cards/${id}`);
   await expect(page.getByText(/is deactivated/)).toBeVisible();
   await capture('detail-long-name');
-  await scrollToTop(page.getByRole('heading', { name: 'Limits' }));
-  await capture('detail-high-limits');
+  await capture('detail-high-limits', page.getByRole('heading', { name: 'Limits' }));
 });
 
 test('limit conflict', async ({ page, signIn, capture, createFleet, createApiClient, devApi }) => {
@@ -142,11 +138,9 @@ test('my card', async ({ page, signIn, capture, network, createFleet }) => {
   await page.reload();
   await expect(page.getByText('Left today')).toBeVisible();
   await capture('my-card');
-  await scrollToTop(page.getByText('Recent transactions'));
-  await capture('my-card-transactions');
-  await scrollToTop(getCardVisual(page, 'Active'));
+  await capture('my-card-transactions', page.getByText('Recent transactions'));
   await network.setOffline(true);
-  await capture('my-card-offline');
+  await capture('my-card-offline', page.getByText(/^Offline/));
 });
 
 test('limit override', async ({

@@ -1,18 +1,15 @@
 import { accounts, expect, test } from '../support';
 import { createActiveCard } from '../support/cards';
-import { buyFuel, scrollToTop } from '../support/purchases';
+import { buyFuel } from '../support/purchases';
 
 test('dashboard', async ({ page, signIn, capture, network }) => {
   await signIn(accounts.manager, 'dashboard');
   await expect(page.getByTestId('balance-card')).toBeVisible();
   await capture('dashboard-filled');
   await page.getByLabel('Spending by day').click();
-  await scrollToTop(page.getByText('Spent in the last 30 days'));
-  await capture('dashboard-chart');
-  await scrollToTop(page.getByText('Recent transactions'));
-  await capture('dashboard-recent');
-  await scrollToTop(page.getByText('Manage', { exact: true }));
-  await capture('dashboard-links');
+  await capture('dashboard-chart', page.getByText('Spent in the last 30 days'));
+  await capture('dashboard-recent', page.getByText('Recent transactions'));
+  await capture('dashboard-links', page.getByText('Manage', { exact: true }));
   await network.setOffline(true);
   await page.getByText('Hello,').scrollIntoViewIfNeeded();
   await capture('dashboard-offline');
@@ -56,8 +53,7 @@ test('dashboard with large amounts', async ({
   await signIn(accounts.manager, 'dashboard');
   await expect(page.getByText('Credit is running low')).toBeVisible();
   await capture('dashboard-low-credit');
-  await scrollToTop(page.getByTestId('next-invoice'));
-  await capture('dashboard-overdue');
+  await capture('dashboard-overdue', page.getByTestId('next-invoice'));
 });
 
 test('transaction list and filters', async ({ page, signIn, capture }) => {
@@ -103,8 +99,7 @@ test('transaction list with large amounts', async ({
   await signIn(accounts.manager, 'transactions');
   await expect(page.getByText('$118,204.17')).toBeVisible();
   await capture('list-large-amounts');
-  await scrollToTop(page.getByRole('button', { name: stationName }).first());
-  await capture('list-long-names');
+  await capture('list-long-names', page.getByRole('button', { name: stationName }).first());
 });
 
 test('transaction list of a new fleet', async ({ page, signIn, capture, network }) => {
@@ -137,10 +132,7 @@ test('transaction details', async ({ page, signIn, capture, createFleet, devApi,
     await expect(page.getByText('Manage card')).toBeVisible();
     await capture(`detail-${state}`);
     if (state === 'posted') {
-      await scrollToTop(page.getByText('Charged price'));
-      await capture('detail-prices');
-      await scrollToTop(page.getByText('Odometer'));
-      await capture('detail-facts');
+      await capture('detail-facts', page.getByText(/less at/));
     }
     await page.getByRole('button', { name: 'Back' }).click();
   }

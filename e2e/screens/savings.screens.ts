@@ -1,6 +1,6 @@
 import { accounts, expect, test } from '../support';
 import { createActiveCard } from '../support/cards';
-import { buyFuel, scrollToTop } from '../support/purchases';
+import { buyFuel } from '../support/purchases';
 import { attachReceiptPhoto } from '../support/receipts';
 
 test('savings report', async ({ page, signIn, network, capture }) => {
@@ -10,11 +10,9 @@ test('savings report', async ({ page, signIn, network, capture }) => {
 
   await page.getByRole('radio', { name: 'Gallons' }).click();
   await page.getByLabel('Gallons by day').click();
-  await scrollToTop(page.getByRole('radio', { name: 'Spending' }));
-  await capture('report-chart');
+  await capture('report-chart', page.getByRole('radio', { name: 'Spending' }));
 
-  await scrollToTop(page.getByText('Missed savings by driver'));
-  await capture('report-drivers');
+  await capture('report-drivers', page.getByText('Missed savings by driver'));
 
   await network.stall('/savings');
   await page.reload();
@@ -82,10 +80,10 @@ test('receipt', async ({
   const api = await createApiClient(fleet.driver);
   const [purchase] = (await (await api.get('/transactions')).json()).items;
   await signIn(fleet.driver, `transactions/${purchase.id}`);
-  await page.getByRole('button', { name: 'Choose photo' }).scrollIntoViewIfNeeded();
-  await capture('receipt-empty');
+  const receiptTitle = page.getByText('Receipt', { exact: true });
+  await capture('receipt-empty', receiptTitle);
 
   await attachReceiptPhoto(page);
-  await page.getByRole('button', { name: 'Remove photo' }).scrollIntoViewIfNeeded();
-  await capture('receipt-filled');
+  await expect(page.getByRole('button', { name: 'Remove photo' })).toBeVisible();
+  await capture('receipt-filled', receiptTitle);
 });

@@ -3,6 +3,7 @@ import path from 'node:path';
 import {
   type APIRequest,
   type APIRequestContext,
+  type Locator,
   test as baseTest,
   expect,
 } from '@playwright/test';
@@ -32,8 +33,11 @@ interface Fixtures {
   gateway: Gateway;
   network: Network;
   apiProcess: Record<'stop' | 'start' | 'restart', () => Promise<void>>;
-  /** Saves the current state as `screenshots/<feature>/<name>.<variant>.png`. */
-  capture: (name: string) => Promise<void>;
+  /**
+   * Saves the current state as `screenshots/<feature>/<name>.<variant>.png`, with `scrollTarget`
+   * scrolled to the top in each variant.
+   */
+  capture: (name: string, scrollTarget?: Locator) => Promise<void>;
 }
 
 export const test = baseTest.extend<Fixtures>({
@@ -100,9 +104,9 @@ export const test = baseTest.extend<Fixtures>({
 
   capture: async ({ page }, provide, testInfo) => {
     await shareColorSchemeQuery(page);
-    await provide(async (name) => {
+    await provide(async (name, scrollTarget) => {
       testInfo.setTimeout(testInfo.timeout + CAPTURE_TIMEOUT_MS);
-      await captureVariants(page, path.basename(testInfo.file, '.screens.ts'), name);
+      await captureVariants(page, path.basename(testInfo.file, '.screens.ts'), name, scrollTarget);
     });
   },
 });

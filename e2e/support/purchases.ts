@@ -1,5 +1,3 @@
-import type { Locator } from '@playwright/test';
-
 import type { Gateway } from './gateway';
 
 interface FuelOrder {
@@ -27,8 +25,4 @@ export const UNLISTED_STATION = { stationId: 'unlisted', skipsAuthorization: tru
 /** Buys 15 gallons of diesel at an accepting station, unless `order` says otherwise. */
 export async function buyFuel(gateway: Gateway, order: FuelOrder): Promise<PumpResult> {
   return (await gateway.request.post('/pump/purchases', { data: order })).json();
-}
-
-export function scrollToTop(locator: Locator): Promise<void> {
-  return locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
 }

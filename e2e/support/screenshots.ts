@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { ROOT_DIRECTORY } from '../../dev/stack/paths';
 import { findAccessibilityProblems, findTextProblems } from './screenAudit';
@@ -56,11 +56,17 @@ async function applyVariant(page: Page, variant: (typeof VARIANTS)[number]): Pro
  * Saves the page's current state in every variant, with the outline that a screen reader gets, and
  * audits it. A problem fails the scenario without stopping it.
  */
-export async function captureVariants(page: Page, feature: string, name: string): Promise<void> {
+export async function captureVariants(
+  page: Page,
+  feature: string,
+  name: string,
+  scrollTarget?: Locator,
+): Promise<void> {
   const basePath = path.join(SCREENSHOT_DIRECTORY, feature, name);
   const problems: string[] = [];
   for (const variant of VARIANTS) {
     await applyVariant(page, variant);
+    await scrollTarget?.evaluate((element) => element.scrollIntoView());
     const file = basePath + variant.suffix;
     await page.screenshot({ path: file, animations: 'disabled', style: HIDE_DEV_CONTROLS });
     const textProblems = await findTextProblems(page);
