@@ -4,14 +4,16 @@ import type { CardSummary, LimitPreview } from '@/types/cards';
 import { formatMoney } from './money';
 import { formatCount } from './text';
 
+const MASK = '••••';
+
 /** A card has no digits until the issuer accepts its order. */
 export function formatCardName(last4: string | null): string {
-  return last4 === null ? 'New card' : `•••• ${last4}`;
+  return last4 === null ? 'New card' : `${MASK} ${last4}`;
 }
 
-/** For screen readers, which would read each bullet of `formatCardName`. */
-export function describeCardName(last4: string | null): string {
-  return last4 === null ? 'New card' : `Card ending in ${last4}`;
+/** Rewrites a masked number in `text` for screen readers, which would read each bullet. */
+export function expandCardMask(text: string): string {
+  return text.replace(MASK, 'Card ending in');
 }
 
 export function formatDriverName(driver: { name: string } | null): string {
@@ -32,6 +34,17 @@ export function canPurchase({ state }: Pick<CardSummary, 'state'>): boolean {
   return state === 'active' || state === 'replaced_enabled';
 }
 
+/** The reasons why the pump would decline an enabled card. */
+export function listCardWarnings(card: CardSummary): string[] {
+  if (!canPurchase(card)) return [];
+  return [
+    card.driver?.active === false &&
+      `${card.driver.name} is deactivated, so this card is declined at the pump.`,
+    card.effectiveFuels.length === 0 &&
+      "Your account settings allow none of this card's fuels. Edit its limits to choose one.",
+  ].filter((warning) => warning !== false);
+}
+
 export function describeLimitPreview(preview: LimitPreview): string {
   const { purchaseCount, cutShortCount, cutShortAmount, disallowedFuelCount } = preview;
   const period = `in the last ${preview.dayCount} days`;
@@ -45,7 +58,7 @@ export function describeLimitPreview(preview: LimitPreview): string {
     disallowedFuelCount > 0 &&
       `${formatCount(disallowedFuelCount, 'purchase')} ${period} used a fuel that isn't selected.`,
   ];
-  return sentences.filter(Boolean).join(' ');
+  return sentences.filter(Boolean).join('\n');
 }
 
 export function formatCardTitle(card: Pick<CardSummary, 'last4' | 'driver'>): string {

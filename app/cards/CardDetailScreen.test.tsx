@@ -121,4 +121,5 @@ it('cancels an order after a confirmation', async () => {
 it('warns that the card of a deactivated driver is declined', async () => {
   await openCard(buildCard({ driver: { id: 'driver-1', name: 'Lee Tran', active: false } }));
   expect(screen.getByText(/Lee Tran is deactivated/)).toBeVisible();
+  expect(screen.queryByText(/Works at the pump/)).toBeNull();
 });

@@ -32,7 +32,7 @@ export function CardsScreen(): ReactNode {
         <>
           <SearchField
             label="Search cards"
-            placeholder="Driver or last 4 digits"
+            placeholder="Driver or last 4"
             maxLength={100}
             value={searchText}
             onChangeText={setSearchText}
@@ -61,7 +61,7 @@ export function CardsScreen(): ReactNode {
             <EmptyState
               icon="search-outline"
               title="No matching cards"
-              message="Try another name, other digits or another status."
+              message="Try another name, number or status."
               actionLabel="Show all cards"
               onAction={clearFilters}
             />

@@ -92,7 +92,7 @@ it('exports the transactions of its dates', async () => {
   const { adapters } = await renderReport();
   const shareRemoteFile = jest.spyOn(adapters.fileSharing, 'shareRemoteFile');
 
-  fireEvent.press(screen.getByLabelText('Export CSV'));
+  fireEvent.press(await screen.findByLabelText('Export CSV'));
 
   await waitFor(() =>
     expect(shareRemoteFile.mock.lastCall?.[0].url).toMatch(

@@ -15,7 +15,7 @@ export function SavingsScreen(): ReactNode {
     <Screen
       title="Savings"
       onRefresh={query.refetch}
-      headerRight={<ExportButton query={range} />}
+      headerRight={!!query.data?.driverCount && <ExportButton query={range} />}
       headerBottom={
         <ChipRow>
           <DateRangeChip value={range} onChange={setRange} allowsAllTime={false} />
@@ -26,7 +26,7 @@ export function SavingsScreen(): ReactNode {
         {(report) =>
           report.driverCount === 0 ? (
             <EmptyState
-              icon="trending-up-outline"
+              icon="stats-chart-outline"
               title="No purchases on these dates"
               message="Choose other dates, or come back after your drivers have bought fuel."
             />

@@ -134,7 +134,9 @@ it('filters by a driver that a search finds', async () => {
 it('names the card of a route parameter', async () => {
   await renderScreen({ cardId: 'card-1' });
 
-  expect(await screen.findByRole('button', { name: 'Card: •••• 4821' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Card: Card ending in 4821' }),
+  ).toBeOnTheScreen();
 });
 
 it("ignores dates in a link's query string", async () => {

@@ -4,37 +4,23 @@ import { Banner, Button, ConfirmDialog, ListRow, ToggleRow } from '@/components/
 import { useCardAction } from '@/hooks/cards/useCardAction';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { CardDetail } from '@/types/cards';
-import { canPurchase, describeCardName, formatCardName } from '@/utils/cards';
+import { canPurchase, expandCardMask, formatCardName, listCardWarnings } from '@/utils/cards';
 
 interface CardProps {
   card: CardDetail;
 }
 
-/** Explains why a card that looks usable would be declined. */
 export function CardWarnings({ card }: CardProps): ReactNode {
-  if (!canPurchase(card)) return null;
-  return (
-    <>
-      {card.driver?.active === false && (
-        <Banner
-          tone="warning"
-          message={`${card.driver.name} is deactivated, so this card is declined at the pump.`}
-        />
-      )}
-      {card.effectiveFuels.length === 0 && (
-        <Banner
-          tone="warning"
-          message="Your account settings allow none of this card's fuels. Edit its limits to choose one."
-        />
-      )}
-    </>
-  );
+  return listCardWarnings(card).map((message) => (
+    <Banner key={message} tone="warning" message={message} />
+  ));
 }
 
 export function CardToggle({ card }: CardProps): ReactNode {
   const action = useCardAction(card.id);
   const [isConfirming, setIsConfirming] = useState(false);
   const isEnabled = canPurchase(card);
+  const hasWarnings = listCardWarnings(card).length > 0;
   if (!isEnabled && card.state !== 'disabled') return null;
 
   function handleChange(shouldEnable: boolean): void {
@@ -47,7 +33,7 @@ export function CardToggle({ card }: CardProps): ReactNode {
     <>
       <ToggleRow
         title="Enable card"
-        subtitle={isEnabled ? 'On · Works at the pump' : 'Off · Declined at the pump'}
+        subtitle={isEnabled && !hasWarnings ? 'Works at the pump' : 'Declined at the pump'}
         icon={isEnabled ? 'lock-open-outline' : 'lock-closed-outline'}
         tone={isEnabled ? 'success' : 'danger'}
         value={isEnabled}
@@ -80,7 +66,7 @@ export function RelatedCards({ card }: CardProps): ReactNode {
         <ListRow
           icon="card-outline"
           title="Replacement card"
-          subtitle={describeCardName(replacedBy.last4)}
+          subtitle={expandCardMask(formatCardName(replacedBy.last4))}
           onPress={() => replace('CardDetail', { cardId: replacedBy.id })}
         />
       )}
@@ -88,7 +74,7 @@ export function RelatedCards({ card }: CardProps): ReactNode {
         <ListRow
           icon="swap-horizontal"
           tone="neutral"
-          title={`Replaces ${formatCardName(replaces.last4)}`}
+          title={`Replaces card ${replaces.last4}`}
           subtitle={
             card.isReplacedCardEnabled
               ? 'It works until this card is activated'

@@ -53,7 +53,7 @@ export function ShippingFields(): ReactNode {
         control={control}
         name="shipAddress"
         label="Shipping address"
-        placeholder={'Street\nCity, state and ZIP code'}
+        placeholder={'Street\nCity, state, ZIP'}
         autoCapitalize="words"
         autoComplete="street-address"
         multiline

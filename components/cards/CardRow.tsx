@@ -6,9 +6,10 @@ import { Badge, Card, Icon, Text } from '@/components/ui';
 import { CARD_CHIP_GRADIENT, CARD_STATES } from '@/constants/cards';
 import { SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { CardSummary } from '@/types/cards';
-import { canPurchase, describeCardName, formatCardName, formatDriverName } from '@/utils/cards';
+import { canPurchase, expandCardMask, formatCardName, formatDriverName } from '@/utils/cards';
 import { formatMoney, formatWholeMoney } from '@/utils/money';
 
 import { UsageBar } from './UsageBar';
@@ -17,30 +18,32 @@ export function CardRow({ card }: { card: CardSummary }): ReactNode {
   const styles = useStyles();
   const { navigate } = useAppNavigation();
   const { label, tone, gradient } = CARD_STATES[card.state];
+  const isLargeText = useIsLargeText();
+  const cardName = formatCardName(card.last4);
   const driverName = formatDriverName(card.driver);
   const usageText =
     canPurchase(card) &&
     `${formatMoney(card.usage.spentThisMonth)} of ${formatWholeMoney(card.monthlyLimit)} this month`;
   return (
     <Card
-      label={[driverName, describeCardName(card.last4), label, usageText]
-        .filter(Boolean)
-        .join(', ')}
+      label={[driverName, expandCardMask(cardName), label, usageText].filter(Boolean).join(', ')}
       onPress={() => navigate('CardDetail', { cardId: card.id })}
       style={styles.card}
     >
       <View style={styles.row}>
-        <LinearGradient colors={gradient} style={styles.thumbnail}>
-          <View style={styles.chip} />
-          <Icon name="water" size={11} color="onHero" />
-        </LinearGradient>
+        {!isLargeText && (
+          <LinearGradient colors={gradient} style={styles.thumbnail}>
+            <View style={styles.chip} />
+            <Icon name="water" size={11} color="onHero" />
+          </LinearGradient>
+        )}
         <View style={styles.text}>
-          <Text variant="rowTitle" numberOfLines={1}>
+          <Text variant="rowTitle" numberOfLines={isLargeText ? 2 : 1}>
             {driverName}
           </Text>
           <View style={styles.details}>
             <Text color="textSecondary" isTabular>
-              {formatCardName(card.last4)}
+              {cardName}
             </Text>
             <Badge label={label} tone={tone} />
           </View>
@@ -80,6 +83,12 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: CARD_CHIP_GRADIENT[0],
   },
   text: { flex: 1, gap: 3 },
-  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: 3,
+  },
   usage: { gap: 6 },
 }));

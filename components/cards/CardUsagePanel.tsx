@@ -29,7 +29,7 @@ function PeriodUsage({ label, left, spent, limit }: PeriodUsageProps): ReactNode
         color={Number(left) === 0 ? 'danger' : 'text'}
       />
       <UsageBar spent={spent} limit={limit} height={6} />
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
         {usageText}
       </Text>
     </View>
@@ -66,6 +66,6 @@ export function CardUsagePanel({ card }: { card: CardSummary }): ReactNode {
 const styles = StyleSheet.create({
   panel: { gap: SPACING.sm, paddingBottom: SPACING.sm },
   periods: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.lg, marginBottom: SPACING.sm },
-  period: { flexGrow: 1, flexBasis: 130, gap: 6 },
+  period: { flexGrow: 1, flexBasis: 150, gap: 6 },
   widePeriod: { flexBasis: '100%' },
 });

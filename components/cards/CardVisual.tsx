@@ -13,7 +13,7 @@ import { RADIUS, SHADOWS, SPACING } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { CardSummary } from '@/types/cards';
-import { describeCardName, formatDriverName } from '@/utils/cards';
+import { expandCardMask, formatCardName, formatDriverName } from '@/utils/cards';
 
 const CARD_HEIGHT = 196;
 const ARTWORK_DIAMETERS = [380, 270, 160];
@@ -27,7 +27,7 @@ export function CardVisual({ card }: { card: CardSummary }): ReactNode {
     <View
       accessible
       role="img"
-      aria-label={`${describeCardName(card.last4)}, ${holderName}, ${label}`}
+      aria-label={`${expandCardMask(formatCardName(card.last4))}, ${holderName}, ${label}`}
       style={styles.frame}
     >
       <LinearGradient
@@ -75,7 +75,7 @@ export function CardVisual({ card }: { card: CardSummary }): ReactNode {
           </Text>
         </View>
         <View>
-          <Text variant="cardTitle" color="onHero" numberOfLines={1}>
+          <Text variant="cardTitle" color="onHero" numberOfLines={2}>
             {holderName}
           </Text>
           <Text variant="caption" color="onHeroSecondary" numberOfLines={1}>

@@ -5,6 +5,7 @@ import { Button, Card, Divider, Icon, Text } from '@/components/ui';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useCardAction } from '@/hooks/cards/useCardAction';
 import { useFleetTimeZone } from '@/hooks/useCurrentUser';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { CardOrder, CardSummary } from '@/types/cards';
 import { formatDate } from '@/utils/dates';
@@ -25,9 +26,11 @@ const TITLES: Record<CardOrder['status'], string> = {
 export function OrderTracker({ card }: { card: CardSummary }): ReactNode {
   const styles = useStyles();
   const timeZone = useFleetTimeZone();
+  const isLargeText = useIsLargeText();
   const action = useCardAction(card.id);
   const { order } = card;
   if (card.status !== 'ordered' || !order) return null;
+  const align = isLargeText ? 'left' : 'center';
   const currentIndex = STEPS.findIndex(({ status }) => status === order.status);
   return (
     <Card style={styles.card}>
@@ -43,23 +46,27 @@ export function OrderTracker({ card }: { card: CardSummary }): ReactNode {
           onPress={() => action.submit('activate')}
         />
       )}
-      <View style={styles.steps}>
+      <View style={isLargeText ? styles.stepColumn : styles.stepRow}>
         {STEPS.map(({ label, timeKey }, index) => {
           const isDone = index <= currentIndex;
           const time = order[timeKey];
           const timeText = time ? formatDate(time, timeZone) : isDone ? 'Done' : 'Not yet';
           return (
-            <View key={label} accessible style={styles.step}>
-              {index > 0 && <View style={[styles.connector, isDone && styles.done]} />}
+            <View key={label} accessible style={isLargeText ? styles.wideStep : styles.step}>
+              {index > 0 && !isLargeText && (
+                <View style={[styles.connector, isDone && styles.done]} />
+              )}
               <View style={[styles.marker, isDone && styles.done]}>
                 {isDone && <Icon name="checkmark" size={14} color="onFill" />}
               </View>
-              <Text variant="label" color={isDone ? 'text' : 'textHint'} align="center">
-                {label}
-              </Text>
-              <Text variant="caption" color="textHint" align="center">
-                {timeText}
-              </Text>
+              <View>
+                <Text variant="label" color={isDone ? 'text' : 'textHint'} align={align}>
+                  {label}
+                </Text>
+                <Text variant="caption" color="textHint" align={align}>
+                  {timeText}
+                </Text>
+              </View>
             </View>
           );
         })}
@@ -72,7 +79,7 @@ export function OrderTracker({ card }: { card: CardSummary }): ReactNode {
       {!!order.trackingNumber && (
         <View>
           <Text variant="rowTitle">{order.carrier ?? 'Carrier'} tracking number</Text>
-          <Text selectable color="textSecondary" isTabular>
+          <Text selectable numberOfLines={1} adjustsFontSizeToFit color="textSecondary" isTabular>
             {order.trackingNumber}
           </Text>
         </View>
@@ -85,14 +92,15 @@ const MARKER_SIZE = 22;
 
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: 14 },
-  steps: { flexDirection: 'row' },
-  step: { flex: 1, alignItems: 'center' },
+  stepRow: { flexDirection: 'row' },
+  stepColumn: { gap: SPACING.sm },
+  step: { flex: 1, alignItems: 'center', gap: 6 },
+  wideStep: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   marker: {
     width: MARKER_SIZE,
     height: MARKER_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    marginBottom: 6,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.border,
   },

@@ -7,7 +7,7 @@ import { RADIUS, SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { LimitOverrideItem, OverrideDecision } from '@/types/cards';
-import { describeCardName, formatCardName } from '@/utils/cards';
+import { expandCardMask, formatCardName } from '@/utils/cards';
 import { formatRelativeTime } from '@/utils/dates';
 import { formatMoney, formatWholeMoney } from '@/utils/money';
 
@@ -27,7 +27,7 @@ export function OverrideRequestCard({
   const { navigate } = useAppNavigation();
   const { driver, card, usage, decidedBy } = override;
   const amount = formatMoney(override.amount);
-  const age = formatRelativeTime(override.createdAt);
+  const subtitle = `${formatCardName(card.last4)} · ${formatRelativeTime(override.createdAt)}`;
   const isWaiting = override.status === 'requested';
   return (
     <Card style={styles.card}>
@@ -35,8 +35,8 @@ export function OverrideRequestCard({
         isPlain
         leading={<Avatar name={driver.name} />}
         title={driver.name}
-        subtitle={`${formatCardName(card.last4)} · ${age}`}
-        label={`${driver.name}, ${describeCardName(card.last4)}, ${age}`}
+        subtitle={subtitle}
+        label={`${driver.name}, ${expandCardMask(subtitle)}`}
         onPress={() => navigate('CardDetail', { cardId: card.id })}
       />
       <View style={styles.amountRow}>

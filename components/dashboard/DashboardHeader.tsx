@@ -15,7 +15,7 @@ export function DashboardHeader(): ReactNode {
         <Text color="textSecondary" numberOfLines={1}>
           Hello, {name.split(' ')[0]}
         </Text>
-        <Text role="heading" variant="title" numberOfLines={1}>
+        <Text role="heading" variant="title" numberOfLines={2}>
           {fleet?.name}
         </Text>
       </View>

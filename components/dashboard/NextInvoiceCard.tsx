@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Card, IconTile, ListRow, Text, Touchable } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Schema } from '@/types/schema';
 import { describeDueDate } from '@/utils/invoices';
 import { formatMoney, toCents } from '@/utils/money';
@@ -14,6 +15,7 @@ interface NextInvoiceCardProps {
 
 export function NextInvoiceCard({ invoice }: NextInvoiceCardProps): ReactNode {
   const { navigate } = useAppNavigation();
+  const isLargeText = useIsLargeText();
   if (!invoice) {
     return (
       <ListRow
@@ -27,17 +29,17 @@ export function NextInvoiceCard({ invoice }: NextInvoiceCardProps): ReactNode {
   }
   const isOverdue = invoice.status === 'overdue';
   return (
-    <Card style={styles.card} testID="next-invoice">
+    <Card style={[styles.card, !isLargeText && styles.row]} testID="next-invoice">
       <Touchable
         onPress={() => navigate('InvoiceDetail', { invoiceId: invoice.id })}
-        style={styles.summary}
+        style={[styles.summary, styles.row]}
       >
         <IconTile icon="document-text" tone={isOverdue ? 'danger' : 'primary'} />
         <View style={styles.text}>
           <Text variant="caption" color="textSecondary">
             Next invoice
           </Text>
-          <Text variant="heading" isTabular>
+          <Text variant="heading" isTabular numberOfLines={1} adjustsFontSizeToFit>
             {formatMoney(invoice.amountOwed)}
           </Text>
           <Text variant="caption" color={isOverdue ? 'danger' : 'textSecondary'}>
@@ -63,8 +65,9 @@ export function NextInvoiceCard({ invoice }: NextInvoiceCardProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: 14 },
-  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  card: { gap: SPACING.md, padding: 14 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  summary: { flexGrow: 1, flexShrink: 1, gap: SPACING.md },
   text: { flex: 1 },
   payButton: { minWidth: 72 },
 });

@@ -14,7 +14,7 @@ const SHORTCUTS = [
   { route: 'Users', label: 'Users', icon: 'people' },
   { route: 'Invoices', label: 'Invoices', icon: 'document-text' },
   { route: 'PaymentMethods', label: 'Payment methods', icon: 'wallet' },
-  { route: 'Savings', label: 'Savings', icon: 'trending-down' },
+  { route: 'Savings', label: 'Savings', icon: 'stats-chart' },
   { route: 'Review', label: 'Review queue', icon: 'flag' },
   { route: 'LimitOverrides', label: 'Limit requests', icon: 'hand-left' },
   { route: 'NotificationSettings', label: 'Notifications', icon: 'notifications' },

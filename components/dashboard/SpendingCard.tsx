@@ -6,6 +6,7 @@ import { Figure } from '@/components/figures/Figure';
 import { SpendingFigures } from '@/components/transactions/SpendingFigures';
 import { Card, Divider } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Schema } from '@/types/schema';
 import { formatDateOnly } from '@/utils/dates';
 import { formatMoney, formatWholeMoney } from '@/utils/money';
@@ -14,6 +15,7 @@ type SpendingCardProps = Pick<Schema<'Dashboard'>, 'spending' | 'dailySpending'>
 
 export function SpendingCard({ spending, dailySpending }: SpendingCardProps): ReactNode {
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const isLargeText = useIsLargeText();
   const points = dailySpending.map(({ date, total }) => ({
     label: formatDateOnly(date),
     value: Number(total),
@@ -21,7 +23,7 @@ export function SpendingCard({ spending, dailySpending }: SpendingCardProps): Re
   const selectedPoint = selectedIndex === null ? undefined : points[selectedIndex];
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
+      <View style={[styles.header, !isLargeText && styles.row]}>
         <Figure
           label={`Spent in the last ${points.length} days`}
           value={formatMoney(spending.total)}
@@ -30,7 +32,7 @@ export function SpendingCard({ spending, dailySpending }: SpendingCardProps): Re
           <Figure
             variant="rowTitle"
             color="accent"
-            align="right"
+            align={isLargeText ? 'left' : 'right'}
             label={selectedPoint.label}
             value={formatMoney(selectedPoint.value)}
           />
@@ -51,10 +53,6 @@ export function SpendingCard({ spending, dailySpending }: SpendingCardProps): Re
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-  },
+  header: { gap: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
 });

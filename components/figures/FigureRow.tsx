@@ -1,23 +1,31 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { Figure, type FigureProps } from './Figure';
 
-/** Secondary figures side by side, or stacked at large text sizes. */
+const DIGIT_WIDTH = 9;
+/** The screen's gutters, the card's padding and the gaps between the figures. */
+const RESERVED_WIDTH = 98;
+
+/** A card's secondary figures: side by side, or one below the other when they would not fit. */
 export function FigureRow({ figures }: { figures: FigureProps[] }): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
   const isLargeText = useIsLargeText();
+  const characterCount = figures.map(({ value }) => value).join('').length;
+  const isStacked =
+    isLargeText || characterCount * DIGIT_WIDTH * fontScale > width - RESERVED_WIDTH;
   return (
-    <View style={isLargeText ? styles.column : styles.row}>
+    <View style={isStacked ? styles.column : styles.row}>
       {figures.map((figure) => (
         <Figure
           key={figure.label}
           variant="rowTitle"
           {...figure}
-          align={isLargeText ? 'left' : figure.align}
-          style={styles.figure}
+          align={isStacked ? 'left' : figure.align}
+          style={isStacked ? !isLargeText && styles.line : styles.cell}
         />
       ))}
     </View>
@@ -27,5 +35,6 @@ export function FigureRow({ figures }: { figures: FigureProps[] }): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.md },
   column: { gap: SPACING.sm },
-  figure: { flexShrink: 1 },
+  cell: { flexShrink: 1 },
+  line: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between' },
 });

@@ -68,6 +68,14 @@ it('does not open the camera while offline', async () => {
   expect(photoPicker.pickPhoto).not.toHaveBeenCalled();
 });
 
+it("leaves the offline banner to the transaction's screen", async () => {
+  const { setOnline } = await renderAsDriver();
+
+  await setOnline(false);
+
+  expect(screen.queryByText(/^Offline/)).toBeNull();
+});
+
 it('removes the photo after a confirmation', async () => {
   stubApi('get', PATH, { photo: PHOTO });
   stubApi('delete', PATH, { photo: null });

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { Image, View } from 'react-native';
 
-import { Button, Card, ConfirmDialog, ListRow, QueryView, Skeleton } from '@/components/ui';
+import { Button, Card, ConfirmDialog, ListRow, QueryPlaceholder, Skeleton } from '@/components/ui';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useReceipt } from '@/hooks/receipts/useReceipt';
 import { useCurrentUser, useFleetTimeZone } from '@/hooks/useCurrentUser';
@@ -32,80 +32,81 @@ function PurchaseReceipt({ purchase }: { purchase: Transaction }): ReactNode {
     removePhoto();
   }
 
+  if (!query.data)
+    return (
+      <QueryPlaceholder query={query} skeleton={<Skeleton height={70} radius={RADIUS.lg} />} />
+    );
+  const { photo } = query.data;
   return (
-    <QueryView query={query} skeleton={<Skeleton height={76} radius={RADIUS.lg} />}>
-      {({ photo }) => (
-        <Card style={styles.card}>
-          <ListRow
-            isPlain
-            icon="receipt-outline"
-            tone={photo ? 'success' : 'neutral'}
-            title="Receipt"
-            subtitle={photo ? `Added ${formatDateTime(photo.uploadedAt, timeZone)}` : emptyText}
-          />
-          {photo && (
-            <Image
-              accessible
-              role="img"
-              aria-label="Photo of the receipt"
-              source={{ uri: photo.dataUrl }}
-              style={[styles.photo, { aspectRatio: photo.width / photo.height }]}
-            />
-          )}
-          {isOwn && (
-            <View style={styles.actions}>
-              {photo ? (
-                <Button
-                  {...buttonProps}
-                  label="Remove photo"
-                  icon="trash-outline"
-                  isLoading={isSaving}
-                  onPress={() => setIsConfirming(true)}
-                />
-              ) : (
-                <>
-                  <Button
-                    {...buttonProps}
-                    variant="primary"
-                    label="Take photo"
-                    icon="camera-outline"
-                    isLoading={isSaving}
-                    onPress={() => addPhoto('camera')}
-                  />
-                  <Button
-                    {...buttonProps}
-                    label="Choose photo"
-                    icon="images-outline"
-                    isDisabled={isSaving}
-                    onPress={() => addPhoto('library')}
-                  />
-                </>
-              )}
-            </View>
-          )}
-          <ConfirmDialog
-            isOpen={isConfirming}
-            isDestructive
-            title="Remove this photo?"
-            message="Your manager will no longer see it. You can add another."
-            confirmLabel="Remove"
-            onConfirm={confirmRemoval}
-            onCancel={() => setIsConfirming(false)}
-          />
-        </Card>
+    <Card style={styles.card}>
+      <ListRow
+        isPlain
+        icon="receipt-outline"
+        tone={photo ? 'success' : 'neutral'}
+        title="Receipt"
+        subtitle={photo ? `Added ${formatDateTime(photo.uploadedAt, timeZone)}` : emptyText}
+      />
+      {photo && (
+        <Image
+          accessible
+          role="img"
+          aria-label="Photo of the receipt"
+          source={{ uri: photo.dataUrl }}
+          style={[styles.photo, { aspectRatio: photo.width / photo.height }]}
+        />
       )}
-    </QueryView>
+      {isOwn && (
+        <View style={styles.actions}>
+          {photo ? (
+            <Button
+              {...buttonProps}
+              label="Remove photo"
+              icon="trash-outline"
+              isLoading={isSaving}
+              onPress={() => setIsConfirming(true)}
+            />
+          ) : (
+            <>
+              <Button
+                {...buttonProps}
+                variant="primary"
+                label="Take photo"
+                icon="camera-outline"
+                isLoading={isSaving}
+                onPress={() => addPhoto('camera')}
+              />
+              <Button
+                {...buttonProps}
+                label="Choose photo"
+                icon="images-outline"
+                isDisabled={isSaving}
+                onPress={() => addPhoto('library')}
+              />
+            </>
+          )}
+        </View>
+      )}
+      <ConfirmDialog
+        isOpen={isConfirming}
+        isDestructive
+        title="Remove this photo?"
+        message="Your manager will no longer see it. You can add another."
+        confirmLabel="Remove"
+        onConfirm={confirmRemoval}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </Card>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { gap: SPACING.xs, paddingVertical: SPACING.sm },
+  card: { gap: SPACING.xs, paddingVertical: SPACING.xs, paddingHorizontal: 14 },
   photo: {
     width: '100%',
-    marginBottom: SPACING.sm,
+    marginBottom: 10,
     borderRadius: RADIUS.md,
     borderWidth: 1,
     borderColor: colors.border,
   },
-  actions: { gap: SPACING.sm, marginBottom: SPACING.sm },
+  actions: { gap: SPACING.sm, marginBottom: 10 },
 }));

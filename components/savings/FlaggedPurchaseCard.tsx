@@ -7,6 +7,7 @@ import { SPACING } from '@/constants/theme';
 import { useCardAction } from '@/hooks/cards/useCardAction';
 import { useMarkReviewed } from '@/hooks/savings/useReviewQueue';
 import type { Schema } from '@/types/schema';
+import { formatMoney } from '@/utils/money';
 
 export function FlaggedPurchaseCard({
   transaction,
@@ -16,6 +17,7 @@ export function FlaggedPurchaseCard({
   const markReviewed = useMarkReviewed();
   const cardAction = useCardAction(transaction.card.id);
   const [isConfirming, setIsConfirming] = useState(false);
+  const cardLabel = isCardEnabled ? 'Disable card' : 'Card is off';
 
   function confirmDisabling(): void {
     setIsConfirming(false);
@@ -30,7 +32,8 @@ export function FlaggedPurchaseCard({
       <View style={styles.actions}>
         <View style={styles.action}>
           <Button
-            label={isCardEnabled ? 'Disable card' : 'Card is off'}
+            label={cardLabel}
+            aria-label={`${cardLabel}, ending in ${transaction.card.last4}`}
             variant={isCardEnabled ? 'dangerOutline' : 'secondary'}
             size="small"
             needsNetwork
@@ -42,6 +45,7 @@ export function FlaggedPurchaseCard({
         <View style={styles.action}>
           <Button
             label="Mark reviewed"
+            aria-label={`Mark reviewed: ${transaction.stationName}, ${formatMoney(transaction.total)}`}
             size="small"
             needsNetwork
             isLoading={markReviewed.isPending}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, Icon, Sheet, Text, Touchable } from '@/components/ui';
 import { CONTROL_HEIGHT, SPACING } from '@/constants/theme';
 import type { FilterChoice } from '@/hooks/transactions/useTransactionFilters';
+import { expandCardMask } from '@/utils/cards';
 
 export interface ChoiceListProps<Value extends string = string> {
   value: Value | undefined;
@@ -36,7 +37,7 @@ export function FilterChip<Value extends string>({
     <>
       <Chip
         label={choiceLabel ?? name}
-        aria-label={`${name}: ${choiceLabel ?? 'All'}`}
+        aria-label={`${name}: ${expandCardMask(choiceLabel ?? 'All')}`}
         trailingIcon="chevron-down"
         isSelected={!!choice}
         onPress={() => setIsOpen(true)}
@@ -67,6 +68,7 @@ export function RadioList<Value extends string>({
         <Touchable
           key={row.value ?? 'all'}
           role="radio"
+          aria-label={expandCardMask([row.label, row.description].filter(Boolean).join(', '))}
           aria-checked={row.value === value}
           onPress={() => onChoose(row.value && { value: row.value, label: row.label })}
           style={styles.row}

@@ -5,6 +5,7 @@ import { Figure } from '@/components/figures/Figure';
 import { Card, DetailRow, Divider, ListRow } from '@/components/ui';
 import { FUEL_LABELS } from '@/constants/fuels';
 import { RADIUS, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { Schema } from '@/types/schema';
 import { formatGallons, formatMoney, formatPricePerGallon } from '@/utils/money';
@@ -16,6 +17,7 @@ export function PriceBreakdown({
   transaction: Schema<'TransactionDetail'>;
 }): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { fuel, gallons, ppg, discount, netPpg, listedPpg, cheaperStation, cheaperNetPpg } =
     transaction;
   if (!fuel || !gallons || !ppg || !discount || !netPpg) return null;
@@ -24,7 +26,7 @@ export function PriceBreakdown({
   return (
     <>
       <Card style={styles.card}>
-        <View style={styles.tiles}>
+        <View style={[styles.tiles, !isLargeText && styles.tileRow]}>
           <Figure
             variant="title"
             label="Listed price"
@@ -67,7 +69,7 @@ export function PriceBreakdown({
           tone="warning"
           title={`${formatMoney(transaction.missedSavings)} less at ${cheaperStation.name}`}
           subtitle={[
-            `${formatPricePerGallon(cheaperNetPpg)}/gal net at the time, within 5 mi`,
+            `${formatPricePerGallon(cheaperNetPpg)}/gal net at the time, within 5\u00A0mi`,
             cheaperStation.address,
           ]
             .filter(Boolean)
@@ -80,10 +82,11 @@ export function PriceBreakdown({
 
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: SPACING.sm, paddingBottom: SPACING.sm },
-  tiles: { flexDirection: 'row', gap: SPACING.sm },
+  tiles: { gap: SPACING.sm },
+  tileRow: { flexDirection: 'row' },
   tile: {
-    flex: 1,
-    justifyContent: 'space-between',
+    flexShrink: 1,
+    width: '100%',
     padding: SPACING.md,
     borderRadius: RADIUS.md,
     backgroundColor: colors.muted,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { QueryView, SectionHeader, SkeletonList } from '@/components/ui';
+import { QueryPlaceholder, SectionHeader, SkeletonList } from '@/components/ui';
 import { useRecentTransactions } from '@/hooks/transactions/useTransactions';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
@@ -20,9 +20,7 @@ export function RecentTransactions({ driverId }: { driverId: string }): ReactNod
       {query.data ? (
         <TransactionGroup transactions={query.data.items} showsDriver={false} />
       ) : (
-        <QueryView query={query} skeleton={<SkeletonList rowCount={2} />}>
-          {() => null}
-        </QueryView>
+        <QueryPlaceholder query={query} skeleton={<SkeletonList rowCount={2} />} />
       )}
     </>
   );

@@ -45,7 +45,7 @@ export function TransactionNotices({
               ? `Reviewed by ${review.reviewedBy.name} on ${formatDate(review.reviewedAt, timeZone)}`
               : 'Needs your review'
           }
-          message={review.flags.map((flag) => flag.reason).join(' ')}
+          message={review.flags.map((flag) => flag.reason).join('\n')}
         />
       )}
       {transaction.needsReview && (

@@ -22,7 +22,7 @@ export { ListRow } from './ListRow';
 export { PagedList } from './PagedList';
 export { ProgressBar } from './ProgressBar';
 export { QueryScreen } from './QueryScreen';
-export { QueryView, StaleDataBanner } from './QueryView';
+export { QueryPlaceholder, QueryView, StaleDataBanner } from './QueryView';
 export { Screen } from './Screen';
 export { SearchField } from './SearchField';
 export { SectionHeader } from './SectionHeader';
