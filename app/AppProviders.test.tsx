@@ -13,6 +13,8 @@ import { signOut, startSession, updateProfile } from '@/stores/sessionStore';
 import { buildUser, renderWithProviders, stubApi, stubFailure, stubRefusal } from '@/testing';
 import { buildFleetSettings } from '@/testing/fleets';
 
+jest.useFakeTimers();
+
 const CACHE_KEY = buildAccountKey(buildUser().id, 'queries');
 
 function Balance() {

@@ -10,6 +10,8 @@ import {
   stubRefusal,
 } from '@/testing';
 
+jest.useFakeTimers();
+
 describe('menu', () => {
   it('links a manager to the fleet screens', async () => {
     await renderApp({ path: 'account' });

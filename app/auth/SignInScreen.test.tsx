@@ -12,6 +12,8 @@ import {
   stubRefusal,
 } from '@/testing';
 
+jest.useFakeTimers();
+
 async function signIn(email = 'pat@example.com') {
   await fillField('Email', email);
   await fillField('Password', ' a long password ');

@@ -11,6 +11,8 @@ import {
   stubRefusal,
 } from '@/testing';
 
+jest.useFakeTimers();
+
 const EXPIRED = { status: 410, code: 'link_expired', reason: 'Ask for a new link.' };
 const NEW_DRIVER = buildUser({ role: 'driver', hasPassword: false, needsCurrentPassword: false });
 

@@ -8,6 +8,8 @@ import type { InvoiceLine } from '@/types/billing';
 
 import { InvoiceDetailScreen } from './InvoiceDetailScreen';
 
+jest.useFakeTimers();
+
 const line: InvoiceLine = {
   id: 'transaction-1',
   kind: 'purchase',

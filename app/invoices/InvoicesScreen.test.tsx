@@ -4,6 +4,8 @@ import { getRequests, pressButton, renderApp, stubApi, stubFailure, stubRefusal 
 import { buildInvoice } from '@/testing/billing';
 import type { Invoice } from '@/types/billing';
 
+jest.useFakeTimers();
+
 const paidInvoice = buildInvoice({
   id: 'invoice-0',
   periodStart: '2026-01-01',

@@ -14,6 +14,8 @@ import type { Payment } from '@/types/billing';
 
 import { PayInvoiceScreen } from './PayInvoiceScreen';
 
+jest.useFakeTimers();
+
 const INVOICE_PATH = '/invoices/{invoice_id}';
 const PAYMENTS_PATH = '/invoices/{invoice_id}/payments';
 const savingsAccount = buildPaymentMethod({ id: 'method-2', bankName: 'Union', isDefault: false });

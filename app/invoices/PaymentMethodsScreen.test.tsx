@@ -4,6 +4,8 @@ import { getRequests, pressButton, renderApp, selectOption, stubApi, stubRefusal
 import { buildPaymentMethod } from '@/testing/billing';
 import type { PaymentMethod } from '@/types/billing';
 
+jest.useFakeTimers();
+
 const checking = buildPaymentMethod();
 const savings = buildPaymentMethod({ id: 'method-2', last4: '2290', isDefault: false });
 

@@ -3,6 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import { openPath } from '@/stores/linkStore';
 import { buildUser, getRequests, renderApp, stubApi, stubRefusal } from '@/testing';
 
+jest.useFakeTimers();
+
 it.each([
   ['manager', 'Dashboard'],
   ['driver', 'Finder'],

@@ -5,6 +5,8 @@ import { getRequests, renderApp, stubApi, stubFailure } from '@/testing';
 import { createFakePush } from '@/testing/fakes/push';
 import type { Schema } from '@/types/schema';
 
+jest.useFakeTimers();
+
 const READ_PATH = '/notifications/{notification_id}/read';
 
 function buildItem(overrides: Partial<Schema<'InboxItem'>> = {}): Schema<'InboxItem'> {

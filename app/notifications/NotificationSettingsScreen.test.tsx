@@ -6,6 +6,8 @@ import type { PushPermission } from '@/types/adapters/push';
 
 import { NotificationSettingsScreen } from './NotificationSettingsScreen';
 
+jest.useFakeTimers();
+
 const PATH = '/notification-preferences';
 const PREFERENCE = { event: 'low_credit', push: true, email: true } as const;
 

@@ -11,6 +11,8 @@ import {
 } from '@/testing';
 import { buildFleetSettings } from '@/testing/fleets';
 
+jest.useFakeTimers();
+
 async function renderSettings(settings = buildFleetSettings()) {
   stubApi('get', '/fleet', settings);
   stubApi('put', '/fleet', settings);

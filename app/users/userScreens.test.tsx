@@ -14,6 +14,8 @@ import {
 import { buildCard } from '@/testing/cards';
 import { buildFleetUser } from '@/testing/fleets';
 
+jest.useFakeTimers();
+
 const MANAGER = buildFleetUser({
   id: 'manager-1',
   name: 'Pat Morgan',

@@ -7,6 +7,8 @@ import { createFakePush } from '@/testing/fakes/push';
 
 import { PushOffer } from './PushOffer';
 
+jest.useFakeTimers();
+
 const TITLE = 'Get alerts on this phone';
 
 /** Signals that the permission and the stored answer have loaded, so absence can be asserted. */
@@ -21,7 +23,7 @@ function LoadedOffer() {
 }
 
 async function waitForQueries() {
-  await act(() => new Promise((resolve) => setTimeout(resolve)));
+  await act(() => jest.advanceTimersByTimeAsync(0));
   await screen.findByText('Loaded');
 }
 

@@ -5,6 +5,9 @@ test('manager account', async ({ page, signIn, capture }) => {
   await expect(page.getByText('Drivers, managers and invites')).toBeVisible();
   await capture('manager');
 
+  await page.getByText(/^Netgallon \d/).scrollIntoViewIfNeeded();
+  await capture('manager-end');
+
   await page.getByRole('button', { name: 'Sign out' }).click();
   await capture('sign-out');
 });

@@ -1,5 +1,5 @@
 import { accounts, expect, test } from '../support';
-import { requestSignInLink, submitSignInForm } from '../support/auth';
+import { openMailedLink, requestSignInLink, submitSignInForm } from '../support/auth';
 
 test('sign-in', async ({ page, capture, createFleet, network }) => {
   const { driver } = await createFleet();
@@ -34,6 +34,17 @@ test('links', async ({ page, capture, network }) => {
   await page.goto('/invite?token=pending');
   await expect(page.getByRole('button', { name: 'Accept invite' })).toBeVisible();
   await capture('invite');
+});
+
+test('first password', async ({ page, capture, createFleet, createApiClient, gateway }) => {
+  const fleet = await createFleet();
+  const email = `invitee-${fleet.id.slice(0, 8)}@example.com`;
+  const data = { name: 'Robin Okafor', email, role: 'driver', cardId: null, active: true };
+  await (await createApiClient(fleet.manager)).post('/users', { data });
+  await openMailedLink(page, await gateway.waitForMail(email));
+  await page.getByRole('button', { name: 'Accept invite' }).click();
+  await expect(page.getByLabel('New password')).toBeVisible();
+  await capture('first-password');
 });
 
 test('no fleet', async ({ page, signIn, capture }) => {

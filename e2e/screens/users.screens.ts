@@ -8,6 +8,11 @@ test('user list', async ({ page, signIn, capture }) => {
   await page.getByRole('button', { name: 'Add user' }).click();
   await page.getByRole('button', { name: 'Send invite' }).click();
   await capture('add-invalid');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByLabel('Search by name or email').fill('zzz');
+  await expect(page.getByText('No matching users')).toBeVisible();
+  await capture('list-no-match');
 });
 
 test('only user', async ({ page, signIn, capture }) => {
@@ -47,6 +52,7 @@ test('invited user', async ({ page, signIn, capture, createFleet, createApiClien
   await capture('edit');
 
   await page.getByRole('switch', { name: 'Active' }).click();
+  await capture('edit-access');
   await page.getByRole('button', { name: 'Save changes' }).click();
   await capture('edit-deactivate');
 });
