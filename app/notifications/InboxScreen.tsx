@@ -20,7 +20,6 @@ export function InboxScreen(): ReactNode {
   return (
     <Screen
       title="Alerts"
-      isLargeTitle={!isManager}
       isScrollable={false}
       headerRight={
         unreadCount > 0 && (

@@ -77,7 +77,9 @@ export function Button({
             {label}
           </Text>
         </View>
-        {isLoading && <ActivityIndicator color={colors[color]} style={styles.overlay} />}
+        {isLoading && (
+          <ActivityIndicator aria-hidden color={colors[color]} style={styles.overlay} />
+        )}
       </Touchable>
       {/* A disabled control receives no press, so a transparent layer over it shows the toast. */}
       {isBlockedOffline && (

@@ -15,8 +15,6 @@ export const HEADER_HEIGHT = MIN_TOUCH_TARGET + 2 * SPACING.md;
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
-  /** A large, left-aligned title for lists. The default is true on a tab screen. */
-  isLargeTitle?: boolean;
   headerRight?: ReactNode;
   headerBottom?: ReactNode;
 }
@@ -24,7 +22,6 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({
   title,
   subtitle,
-  isLargeTitle,
   headerRight,
   headerBottom,
 }: ScreenHeaderProps): ReactNode {
@@ -32,10 +29,9 @@ export function ScreenHeader({
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const isTabScreen = useIsTabScreen();
-  const isLarge = isLargeTitle ?? isTabScreen;
   const hasBackButton = !isTabScreen && navigation.canGoBack();
-  const align = isLarge ? 'left' : 'center';
-  const spacer = !isLarge && <View style={styles.spacer} />;
+  const align = isTabScreen ? 'left' : 'center';
+  const spacer = !isTabScreen && <View style={styles.spacer} />;
   return (
     <View style={[styles.header, { paddingTop: top + SPACING.md }]}>
       <View style={styles.row}>
@@ -47,7 +43,7 @@ export function ScreenHeader({
         <View style={styles.titles}>
           <Text
             role="heading"
-            variant={isLarge ? 'largeTitle' : 'heading'}
+            variant={isTabScreen ? 'largeTitle' : 'heading'}
             align={align}
             numberOfLines={2}
           >
@@ -55,7 +51,7 @@ export function ScreenHeader({
           </Text>
           {!!subtitle && (
             <Text
-              variant={isLarge ? 'body' : 'caption'}
+              variant={isTabScreen ? 'body' : 'caption'}
               color="textSecondary"
               align={align}
               numberOfLines={1}
