@@ -50,7 +50,7 @@ test('a mailed sign-in link works once', async ({ page, createFleet, gateway }) 
 
   await signOut(page);
   await openMailedLink(page, mail);
-  await expect(page.getByRole('heading', { name: 'This link has expired' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'You need a new link' })).toBeVisible();
 });
 
 test('a changed password replaces the old one', async ({ page, signIn, createFleet }) => {

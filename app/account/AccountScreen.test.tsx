@@ -76,10 +76,17 @@ describe('password change', () => {
     expect(await screen.findByText('Use at least 10 characters.')).toBeVisible();
   });
 
+  it('requires the current password before sending', async () => {
+    await renderApp({ route: { name: 'SetPassword' } });
+    await submitPassword('three plain words');
+    expect(await screen.findByText('Enter your current password.')).toBeVisible();
+  });
+
   it("shows the server's refusal of a password over 72 bytes beside the field", async () => {
     const fields = { password: 'That password is too long.' };
     stubRefusal('put', '/me/password', { status: 422, reason: 'Check the form.', fields });
     await renderApp({ route: { name: 'SetPassword' } });
+    await fillField('Current password', 'the old one');
     await submitPassword('é'.repeat(37));
     expect(await screen.findByText(fields.password)).toBeVisible();
   });

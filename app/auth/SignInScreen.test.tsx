@@ -63,6 +63,14 @@ describe('password sign-in', () => {
     expect(await screen.findByRole('tab', { name: 'Account' })).toBeVisible();
   });
 
+  it('shows a network failure inline, not in a toast', async () => {
+    stubFailure('post', '/auth/login', 'network');
+    await renderApp({ role: null });
+    await signIn();
+    expect(await screen.findByText("We couldn't reach Netgallon.")).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Dismiss' })).toBeNull();
+  });
+
   it('tells a user with no fleet to ask for an invite', async () => {
     stubSignIn(buildUser({ fleet: null }));
     await renderApp({ role: null });
@@ -86,6 +94,16 @@ describe('magic link request', () => {
     await pressButton('Email me a sign-in link');
     expect(await screen.findByText('Check your email')).toBeVisible();
     expect(getRequests('post', '/auth/magic')[0]?.body).toEqual({ email: 'pat@example.com' });
+  });
+
+  it('sends the link again', async () => {
+    stubApi('post', '/auth/magic', undefined);
+    await renderApp({ role: null });
+    await fillField('Email', 'pat@example.com');
+    await pressButton('Email me a sign-in link');
+    await pressButton('Send it again');
+    await screen.findByText('We sent a new link');
+    expect(getRequests('post', '/auth/magic')[1]?.body).toEqual({ email: 'pat@example.com' });
   });
 
   it("returns to the form on Android's back button", async () => {

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { AuthLayout } from '@/components/auth/AuthLayout';
+import { SignInErrorBanner } from '@/components/auth/SignInErrorBanner';
 import { Banner, Button, EmailField, PasswordField } from '@/components/ui';
 import { useSignIn } from '@/hooks/auth/useSignIn';
 import { useBackButton } from '@/hooks/useBackButton';
@@ -10,13 +11,14 @@ import { showToast } from '@/stores/toastStore';
 export function SignInScreen(): ReactNode {
   const hasExpired = useSessionStore((state) => state.hasExpired);
   const [linkRecipient, setLinkRecipient] = useState<string | null>(null);
-  const { form, submitPassword, submitLinkRequest, isSigningIn, linkRequest, errorMessage } =
-    useSignIn((email) => {
+  const { form, submitPassword, submitLinkRequest, passwordSignIn, linkRequest } = useSignIn(
+    (email) => {
       if (linkRecipient) showToast({ tone: 'success', title: 'We sent a new link' });
       setLinkRecipient(email);
-    });
+    },
+  );
   useBackButton(linkRecipient !== null, () => setLinkRecipient(null));
-  const errorBanner = errorMessage && <Banner tone="danger" message={errorMessage} />;
+  const linkErrorBanner = <SignInErrorBanner request={linkRequest} onRetry={submitLinkRequest} />;
 
   if (linkRecipient) {
     return (
@@ -25,12 +27,12 @@ export function SignInScreen(): ReactNode {
         title="Check your email"
         message={`If ${linkRecipient} has an account, a sign-in link is on its way. Open it on this phone within 10 minutes.`}
       >
-        {errorBanner}
+        {linkErrorBanner}
         <Button
           label="Send it again"
           variant="secondary"
           isLoading={linkRequest.isPending}
-          onPress={() => linkRequest.submit(linkRecipient)}
+          onPress={submitLinkRequest}
         />
         <Button
           label="Back to sign in"
@@ -44,10 +46,11 @@ export function SignInScreen(): ReactNode {
 
   return (
     <AuthLayout title="Sign in to your fleet">
-      {errorBanner ??
-        (hasExpired && (
-          <Banner tone="warning" message="Your session has ended. Please sign in again." />
-        ))}
+      {hasExpired && !passwordSignIn.error && !linkRequest.error && (
+        <Banner tone="warning" message="Your session has ended. Please sign in again." />
+      )}
+      <SignInErrorBanner request={passwordSignIn} onRetry={submitPassword} />
+      {linkErrorBanner}
       <EmailField
         control={form.control}
         name="email"
@@ -65,7 +68,7 @@ export function SignInScreen(): ReactNode {
         returnKeyType="go"
         onSubmitEditing={() => submitPassword()}
       />
-      <Button label="Sign in" isLoading={isSigningIn} onPress={submitPassword} />
+      <Button label="Sign in" isLoading={passwordSignIn.isPending} onPress={submitPassword} />
       <Button
         label="Email me a sign-in link"
         icon="mail-outline"

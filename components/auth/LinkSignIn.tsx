@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 
 import { Banner, Button, type IconName } from '@/components/ui';
@@ -8,6 +9,7 @@ import { ApiError } from '@/services/apiError';
 import type { Session } from '@/types/session';
 
 import { AuthLayout } from './AuthLayout';
+import { SignInErrorBanner } from './SignInErrorBanner';
 
 interface LinkSignInProps {
   icon: IconName;
@@ -27,7 +29,10 @@ export function LinkSignIn({
 }: LinkSignInProps): ReactNode {
   const user = useOptionalUser();
   const { goBack } = useAppNavigation();
-  const { submit, isPending, error, errorMessage } = useLinkSignIn(exchangeToken);
+  const request = useLinkSignIn(exchangeToken);
+  const { submit, isPending, error, errorMessage } = request;
+  // The link works once, so leaving while it is exchanged would lose its session.
+  usePreventRemove(isPending, () => undefined);
   const submitAutomatically = useEffectEvent(() => {
     if (isAutomatic && !user) submit();
   });
@@ -39,7 +44,7 @@ export function LinkSignIn({
       <AuthLayout
         icon={isExpired ? 'time' : 'alert-circle'}
         tone="warning"
-        title={isExpired ? 'This link has expired' : "This link didn't work"}
+        title={isExpired ? 'You need a new link' : "This link didn't work"}
         message={errorMessage}
       >
         <Button label={user ? 'Back to the app' : 'Back to sign in'} onPress={goBack} />
@@ -49,8 +54,15 @@ export function LinkSignIn({
   return (
     <AuthLayout {...layoutProps}>
       {user && <Banner message={`This replaces your current sign-in as ${user.email}.`} />}
+      <SignInErrorBanner request={request} onRetry={submit} />
       <Button label={actionLabel} isLoading={isPending} onPress={submit} />
-      <Button label="Not now" variant="ghost" size="small" onPress={goBack} />
+      <Button
+        label="Not now"
+        variant="ghost"
+        size="small"
+        isDisabled={isPending}
+        onPress={goBack}
+      />
     </AuthLayout>
   );
 }

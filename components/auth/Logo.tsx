@@ -9,7 +9,7 @@ const LOGO_PATH =
 
 export function Logo({ size }: { size: number }): ReactNode {
   return (
-    <Svg width={size} height={size} viewBox="0 0 100 100">
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 100 100">
       <Path d={LOGO_PATH} fillRule="evenodd" fill={useTheme().colors.onHero} />
     </Svg>
   );

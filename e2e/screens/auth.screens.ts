@@ -23,7 +23,7 @@ test('sign-in', async ({ page, capture, createFleet, network }) => {
 
 test('links', async ({ page, capture, network }) => {
   await page.goto('/sign-in-link?token=expired');
-  await expect(page.getByRole('heading', { name: 'This link has expired' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'You need a new link' })).toBeVisible();
   await capture('link-expired');
 
   await network.stall('/auth/magic/verify');

@@ -8,6 +8,7 @@ export function useLinkSignIn(exchangeToken: () => Promise<Session>): ApiMutatio
   return useApiMutation({
     send: exchangeToken,
     isErrorInline: true,
+    isRetryInline: true,
     onSuccess: (session) => {
       startSession(session);
       if (!session.user.hasPassword) openRoute({ name: 'SetPassword' });

@@ -11,16 +11,25 @@ import { updateProfile } from '@/stores/sessionStore';
 
 export const MIN_PASSWORD_LENGTH = 10;
 
-const passwordSchema = v.object({
-  currentPassword: v.string(),
-  password: v.pipe(
-    v.string(),
-    v.minLength(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`),
-  ),
-});
+interface PasswordValues {
+  currentPassword: string;
+  password: string;
+}
+
+function buildSchema(needsCurrentPassword: boolean): v.GenericSchema<PasswordValues> {
+  return v.object({
+    currentPassword: needsCurrentPassword
+      ? v.pipe(v.string(), v.nonEmpty('Enter your current password.'))
+      : v.string(),
+    password: v.pipe(
+      v.string(),
+      v.minLength(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`),
+    ),
+  });
+}
 
 interface PasswordForm {
-  form: UseFormReturn<v.InferOutput<typeof passwordSchema>>;
+  form: UseFormReturn<PasswordValues>;
   submit: () => void;
   isSaving: boolean;
 }
@@ -28,7 +37,10 @@ interface PasswordForm {
 export function usePasswordForm(): PasswordForm {
   const user = useCurrentUser();
   const { goBack } = useAppNavigation();
-  const form = useValidatedForm(passwordSchema, { currentPassword: '', password: '' });
+  const form = useValidatedForm(buildSchema(user.needsCurrentPassword), {
+    currentPassword: '',
+    password: '',
+  });
   const mutation = useApiMutation({
     send: setPassword,
     form,

@@ -5,6 +5,7 @@ import { type ApiMutation, useApiMutation } from '@/hooks/useApiMutation';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { requestMagicLink, signInWithPassword } from '@/services/authApi';
 import { startSession } from '@/stores/sessionStore';
+import type { Session } from '@/types/session';
 import { emailSchema } from '@/utils/validation';
 
 const signInSchema = v.object({
@@ -18,9 +19,8 @@ interface SignIn {
   form: UseFormReturn<SignInValues>;
   submitPassword: () => void;
   submitLinkRequest: () => void;
-  isSigningIn: boolean;
+  passwordSignIn: ApiMutation<Session, SignInValues>;
   linkRequest: ApiMutation<void, string>;
-  errorMessage: string | null;
 }
 
 export function useSignIn(onLinkSent: (email: string) => void): SignIn {
@@ -30,12 +30,14 @@ export function useSignIn(onLinkSent: (email: string) => void): SignIn {
     onSuccess: startSession,
     form,
     isErrorInline: true,
+    isRetryInline: true,
   });
   const linkRequest = useApiMutation({
     send: requestMagicLink,
     onSuccess: (_, email) => onLinkSent(email),
     form,
     isErrorInline: true,
+    isRetryInline: true,
   });
 
   const submitPassword = form.handleSubmit((values) => {
@@ -50,12 +52,5 @@ export function useSignIn(onLinkSent: (email: string) => void): SignIn {
     linkRequest.submit(v.parse(emailSchema, form.getValues('email')));
   }
 
-  return {
-    form,
-    submitPassword,
-    submitLinkRequest,
-    isSigningIn: passwordSignIn.isPending,
-    linkRequest,
-    errorMessage: passwordSignIn.errorMessage ?? linkRequest.errorMessage,
-  };
+  return { form, submitPassword, submitLinkRequest, passwordSignIn, linkRequest };
 }
