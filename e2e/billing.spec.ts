@@ -116,7 +116,7 @@ test('a returned payment reopens the invoice and mails the manager', async ({
   const mail = await gateway.waitForMail(fleet.manager.email, /Payment returned/);
   expect(mail.text).toContain('$500.00 is still owed.');
   await page.goto(`/invoices/${invoice.id}`);
-  await expect(getText(page, 'Payment returned')).toBeVisible();
+  await expect(getText(page, 'Returned')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Pay invoice' })).toBeEnabled();
 });
 

@@ -30,6 +30,7 @@ export function describeDueDate({ status, dueDate, daysUntilDue }: Invoice): str
   return daysUntilDue === 0 ? `Due today, ${date}` : `Due ${date}`;
 }
 
+/** Uses an ellipsis, because a screen reader would read out each bullet of a mask. */
 export function describeAccount({ accountType, last4 }: PaymentMethod): string {
-  return `${ACCOUNT_TYPE_LABELS[accountType]} ••••\u00A0${last4}`;
+  return `${ACCOUNT_TYPE_LABELS[accountType]} …${last4}`;
 }

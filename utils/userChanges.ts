@@ -14,10 +14,10 @@ export function findChangeWarning(
 ): ChangeWarning | null {
   if (user.active && !input.active) {
     return {
-      title: isCurrentUser ? 'Deactivate yourself?' : `Deactivate ${user.name}?`,
+      title: isCurrentUser ? 'Deactivate yourself?' : 'Deactivate this user?',
       message: isCurrentUser
         ? "You'll be signed out now. Only another manager can turn your account back on."
-        : "They'll be signed out now, and their card will be declined at the pump. You can turn them back on later.",
+        : `${user.name} will be signed out now, and their card will be declined at the pump. You can turn them back on later.`,
       confirmLabel: 'Deactivate',
     };
   }

@@ -30,13 +30,22 @@ function renderScreen(invoice = buildInvoice()) {
   return renderWithProviders(subject);
 }
 
-it('shows the amount owed, the payments and the lines', async () => {
-  const payments = [buildPayment({ id: 'other', status: 'returned', reason: 'Account closed.' })];
-  await renderScreen(buildInvoice({ status: 'partial', amountOwed: '300.00', payments }));
+it('shows what a partially paid invoice still owes', async () => {
+  await renderScreen(buildInvoice({ status: 'partial', amountOwed: '300.00' }));
+  expect(await screen.findByText('Partially paid')).toBeVisible();
+  expect(screen.getByTestId('invoice-figure')).toHaveTextContent('$300.00');
+});
+
+it('shows a returned payment with its reason', async () => {
+  const payments = [buildPayment({ status: 'returned', reason: 'Account closed.' })];
+  await renderScreen(buildInvoice({ payments }));
+  expect(await screen.findByText('Returned')).toBeVisible();
+  expect(screen.getByText('Account closed.')).toBeVisible();
+});
+
+it("shows a line's gallons and net price", async () => {
+  await renderScreen();
   expect(await screen.findByText('15.000 gal at $3.399')).toBeVisible();
-  for (const text of ['$300.00', 'Partially paid', 'Payment returned', 'Account closed.']) {
-    expect(screen.getByText(text)).toBeVisible();
-  }
 });
 
 it('offers no payment on a paid invoice', async () => {

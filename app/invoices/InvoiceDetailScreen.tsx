@@ -4,7 +4,7 @@ import { InvoiceActions } from '@/components/billing/InvoiceActions';
 import { InvoiceLineRow } from '@/components/billing/InvoiceLineRow';
 import { InvoiceSummaryCard } from '@/components/billing/InvoiceSummaryCard';
 import { PaymentRow } from '@/components/billing/PaymentRow';
-import { PagedList, QueryView, Screen, SectionHeader } from '@/components/ui';
+import { PagedList, QueryPlaceholder, Screen, SectionHeader } from '@/components/ui';
 import { combineQueries } from '@/hooks/billing/combineQueries';
 import { useInvalidationOnChange } from '@/hooks/billing/useBillingInvalidation';
 import { useInvoiceLinesQuery, useInvoiceQuery } from '@/hooks/billing/useInvoiceQueries';
@@ -19,7 +19,7 @@ export function InvoiceDetailScreen({ route }: ScreenProps<'InvoiceDetail'>): Re
   if (!invoice) {
     return (
       <Screen title="Invoice">
-        <QueryView query={invoiceQuery}>{() => null}</QueryView>
+        <QueryPlaceholder query={invoiceQuery} />
       </Screen>
     );
   }

@@ -199,7 +199,7 @@ describe('paying once', () => {
     await renderScreen();
     await payPartialAmount();
     await screen.findByText("We couldn't confirm this payment");
-    await pressButton('Change amount or account');
+    await pressButton('Edit payment');
     await reviewAmount('150');
     await pressButton('Pay $150.00');
     await screen.findByText("We couldn't confirm this payment");

@@ -10,7 +10,7 @@ export function NotificationSettingsScreen(): ReactNode {
   const query = usePreferences();
   const { email } = useCurrentUser();
   return (
-    <Screen title="Notifications" onRefresh={query.refetch}>
+    <Screen title="Notification settings" onRefresh={query.refetch}>
       <PushPermissionBanner />
       <QueryView query={query}>
         {({ items }) => (

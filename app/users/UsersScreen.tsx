@@ -21,11 +21,7 @@ export function UsersScreen(): ReactNode {
       isScrollable={false}
       headerRight={<IconButton icon="add" label="Add user" variant="primary" onPress={addUser} />}
       headerBottom={
-        <SearchField
-          label="Search by name or email"
-          value={searchText}
-          onChangeText={setSearchText}
-        />
+        <SearchField label="Search users" value={searchText} onChangeText={setSearchText} />
       }
     >
       <PagedList

@@ -64,7 +64,7 @@ describe('list', () => {
       nextCursor: null,
     }));
     await renderApp({ path: 'users' });
-    await fillField('Search by name or email', ' zed ');
+    await fillField('Search users', ' zed ');
     expect(await screen.findByText('No matching users')).toBeVisible();
   });
 

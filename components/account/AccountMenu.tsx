@@ -30,19 +30,19 @@ const FLEET_ITEMS: MenuItem[] = [
     route: 'AccountSettings',
     icon: 'business-outline',
     title: 'Account settings',
-    subtitle: 'Company, default limits and fuels',
+    subtitle: 'Company, limits and fuels',
   },
   {
     route: 'LimitOverrides',
     icon: 'hand-left-outline',
     title: 'Limit requests',
-    subtitle: 'One-time extras that drivers ask for',
+    subtitle: 'One-time extras for drivers',
   },
   {
     route: 'Review',
     icon: 'flag-outline',
     title: 'Review queue',
-    subtitle: 'Purchases that need a second look',
+    subtitle: 'Purchases to double-check',
   },
   {
     route: 'Chat',

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Card, Text } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 interface ProfileSummaryProps extends PropsWithChildren {
   name: string;
@@ -13,11 +14,9 @@ interface ProfileSummaryProps extends PropsWithChildren {
 export function ProfileSummary({ name, email, children }: ProfileSummaryProps): ReactNode {
   return (
     <Card style={styles.card}>
-      <Avatar name={name} size={60} />
-      <View style={styles.text}>
-        <Text variant="heading" numberOfLines={2}>
-          {name}
-        </Text>
+      {!useIsLargeText() && <Avatar name={name} size={60} />}
+      <View accessible style={styles.text}>
+        <Text variant="heading">{name}</Text>
         <Text color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
           {email}
         </Text>

@@ -2,7 +2,8 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { Badge, Button, ConfirmDialog, Text } from '@/components/ui';
+import { Figure } from '@/components/figures/Figure';
+import { Badge, Button, ConfirmDialog } from '@/components/ui';
 import { GRADIENTS, RADIUS, SPACING } from '@/constants/theme';
 import { useInvoiceNow } from '@/hooks/billing/useInvoiceNow';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
@@ -51,13 +52,13 @@ export function BillingOverview({ summary }: { summary: BillingSummary }): React
   const isCredit = toCents(unbilledAmount) < 0;
   return (
     <LinearGradient colors={GRADIENTS.slate} style={styles.card}>
-      <View accessible style={styles.figure}>
-        <Text variant="label" color="onHeroSecondary">
-          Owed on invoices
-        </Text>
-        <Text variant="hero" color="onHero" numberOfLines={1} adjustsFontSizeToFit>
-          {formatMoney(amountOwed)}
-        </Text>
+      <View style={styles.owed}>
+        <Figure
+          label="Owed on invoices"
+          value={formatMoney(amountOwed)}
+          variant="hero"
+          color="onHero"
+        />
         {toCents(amountOverdue) > 0 && (
           <Badge
             tone="danger"
@@ -67,14 +68,12 @@ export function BillingOverview({ summary }: { summary: BillingSummary }): React
         )}
       </View>
       <View style={styles.unbilled}>
-        <View accessible style={styles.figure}>
-          <Text variant="caption" color="onHeroSecondary">
-            {isCredit ? 'Credit toward your next invoice' : 'Unbilled purchases'}
-          </Text>
-          <Text variant="heading" color="onHero" isTabular>
-            {formatMoney(Math.abs(Number(unbilledAmount)))}
-          </Text>
-        </View>
+        <Figure
+          label={isCredit ? 'Credit toward your next invoice' : 'Unbilled purchases'}
+          value={formatMoney(Math.abs(Number(unbilledAmount)))}
+          variant="heading"
+          color="onHero"
+        />
         <InvoiceNowButton unbilledAmount={unbilledAmount} />
       </View>
     </LinearGradient>
@@ -89,7 +88,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.heroOverlay,
   },
-  figure: { gap: 2 },
+  owed: { gap: SPACING.sm },
   unbilled: {
     flexDirection: 'row',
     flexWrap: 'wrap',

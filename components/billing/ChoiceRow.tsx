@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Icon, IconTile, Text, Touchable } from '@/components/ui';
 import { RADIUS, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { IconName } from '@/types/icon';
 
@@ -30,7 +31,7 @@ export function ChoiceRow({
       onPress={() => onSelect()}
       style={[styles.row, isSelected && styles.selected]}
     >
-      <IconTile icon={icon} tone={isSelected ? 'accent' : 'neutral'} size={40} />
+      {!useIsLargeText() && <IconTile icon={icon} tone={isSelected ? 'accent' : 'neutral'} />}
       <View style={styles.text}>
         <Text variant="rowTitle">{title}</Text>
         <Text variant="caption" color="textSecondary">
@@ -51,7 +52,8 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    padding: SPACING.md,
+    paddingVertical: SPACING.md,
+    paddingHorizontal: 14,
     borderRadius: RADIUS.lg,
     borderWidth: 1.5,
     borderColor: colors.border,

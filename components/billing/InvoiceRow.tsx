@@ -19,15 +19,13 @@ export function InvoiceRow({ invoice }: { invoice: Invoice }): ReactNode {
   return (
     <Card onPress={() => navigate('InvoiceDetail', { invoiceId: invoice.id })} style={styles.card}>
       <View style={styles.row}>
-        <Text variant="cardTitle" style={styles.text}>
-          {describePeriod(invoice)}
-        </Text>
+        <Text variant="cardTitle">{describePeriod(invoice)}</Text>
         <Text variant="heading" isTabular>
           {formatMoney(isPaid ? invoice.amount : invoice.amountOwed)}
         </Text>
       </View>
       <View style={styles.row}>
-        <Text variant="caption" color="textSecondary" style={styles.text}>
+        <Text variant="caption" color="textSecondary">
           {`${invoice.number} · ${note}`}
         </Text>
         <InvoiceStatusBadge invoice={invoice} />
@@ -38,6 +36,12 @@ export function InvoiceRow({ invoice }: { invoice: Invoice }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: 6 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  text: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+  },
 });

@@ -14,14 +14,20 @@ export function InvoiceSummaryCard({ invoice }: { invoice: Invoice }): ReactNode
   const isPaid = invoice.status === 'paid';
   return (
     <Card style={styles.card}>
-      <View style={styles.heading}>
+      <View accessible style={styles.heading}>
         <View style={styles.row}>
           <Text variant="label" color="textSecondary">
             {isPaid ? 'Amount paid' : 'Amount owed'}
           </Text>
           <InvoiceStatusBadge invoice={invoice} />
         </View>
-        <Text variant="largeTitle" isTabular testID="invoice-figure">
+        <Text
+          variant="largeTitle"
+          isTabular
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          testID="invoice-figure"
+        >
           {formatMoney(isPaid ? invoice.paid : invoice.amountOwed)}
         </Text>
         <Text color={invoice.status === 'overdue' ? 'danger' : 'textSecondary'}>
@@ -54,5 +60,11 @@ export function InvoiceSummaryCard({ invoice }: { invoice: Invoice }): ReactNode
 const styles = StyleSheet.create({
   card: { gap: SPACING.md, paddingBottom: SPACING.sm },
   heading: { gap: 2 },
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });

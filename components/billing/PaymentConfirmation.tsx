@@ -51,7 +51,7 @@ export function PaymentConfirmation({
             onPress={() => attempt.submit(order)}
           />
           <Button
-            label="Change amount or account"
+            label="Edit payment"
             variant="ghost"
             size="small"
             isDisabled={attempt.isSending}
@@ -67,7 +67,13 @@ export function PaymentConfirmation({
           <Text variant="label" color="textSecondary">
             You’re paying
           </Text>
-          <Text variant="largeTitle" color="accent" isTabular>
+          <Text
+            variant="largeTitle"
+            color="accent"
+            isTabular
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {amount}
           </Text>
         </View>

@@ -100,4 +100,4 @@ export function PaymentEntry({ invoice, methodsQuery, paymentForm }: PaymentEntr
   );
 }
 
-const styles = StyleSheet.create({ options: { gap: SPACING.sm } });
+const styles = StyleSheet.create({ options: { gap: SPACING.md } });

@@ -12,7 +12,7 @@ import { formatDateTime } from '@/utils/dates';
 import { describeAccount } from '@/utils/invoices';
 import { formatMoney } from '@/utils/money';
 
-import { PAYMENT_APPEARANCES } from './paymentStatuses';
+import { isVoid, PAYMENT_APPEARANCES } from './paymentStatuses';
 
 const MESSAGES: Record<Payment['status'], string> = {
   settled: 'Thank you. Your available credit is already updated.',
@@ -35,7 +35,7 @@ export function PaymentOutcome({ invoice, payment, onRestart }: PaymentOutcomePr
   const timeZone = useFleetTimeZone();
   const { title, tone, icon } = PAYMENT_APPEARANCES[payment.status];
   useVoiceOverAnnouncement(title);
-  const canRestart = payment.status === 'failed' || payment.status === 'returned';
+  const canRestart = isVoid(payment);
   // Until the invoice is refetched, its amount owed predates this payment.
   const isInvoiceCurrent = invoice.payments.some(
     ({ id, status }) => id === payment.id && status === payment.status,

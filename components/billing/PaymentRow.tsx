@@ -4,28 +4,28 @@ import { StyleSheet, View } from 'react-native';
 import { Card, IconTile, Text } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { useFleetTimeZone } from '@/hooks/useCurrentUser';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Payment } from '@/types/billing';
 import { formatDateTime } from '@/utils/dates';
 import { describeAccount } from '@/utils/invoices';
 import { formatMoney } from '@/utils/money';
 
-import { PAYMENT_APPEARANCES } from './paymentStatuses';
+import { isVoid, PAYMENT_APPEARANCES } from './paymentStatuses';
 
 export function PaymentRow({ payment }: { payment: Payment }): ReactNode {
   const time = formatDateTime(payment.at, useFleetTimeZone());
-  const { title, icon, tone } = PAYMENT_APPEARANCES[payment.status];
-  const isVoid = payment.status === 'failed' || payment.status === 'returned';
+  const { label, icon, tone } = PAYMENT_APPEARANCES[payment.status];
   return (
     <Card style={styles.card}>
-      <IconTile icon={icon} tone={tone} />
+      {!useIsLargeText() && <IconTile icon={icon} tone={tone} />}
       <View accessible style={styles.text}>
         <View style={styles.heading}>
-          <Text variant="rowTitle">{title}</Text>
+          <Text variant="rowTitle">{label}</Text>
           <Text
             variant="rowTitle"
-            color={isVoid ? 'textSecondary' : 'text'}
+            color={isVoid(payment) ? 'textSecondary' : 'text'}
             isTabular
-            style={isVoid && styles.voidAmount}
+            style={isVoid(payment) && styles.voidAmount}
           >
             {formatMoney(payment.amount)}
           </Text>
@@ -44,7 +44,13 @@ export function PaymentRow({ payment }: { payment: Payment }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+    paddingHorizontal: 14,
+  },
   text: { flex: 1, gap: 2 },
   heading: {
     flexDirection: 'row',

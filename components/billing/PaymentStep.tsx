@@ -16,7 +16,7 @@ export function PaymentStep({ stepIndex, footer, children }: PaymentStepProps): 
   return (
     <Screen title="Pay invoice" footer={footer}>
       <View style={styles.progress}>
-        <Text variant="label" color="textSecondary">
+        <Text aria-hidden variant="label" color="textSecondary">
           {label}
         </Text>
         <ProgressBar label={label} fraction={(stepIndex + 1) / STEP_TITLES.length} height={4} />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { EmptyState, QueryView, Skeleton } from '@/components/ui';
+import { EmptyState, QueryPlaceholder, Skeleton } from '@/components/ui';
 import { GUTTER, RADIUS, SPACING } from '@/constants/theme';
 import type { Chat } from '@/hooks/chat/useChat';
 
@@ -35,9 +35,7 @@ export function ChatPlaceholder({ query }: { query: Chat['historyQuery'] }): Rea
           message="Ask about a card, a purchase or an invoice. Your fleet's managers share this chat."
         />
       ) : (
-        <QueryView query={query} skeleton={<TranscriptSkeleton />}>
-          {() => null}
-        </QueryView>
+        <QueryPlaceholder query={query} skeleton={<TranscriptSkeleton />} />
       )}
     </ScrollView>
   );

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { DiscardGuard, Icon, Text, Touchable } from '@/components/ui';
-import { FONTS, MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/theme';
+import { DISABLED_OPACITY, FONTS, MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/theme';
 import type { Chat } from '@/hooks/chat/useChat';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 import { showOfflineToast } from '@/stores/toastStore';
@@ -14,7 +14,7 @@ const PLACEHOLDERS: Record<ConnectionState, string> = {
   connecting: 'Connecting…',
   connected: 'Write a message',
   reconnecting: 'Reconnecting…',
-  offline: 'Chat needs a connection',
+  offline: 'Offline',
 };
 
 export function Composer({ chat }: { chat: Chat }): ReactNode {
@@ -44,7 +44,7 @@ export function Composer({ chat }: { chat: Chat }): ReactNode {
           {excessLength.toLocaleString('en-US')}.
         </Text>
       )}
-      <View style={styles.pill}>
+      <View style={[styles.pill, !isEditable && styles.disabledPill]}>
         <TextInput
           multiline
           numberOfLines={draft ? undefined : 1}
@@ -56,7 +56,7 @@ export function Composer({ chat }: { chat: Chat }): ReactNode {
           placeholder={PLACEHOLDERS[chat.connectionState]}
           placeholderTextColor={colors.textHint}
           maxFontSizeMultiplier={2}
-          style={[styles.input, !isEditable && styles.disabledInput]}
+          style={styles.input}
         />
         <Touchable
           aria-label="Send"
@@ -94,6 +94,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
+  disabledPill: { opacity: DISABLED_OPACITY },
   input: {
     flex: 1,
     maxHeight: 120,
@@ -105,7 +106,6 @@ const useStyles = createThemedStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  disabledInput: { color: colors.textHint },
   sendButton: {
     alignSelf: 'flex-end',
     alignItems: 'center',

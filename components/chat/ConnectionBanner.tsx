@@ -7,13 +7,7 @@ export function ConnectionBanner({ chat }: { chat: Chat }): ReactNode {
   if (chat.historyQuery.data === undefined) return null;
   switch (chat.connectionState) {
     case 'offline':
-      return (
-        <Banner
-          tone="warning"
-          icon="cloud-offline"
-          message="Offline · Chat resumes when you reconnect."
-        />
-      );
+      return <Banner tone="warning" icon="cloud-offline" message="Offline · Chat is paused" />;
     case 'reconnecting':
       return <Banner tone="warning" icon="sync" message="Connection lost. Reconnecting…" />;
     default:

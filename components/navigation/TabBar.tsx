@@ -24,6 +24,8 @@ function TabItem({ tab, isSelected, badgeCount, onPress }: TabItemProps): ReactN
       role="tab"
       aria-label={badgeCount > 0 ? `${tab.label}, ${badgeCount} unread` : tab.label}
       aria-selected={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={tab.label}
       onPress={onPress}
       style={[styles.item, { flex: tab.flex ?? 1 }, tab.isRaised && styles.raisedItem]}
     >
@@ -42,7 +44,7 @@ function TabItem({ tab, isSelected, badgeCount, onPress }: TabItemProps): ReactN
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={1.1}
         style={styles.label}
       >
         {tab.label}

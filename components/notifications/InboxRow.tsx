@@ -5,6 +5,7 @@ import { Card, IconTile, Text } from '@/components/ui';
 import { NOTIFICATION_EVENTS } from '@/constants/notificationEvents';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useFleetTimeZone } from '@/hooks/useCurrentUser';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { Schema } from '@/types/schema';
 import { formatDayHeading, formatTime } from '@/utils/dates';
@@ -20,6 +21,7 @@ interface InboxRowProps {
 
 export function InboxRow({ item, previousItem, onPress }: InboxRowProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const timeZone = useFleetTimeZone();
   const { icon, tone } = NOTIFICATION_EVENTS[item.event];
   const isUnread = item.readAt === null;
@@ -38,15 +40,19 @@ export function InboxRow({ item, previousItem, onPress }: InboxRowProps): ReactN
         onPress={onPress}
         style={styles.card}
       >
-        <IconTile icon={icon} tone={tone} size={40} />
+        {!isLargeText && <IconTile icon={icon} tone={tone} size={40} />}
         <View style={styles.text}>
-          <Text variant="rowTitle">{item.title}</Text>
+          <View style={styles.titleRow}>
+            <Text variant="rowTitle" style={styles.title}>
+              {item.title}
+            </Text>
+            {isUnread && <View style={styles.unreadDot} />}
+          </View>
           <Text color="textSecondary">{item.body}</Text>
           <Text variant="caption" color="textHint">
             {time}
           </Text>
         </View>
-        {isUnread && <View style={styles.unreadDot} />}
       </Card>
     </>
   );
@@ -56,10 +62,11 @@ const useStyles = createThemedStyles((colors) => ({
   day: { marginTop: SPACING.xs, marginBottom: SPACING.sm },
   card: { flexDirection: 'row', gap: SPACING.md, padding: 14 },
   text: { flex: 1, gap: 3 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  title: { flex: 1 },
   unreadDot: {
     width: 10,
     height: 10,
-    marginTop: 5,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.accent,
   },

@@ -35,7 +35,7 @@ function ChannelToggle({ preference, channel }: ChannelToggleProps): ReactNode {
   const { event } = preference;
   return (
     <View style={styles.channel}>
-      <Text variant="label" color="textSecondary">
+      <Text aria-hidden variant="label" color="textSecondary">
         {CHANNEL_LABELS[channel]}
       </Text>
       <Toggle

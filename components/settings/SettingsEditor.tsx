@@ -53,13 +53,13 @@ export function SettingsEditor({ title, settings, children }: SettingsEditorProp
       </FormSection>
       <FormSection
         title="Default card limits"
-        description="New cards start with these. Existing cards keep their own."
+        description="For new cards. Existing cards keep their own."
       >
         <MoneyField control={control} name="defaultPerTxn" label="Per purchase" />
         <MoneyField control={control} name="defaultDaily" label="Daily" />
         <MoneyField control={control} name="defaultMonthly" label="Monthly" />
       </FormSection>
-      <FormSection>
+      <FormSection title="Fuel types">
         <ChipGroupField
           control={control}
           name="allowedFuels"

@@ -5,8 +5,7 @@ test('manager account', async ({ page, signIn, capture }) => {
   await expect(page.getByText('Drivers, managers and invites')).toBeVisible();
   await capture('manager');
 
-  await page.getByText(/^Netgallon \d/).scrollIntoViewIfNeeded();
-  await capture('manager-end');
+  await capture('manager-end', page.getByText(/^Netgallon \d/));
 
   await page.getByRole('button', { name: 'Sign out' }).click();
   await capture('sign-out');
@@ -35,8 +34,8 @@ test('account settings', async ({ page, signIn, capture, network }) => {
 
   await page.getByLabel('Per purchase').fill('9,999');
   await page.getByRole('button', { name: 'Save settings' }).click();
-  await page.getByText('Time to pay').scrollIntoViewIfNeeded();
-  await capture('settings-invalid');
+  await capture('settings-invalid', page.getByText('Default card limits'));
+  await capture('settings-end', page.getByText('Fuel types'));
 
   await network.setOffline(true);
   await page.getByText('Offline · Showing data').last().scrollIntoViewIfNeeded();

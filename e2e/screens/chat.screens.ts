@@ -13,17 +13,15 @@ const QUESTION = 'Card 4821 was declined at the pump in Millbrook. Can you take 
 test('past conversation and unread badges', async ({ page, signIn, network, capture }) => {
   await network.respond('/chat/unread-count', { count: 1 });
   await signIn(accounts.manager);
-  await page.getByRole('button', { name: 'Support, 1 unread' }).scrollIntoViewIfNeeded();
-  await capture('badge-dashboard');
+  await capture('badge-dashboard', page.getByRole('button', { name: 'Support, 1 unread' }));
   await page.getByRole('tab', { name: 'Account' }).click();
   const supportRow = page.getByRole('button', { name: 'Support chat, 1 unread' });
-  await supportRow.scrollIntoViewIfNeeded();
-  await capture('badge-account');
+  await capture('badge-account', supportRow);
   await supportRow.click();
   await expect(page.getByText('closed the chat')).toBeVisible();
   await capture('closed');
   await network.setOffline(true);
-  await expect(page.getByText('Offline · Chat resumes')).toBeVisible();
+  await expect(page.getByText('Offline · Chat is paused')).toBeVisible();
   await capture('offline');
 });
 
@@ -46,6 +44,8 @@ test('live conversation', async ({ page, context, stack, signIn, createFleet, ca
   await signIn((await createFleet()).manager, 'chat');
   await expect(getComposer(page)).toBeEditable();
   await capture('empty');
+  await getComposer(page).fill(QUESTION.repeat(30));
+  await capture('draft-too-long');
   await sendMessage(page, QUESTION);
   await expect(page.getByText("You're in the queue")).toBeVisible();
   await capture('waiting');

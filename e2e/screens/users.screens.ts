@@ -10,7 +10,7 @@ test('user list', async ({ page, signIn, capture }) => {
   await capture('add-invalid');
 
   await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByLabel('Search by name or email').fill('zzz');
+  await page.getByLabel('Search users').fill('zzz');
   await expect(page.getByText('No matching users')).toBeVisible();
   await capture('list-no-match');
 });
@@ -52,7 +52,7 @@ test('invited user', async ({ page, signIn, capture, createFleet, createApiClien
   await capture('edit');
 
   await page.getByRole('switch', { name: 'Active' }).click();
-  await capture('edit-access');
+  await capture('edit-access', page.getByText('Assigned card'));
   await page.getByRole('button', { name: 'Save changes' }).click();
   await capture('edit-deactivate');
 });
