@@ -58,12 +58,14 @@ describe('offline cache', () => {
   });
 
   it('discards a corrupt cache', async () => {
-    jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    const consoleError = jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+    const consoleWarn = jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
     await AsyncStorage.setItem(CACHE_KEY, '{"clientState": {');
     stubBalance('9.99');
     await renderWithProviders(<Subject />);
     expect(await screen.findByText('9.99')).toBeVisible();
+    expect(consoleError).toHaveBeenCalledWith(expect.objectContaining({ name: 'SyntaxError' }));
+    expect(consoleWarn).toHaveBeenCalledWith(expect.stringContaining('will be discarded'));
   });
 
   it('is erased at sign-out', async () => {

@@ -21,7 +21,7 @@ import type { ChatHistory } from '@/types/chat';
 import { ChatScreen } from './ChatScreen';
 
 jest.mock('socket.io-client', () => ({ io: jest.fn() }));
-jest.useFakeTimers();
+jest.useFakeTimers({ now: new Date('2026-06-15T18:00:00Z') });
 
 const EMPTY_HISTORY: ChatHistory = {
   items: [],

@@ -5,7 +5,7 @@ import { getRequests, renderApp, stubApi, stubFailure } from '@/testing';
 import { createFakePush } from '@/testing/fakes/push';
 import type { Schema } from '@/types/schema';
 
-jest.useFakeTimers();
+jest.useFakeTimers({ now: new Date('2026-06-15T18:00:00Z') });
 
 const READ_PATH = '/notifications/{notification_id}/read';
 

@@ -13,6 +13,8 @@ import {
   stubRefusal,
 } from '@/testing';
 
+jest.useFakeTimers();
+
 const LOGOUT_PATH = '/auth/logout';
 
 const getSentTokens = () =>

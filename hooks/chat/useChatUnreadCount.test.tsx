@@ -4,6 +4,8 @@ import { AccountMenu } from '@/components/account/AccountMenu';
 import { ShortcutGrid } from '@/components/dashboard/ShortcutGrid';
 import { getRequests, renderWithProviders, stubApi } from '@/testing';
 
+jest.useFakeTimers();
+
 beforeEach(() => stubApi('get', '/chat/unread-count', { count: 2 }));
 
 it("shows the unread count on the Dashboard's support tile", async () => {
