@@ -4,6 +4,7 @@ import uuid
 from dataclasses import dataclass
 
 from sqlalchemy import distinct, func, select, update
+from tzfpy import get_tz
 
 from netgallon.accounts.models import User
 from netgallon.core.clock import get_utc_now
@@ -64,6 +65,7 @@ def correct_station_location(station_id: uuid.UUID, lat: float, lng: float) -> N
     station = get_station(station_id, for_update=True)
     station.lat = lat
     station.lng = lng
+    station.time_zone = get_tz(lng, lat)
     station.updated_at = get_utc_now()
     _resolve_reports(station)
     db.session.flush()

@@ -83,12 +83,23 @@ def test_flagged_list_has_only_flagged_stations_with_their_reports(flagged_stati
     assert [report.note for report, _ in flagged.reports] == ["Note 0", "Note 1", "Note 2"]
 
 
-def test_correction_moves_the_station_and_clears_the_flag(flagged_station, driver_client):
+def test_correction_moves_the_station_in_the_finder(flagged_station, driver_client):
     correct_station_location(flagged_station.id, 42.0, -91.0)
 
     page = driver_client.get("/stations?lat=42&lng=-91&radiusMiles=1").json
     assert [item["id"] for item in page["items"]] == [str(flagged_station.id)]
+
+
+def test_correction_clears_the_flag(flagged_station):
+    correct_station_location(flagged_station.id, 42.0, -91.0)
+
     assert list_flagged_stations() == []
+
+
+def test_correction_into_another_time_zone_changes_the_zone(station):
+    correct_station_location(station.id, 41.0, -83.0)
+
+    assert station.time_zone == "America/New_York"
 
 
 def test_correction_moves_the_station_in_address_search(flagged_station, driver_client):
