@@ -26,7 +26,7 @@ FUEL_LABELS = {
     Fuel.DIESEL: ("diesel", "dsl", "ulsd", "diesel2", "2diesel", "truckdiesel"),
 }
 _FUELS_BY_LABEL = {label: fuel for fuel, labels in FUEL_LABELS.items() for label in labels}
-_CENTS = re.compile(r"cent|¢|cpg", re.IGNORECASE)
+_OTHER_UNIT = re.compile(r"cent|¢|cpg|%|liter|litre|/ ?l\b", re.IGNORECASE)
 _POSTED_SUFFIXES = ("", "price", "posted", "retail", "postedprice", "retailprice")
 
 LAYOUT = TableLayout(
@@ -115,11 +115,15 @@ class PriceSheetReader:
                 "a price sheet needs either both a fuel and a price column, "
                 f"or a column per fuel ({', '.join(Fuel)})"
             )
+        if "net" in columns and sum(fuel in columns for fuel in Fuel) > 1:
+            raise ImportFileError(
+                f"column {table.header_cells[columns['net']]!r} does not name its fuel; "
+                "use a header such as 'Diesel Net'"
+            )
         for index in columns.values():
-            if _CENTS.search(table.header_cells[index]):
-                raise ImportFileError(
-                    f"column {table.header_cells[index]!r} is in cents; convert it to dollars"
-                )
+            header = table.header_cells[index]
+            if _OTHER_UNIT.search(header):
+                raise ImportFileError(f"column {header!r} is not in dollars per gallon; convert it")
         if "observed_at" not in columns and self.default_observed_at is None:
             raise ImportFileError(
                 "the sheet has no date column; pass the time of its prices with --observed-at"

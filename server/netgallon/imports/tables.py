@@ -3,6 +3,7 @@
 import csv
 import gzip
 import re
+import unicodedata
 import zipfile
 import zlib
 from collections.abc import Callable, Generator, Iterable, Iterator, Mapping, Sequence
@@ -99,7 +100,7 @@ class Table:
             value = " ".join(cells[index].split()) if index < len(cells) else ""
             if len(value) > MAX_CELL_LENGTH or "\0" in value:
                 raise RowError(f"{column} has a NUL or more than {MAX_CELL_LENGTH} characters")
-            values[column] = value
+            values[column] = unicodedata.normalize("NFC", value)
         return values
 
 

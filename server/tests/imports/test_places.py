@@ -21,6 +21,12 @@ def test_uppercase_address_is_shown_in_title_case(import_text):
     assert find_labels("12 howard") == ["12 Howard St, Elmton, IL 61201"]
 
 
+def test_decomposed_accent_stays_within_its_word(import_text):
+    import_text("addresses", ADDRESSES.replace("HOWARD", "CAN\u0303ON"))
+
+    assert find_labels("12 canon") == ["12 Cañon St, Elmton, IL 61201"]
+
+
 def test_address_without_city_takes_the_nearest_town(import_text):
     import_text("cities", CITIES)
 

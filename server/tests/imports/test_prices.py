@@ -49,10 +49,17 @@ def test_net_price_column_gives_the_discount(import_text):
     assert get_prices() == DIESEL_PRICE
 
 
-def test_column_in_cents_is_refused(import_text):
-    result = import_text("prices", "id,diesel,Discount (cents),date\n1,3.459,1,2026-03-20\n")
+@pytest.mark.parametrize("header", ["Discount (cents)", "Discount (%)", "Regular ($/L)"])
+def test_column_in_another_unit_is_refused(import_text, header):
+    result = import_text("prices", f"id,diesel,{header},date\n1,3.459,1,2026-03-20\n")
 
-    assert "column 'Discount (cents)' is in cents" in result.stderr
+    assert f"column '{header}' is not in dollars per gallon" in result.stderr
+
+
+def test_one_net_price_column_for_several_fuels_is_refused(import_text):
+    result = import_text("prices", "id,regular,diesel,Net,date\n1,3.099,3.459,2.999,2026-03-20\n")
+
+    assert "column 'Net' does not name its fuel" in result.stderr
 
 
 def test_summary_names_the_columns_that_were_not_read(import_text):
