@@ -33,7 +33,6 @@ class PlaceRecord(NamedTuple):
 
 @dataclass(frozen=True)
 class PlaceCounts:
-    record_count: int
     changed_place_count: int
     changed_address_count: int
 
@@ -138,15 +137,15 @@ _UPSERT_ADDRESSES = """
 
 
 @lru_cache(maxsize=10_000)
-def _get_display_name_and_key(name: str) -> tuple[str, str]:
+def _format_name_and_key(name: str) -> tuple[str, str]:
     return capitalize_name(name), normalize_text(name)
 
 
 def _build_staged_row(record: PlaceRecord) -> tuple[object, ...]:
     return (
         record.kind.value,
-        *_get_display_name_and_key(record.name),
-        *_get_display_name_and_key(record.city),
+        *_format_name_and_key(record.name),
+        *_format_name_and_key(record.city),
         record.state,
         record.postcode,
         normalize_house_number(record.house_number),
@@ -168,7 +167,7 @@ def load_places(records: Iterable[PlaceRecord]) -> PlaceCounts:
     Call it at most once per transaction. The caller commits.
     """
     execute_sql(_CREATE_STAGING_TABLE)
-    record_count = copy_rows("staged_places", _STAGED_COLUMNS, map(_build_staged_row, records))
+    copy_rows("staged_places", _STAGED_COLUMNS, map(_build_staged_row, records))
     execute_sql("ANALYZE staged_places")
     for statement in _INFER_TOWN_STATES:
         execute_sql(statement)
@@ -178,4 +177,4 @@ def load_places(records: Iterable[PlaceRecord]) -> PlaceCounts:
     changed_address_count = execute_sql(_UPSERT_ADDRESSES)
     create_missing_search_keys()
     execute_sql("ANALYZE addresses, search_keys")
-    return PlaceCounts(record_count, changed_place_count, changed_address_count)
+    return PlaceCounts(changed_place_count, changed_address_count)

@@ -17,13 +17,14 @@ from netgallon.geocoding.query import (
 )
 from netgallon.geocoding.schemas import GeocodeResult
 from netgallon.geocoding.scopes import GLOBAL_SCOPE, get_key_limits_by_scope
-from netgallon.geocoding.text import normalize_text
+from netgallon.geocoding.text import format_address, normalize_text
 
 MAX_RESULT_COUNT = 8
 MAX_CANDIDATE_COUNT = 20
 MAX_CORRECTION_COUNT = 40
 # With more prefixes than this, they share the key limits of this many.
 FULL_LIMIT_PREFIX_COUNT = 2
+MILES_PER_DEGREE = 69
 
 # In the units of `search_keys.KIND_PENALTIES`.
 UNFINISHED_NAME_PENALTY = 1.5
@@ -63,7 +64,8 @@ _RANK_MATCHES = text(f"""
         ) address ON true
     ), ranked AS (
         SELECT *, penalty + coalesce(ln(
-            2 + 69 * (point(lng * :lng_scale, lat) <-> point(:lng * :lng_scale, :lat))), 0) AS cost
+            2 + {MILES_PER_DEGREE} * (
+                point(lng * :lng_scale, lat) <-> point(:lng * :lng_scale, :lat))), 0) AS cost
         FROM located ORDER BY cost, place_id LIMIT {MAX_CANDIDATE_COUNT}
     )
     SELECT kind, name, street_address, city, state, postcode, house_number, ranked.lat, ranked.lng
@@ -86,27 +88,27 @@ def search_places(query: str, bias: tuple[float, float] | None = None) -> list[G
     its last words, such as an unknown town.
     """
     interpretations = interpret_query(query)
-    for list_prefixes in (_list_typed, _list_corrected, _list_shortened):
+    for list_starts in (_list_typed_starts, _list_corrected_starts, _list_shortened_starts):
         prefixes = [
             (start, interpretation.house_number)
             for interpretation in interpretations
-            for start in list_prefixes(interpretation)
+            for start in list_starts(interpretation)
         ]
         if prefixes and (results := _build_results(_rank_matches(prefixes, bias))):
             return results
     return []
 
 
-def _list_typed(interpretation: Interpretation) -> list[str]:
+def _list_typed_starts(interpretation: Interpretation) -> list[str]:
     return list_typed_prefixes(interpretation.words)
 
 
-def _list_corrected(interpretation: Interpretation) -> list[str]:
+def _list_corrected_starts(interpretation: Interpretation) -> list[str]:
     starts = list_corrected_prefixes(interpretation.words)
     return _select_matching_starts(starts, MAX_CORRECTION_COUNT)
 
 
-def _list_shortened(interpretation: Interpretation) -> list[str]:
+def _list_shortened_starts(interpretation: Interpretation) -> list[str]:
     return _select_matching_starts(list_shortened_prefixes(interpretation.words), limit=1)
 
 
@@ -136,10 +138,6 @@ def _rank_matches(
     return db.session.execute(_RANK_MATCHES, parameters).all()
 
 
-def _join_parts(*parts: str) -> str:
-    return ", ".join(part for part in parts if part)
-
-
 def _build_results(rows: Iterable[Row[*tuple[Any, ...]]]) -> list[GeocodeResult]:
     """Build the first results, leaving out a place that several sources spell differently."""
     results: dict[str, GeocodeResult] = {}
@@ -148,10 +146,9 @@ def _build_results(rows: Iterable[Row[*tuple[Any, ...]]]) -> list[GeocodeResult]
         identity = normalize_text(f"{title} {street_address} {city} {state}")
         if identity in results:
             continue
-        region = f"{state} {postcode}".strip() if house_number else state
-        subtitle = _join_parts(street_address, city, region)
+        subtitle = format_address(street_address, city, state, postcode if house_number else "")
         results[identity] = GeocodeResult(
-            label=_join_parts(title, subtitle),
+            label=f"{title}, {subtitle}" if subtitle else title,
             title=title,
             subtitle=subtitle,
             kind=PlaceKind.ADDRESS if house_number else kind,

@@ -1,4 +1,4 @@
-"""Normalization that makes stored names and typed queries comparable."""
+"""Normalization of names and addresses, for comparison and for display."""
 
 import re
 import unicodedata
@@ -64,3 +64,8 @@ def capitalize_name(name: str) -> str:
     for pattern in (_ROUTE_NETWORK, _COMPOUND_DIRECTION):
         title = pattern.sub(lambda match: match[0].upper(), title)
     return title
+
+
+def format_address(street_address: str, city: str, state: str, postcode: str) -> str:
+    """Join the parts that are not empty, as in "12 Main Street, Stowe, VT 05672"."""
+    return ", ".join(filter(None, (street_address, city, f"{state} {postcode}".strip())))

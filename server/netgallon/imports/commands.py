@@ -1,4 +1,4 @@
-"""The `flask import` commands."""
+"""The `netgallon import` commands."""
 
 import sys
 from collections.abc import Callable
@@ -17,7 +17,7 @@ from netgallon.imports.prices import import_prices
 from netgallon.imports.report import ImportReport, Summary
 from netgallon.imports.station_list import import_station_list
 from netgallon.imports.timestamps import DateOrder, parse_timestamp
-from netgallon.routing.tiles import TileBuildError
+from netgallon.routing.tile_builder import TileBuildError
 
 blueprint = Blueprint("imports", __name__, cli_group="import")
 blueprint.cli.help = "Import map data, stations and prices."

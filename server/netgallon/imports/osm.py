@@ -8,13 +8,14 @@ from osmium.filter import KeyFilter, TagFilter
 
 from netgallon.geocoding.loading import PlaceRecord, load_places
 from netgallon.geocoding.models import PlaceKind
+from netgallon.geocoding.text import format_address
 from netgallon.geocoding.us_states import find_state_code
 from netgallon.imports.osm_features import OsmFeature, read_features
 from netgallon.imports.report import ImportReport, Summary
 from netgallon.imports.station_merge import merge_stations
 from netgallon.imports.station_sites import StationRecord
 from netgallon.imports.transaction import run_import_transaction
-from netgallon.imports.values import find_postcode, format_address
+from netgallon.imports.values import find_postcode
 from netgallon.routing.tiles import build_routing_tiles
 from netgallon.stations.models import Amenity
 
@@ -131,7 +132,7 @@ def import_osm_extract(osm_path: Path, report: ImportReport, *, accepts: bool) -
         )
     return {
         "Extracts in the road network": len(build.extract_names),
-        "Extracts added or changed": int(build.outcome != "unchanged"),
+        "Extracts added or changed": int(build.is_changed),
         "Streets and towns added or changed": counts.changed_place_count,
         "Addresses added or changed": counts.changed_address_count,
         **station_summary,

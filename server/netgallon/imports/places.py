@@ -89,23 +89,20 @@ def _parse_zip_code(_row_number: int, values: dict[str, str]) -> PlaceRecord:
     )
 
 
-def _import_place_file(
+def _load_place_file(
     path: Path,
     layout: TableLayout,
     parse_row: Callable[[int, dict[str, str]], PlaceRecord],
     report: ImportReport,
 ) -> PlaceCounts:
-    table = open_table(path, layout)
-    with run_import_transaction():
-        counts = load_places(report.parse_rows(table, parse_row))
-        report.require_valid_rows()
-        if layout is CITY_LAYOUT and counts.changed_place_count:
-            index_stations(retries_missing_cities=True)
+    counts = load_places(report.parse_rows(open_table(path, layout), parse_row))
+    report.require_valid_rows()
     return counts
 
 
 def import_addresses(path: Path, report: ImportReport) -> Summary:
-    counts = _import_place_file(path, ADDRESS_LAYOUT, _parse_address, report)
+    with run_import_transaction():
+        counts = _load_place_file(path, ADDRESS_LAYOUT, _parse_address, report)
     return report.summarize_rows() | {
         "Streets added or changed": counts.changed_place_count,
         "Addresses added or changed": counts.changed_address_count,
@@ -113,10 +110,14 @@ def import_addresses(path: Path, report: ImportReport) -> Summary:
 
 
 def import_cities(path: Path, report: ImportReport) -> Summary:
-    counts = _import_place_file(path, CITY_LAYOUT, _parse_city, report)
+    with run_import_transaction():
+        counts = _load_place_file(path, CITY_LAYOUT, _parse_city, report)
+        if counts.changed_place_count:
+            index_stations(retries_missing_cities=True)
     return report.summarize_rows() | {"Cities added or changed": counts.changed_place_count}
 
 
 def import_zip_codes(path: Path, report: ImportReport) -> Summary:
-    counts = _import_place_file(path, ZIP_CODE_LAYOUT, _parse_zip_code, report)
+    with run_import_transaction():
+        counts = _load_place_file(path, ZIP_CODE_LAYOUT, _parse_zip_code, report)
     return report.summarize_rows() | {"ZIP codes added or changed": counts.changed_place_count}

@@ -3,6 +3,7 @@
 import re
 from pathlib import Path
 
+from netgallon.geocoding.text import format_address
 from netgallon.geocoding.us_states import find_state_code
 from netgallon.imports.errors import ImportFileError, RowError
 from netgallon.imports.report import ImportReport, Summary
@@ -16,7 +17,6 @@ from netgallon.imports.values import (
     POSTCODE_HEADERS,
     STATE_HEADERS,
     STATION_ID_HEADERS,
-    format_address,
     is_empty,
     parse_coordinates,
     parse_flag,
@@ -118,18 +118,21 @@ def import_station_list(path: Path, report: ImportReport, *, is_complete: bool =
     """Import `path`. With `is_complete`, a station that it lacks stops accepting the card."""
     table = open_table(path, LAYOUT)
     columns = table.index_by_column
+    stated_amenities = [
+        amenity for amenity in Amenity if amenity in columns or "amenities" in columns
+    ]
     with run_import_transaction():
         summary = merge_stations(
             report.parse_rows(table, _parse_station),
             report,
             is_listed=True,
-            stated_amenities=[a for a in Amenity if a in columns or "amenities" in columns],
+            stated_amenities=stated_amenities,
             is_complete=is_complete,
         )
         report.require_valid_rows()
         if is_complete and report.rejected_count:
             raise ImportFileError(
-                f"--complete would switch off the stations of {report.rejected_count} rejected "
-                "rows; correct those rows first"
+                f"--complete would stop the stations of {report.rejected_count} rejected rows "
+                "from accepting the card; correct those rows first"
             )
     return report.summarize_rows() | summary

@@ -13,7 +13,7 @@ from netgallon.imports.station_sites import UNNAMED_STATION, StationRecord, stag
 from netgallon.stations.models import Amenity
 
 
-def _list_columns(prefix: str = "") -> str:
+def _join_column_names(prefix: str = "") -> str:
     names = (
         *("external_id", "name", "lat", "lng", "time_zone"),
         *("address", "approximate_address", "state", "hours", "accepts"),
@@ -21,36 +21,39 @@ def _list_columns(prefix: str = "") -> str:
     return ", ".join(prefix + name for name in names)
 
 
-# The card network's list outranks OpenStreetMap, which only fills the gaps of a listed station.
+# `overrides` is false for OpenStreetMap data about a station that the card network's list names.
+# Such data only fills that station's null fields.
 _UPDATE_STATIONS = f"""
     WITH ranked_sites AS (
         SELECT *, :is_listed OR NOT EXISTS (
             SELECT FROM station_sources WHERE station_id = site.station_id AND is_listed
-        ) AS wins FROM staged_sites site
+        ) AS overrides FROM staged_sites site
     ), desired AS (
         SELECT id,
-            CASE WHEN wins THEN site.external_id ELSE old.external_id END AS external_id,
-            coalesce(CASE WHEN wins OR old.name = '{UNNAMED_STATION}' THEN site.name END, old.name)
-                AS name,
-            CASE WHEN wins AND is_moved THEN site.lat ELSE old.lat END AS lat,
-            CASE WHEN wins AND is_moved THEN site.lng ELSE old.lng END AS lng,
-            CASE WHEN wins AND is_moved THEN site.time_zone ELSE old.time_zone END AS time_zone,
-            coalesce(CASE WHEN wins THEN site.address END, old.address, site.address) AS address,
-            CASE WHEN wins THEN site.approximate_address ELSE old.approximate_address END
+            CASE WHEN overrides THEN site.external_id ELSE old.external_id END AS external_id,
+            coalesce(CASE WHEN overrides OR old.name = '{UNNAMED_STATION}' THEN site.name END,
+                     old.name) AS name,
+            CASE WHEN overrides AND is_moved THEN site.lat ELSE old.lat END AS lat,
+            CASE WHEN overrides AND is_moved THEN site.lng ELSE old.lng END AS lng,
+            CASE WHEN overrides AND is_moved THEN site.time_zone ELSE old.time_zone END
+                AS time_zone,
+            coalesce(CASE WHEN overrides THEN site.address END, old.address, site.address)
+                AS address,
+            CASE WHEN overrides THEN site.approximate_address ELSE old.approximate_address END
                 AS approximate_address,
-            coalesce(CASE WHEN wins THEN site.state END, old.state, site.state) AS state,
-            coalesce(CASE WHEN wins THEN site.hours END, old.hours, site.hours) AS hours,
-            CASE WHEN wins THEN site.accepts ELSE old.accepts END AS accepts,
-            CASE WHEN wins THEN ARRAY(
+            coalesce(CASE WHEN overrides THEN site.state END, old.state, site.state) AS state,
+            coalesce(CASE WHEN overrides THEN site.hours END, old.hours, site.hours) AS hours,
+            CASE WHEN overrides THEN site.accepts ELSE old.accepts END AS accepts,
+            CASE WHEN overrides THEN ARRAY(
                 SELECT unnest(old.amenities) EXCEPT SELECT unnest(CAST(:stated_amenities AS text[]))
                 UNION SELECT unnest(site.amenities) ORDER BY 1
             ) ELSE old.amenities END AS amenities
         FROM ranked_sites site JOIN stations old ON old.id = site.station_id
     )
-    UPDATE stations old SET ({_list_columns()}, amenities, updated_at) =
-        ({_list_columns("new.")}, new.amenities, :now)
+    UPDATE stations old SET ({_join_column_names()}, amenities, updated_at) =
+        ({_join_column_names("new.")}, new.amenities, :now)
     FROM desired new WHERE new.id = old.id AND (
-        ({_list_columns("old.")}) IS DISTINCT FROM ({_list_columns("new.")})
+        ({_join_column_names("old.")}) IS DISTINCT FROM ({_join_column_names("new.")})
         OR NOT (old.amenities @> new.amenities AND old.amenities <@ new.amenities))"""
 
 # Inserting in spatial order puts the stations of one Finder request on few pages.

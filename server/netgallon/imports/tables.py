@@ -1,33 +1,20 @@
-"""Streams the rows of a CSV, gzipped CSV or XLSX file, below the header wherever that is."""
+"""Finds the header row of a table file, and reads the rows below it by column."""
 
-import csv
-import gzip
 import re
 import unicodedata
-import zipfile
-import zlib
-from collections.abc import Callable, Generator, Iterable, Iterator, Mapping, Sequence
+from collections.abc import Iterable, Iterator, Mapping, Sequence
 from contextlib import closing
 from dataclasses import dataclass
-from functools import partial
 from itertools import islice
 from pathlib import Path
-from xml.etree.ElementTree import ParseError
 
-import openpyxl
-
+from netgallon.imports.cell_readers import CellReader, list_cell_readers
 from netgallon.imports.errors import ImportFileError, RowError
 
-DELIMITERS = ",;\t|"
 MAX_HEADER_ROW_NUMBER = 50
 MAX_CELL_LENGTH = 500
-# A line of a multi-line address has fewer separators than this.
-MIN_DELIMITERS_PER_ROW = 3
 
 _UNIT_IN_HEADER = re.compile(r"\(.*?\)|\[.*?\]")
-_UNREADABLE_FILE_ERRORS = (OSError, EOFError, zlib.error, zipfile.BadZipFile, ParseError)
-
-type CellRows = Generator[list[str]]
 
 
 def normalize_label(text: str) -> str:
@@ -52,7 +39,9 @@ class TableLayout:
             header = next((header for header in headers if header in unused_labels), None)
             if header:
                 unused_labels.remove(header)
-                indexes_by_column[column] = [i for i, label in enumerate(labels) if label == header]
+                indexes_by_column[column] = [
+                    index for index, label in enumerate(labels) if label == header
+                ]
         return indexes_by_column
 
     def list_missing_columns(self, columns: Iterable[str]) -> list[str]:
@@ -66,7 +55,7 @@ class TableLayout:
 
 @dataclass(frozen=True)
 class Table:
-    read_cell_rows: Callable[[], CellRows]
+    read_cell_rows: CellReader
     header_row_number: int
     header_cells: list[str]
     index_by_column: dict[str, int]
@@ -104,83 +93,39 @@ class Table:
         return values
 
 
-def _read_csv_rows(path: Path, delimiter: str) -> CellRows:
-    open_file = gzip.open if path.suffix.lower() == ".gz" else open
-    try:
-        with open_file(path, "rt", encoding="utf-8-sig", newline="") as file:
-            reader = csv.reader(file, delimiter=delimiter, skipinitialspace=True)
-            for row_number, cells in enumerate(reader, start=1):
-                if any(_contains_rows(cell, delimiter) for cell in cells):
-                    raise ImportFileError(f"{path.name} has an unclosed quote in row {row_number}")
-                yield cells
-    except UnicodeDecodeError as error:
-        raise ImportFileError(
-            f'{path.name} is not UTF-8 text; save it as "CSV UTF-8" or as .xlsx'
-        ) from error
-    except (csv.Error, *_UNREADABLE_FILE_ERRORS) as error:
-        raise ImportFileError(f"{path.name} cannot be read: {error}") from error
-
-
-def _contains_rows(cell: str, delimiter: str) -> bool:
-    """Detect the rows that an unclosed quote pulls into one cell, where they would be lost."""
-    if "\n" not in cell:
-        return False
-    return any(line.count(delimiter) >= MIN_DELIMITERS_PER_ROW for line in cell.splitlines()[1:])
-
-
-def _read_worksheet_rows(path: Path, sheet_name: str) -> CellRows:
-    try:
-        with closing(openpyxl.load_workbook(path, read_only=True, data_only=True)) as workbook:
-            worksheet = workbook[sheet_name]
-            # Some programs store wrong dimensions, which would truncate the sheet.
-            worksheet.reset_dimensions()
-            for values in worksheet.iter_rows(values_only=True):
-                yield ["" if value is None else str(value) for value in values]
-    except _UNREADABLE_FILE_ERRORS as error:
-        raise ImportFileError(f"{path.name} cannot be read: {error}") from error
-
-
-def _list_sheet_names(path: Path) -> list[str]:
-    try:
-        with closing(openpyxl.load_workbook(path, read_only=True)) as workbook:
-            return [sheet.title for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
-    except (KeyError, *_UNREADABLE_FILE_ERRORS) as error:
-        raise ImportFileError(f"{path.name} is not an XLSX workbook: {error}") from error
-
-
 @dataclass(frozen=True)
 class _HeaderCandidate:
-    read_cell_rows: Callable[[], CellRows]
+    read_cell_rows: CellReader
     row_number: int
     cells: list[str]
     indexes_by_column: dict[str, list[int]]
+    missing_columns: list[str]
 
 
-def _find_header(read_cell_rows: Callable[[], CellRows], layout: TableLayout) -> _HeaderCandidate:
+def _find_header(read_cell_rows: CellReader, layout: TableLayout) -> _HeaderCandidate:
     """Return the first row that has the required columns, or else the row closest to that."""
-    best = _HeaderCandidate(read_cell_rows, 0, [], {})
+    best = _HeaderCandidate(read_cell_rows, 0, [], {}, layout.list_missing_columns([]))
     with closing(read_cell_rows()) as cell_rows:
         for row_number, cells in enumerate(islice(cell_rows, MAX_HEADER_ROW_NUMBER), start=1):
+            columns = layout.match_columns(cells)
             candidate = _HeaderCandidate(
-                read_cell_rows, row_number, cells, layout.match_columns(cells)
+                read_cell_rows, row_number, cells, columns, layout.list_missing_columns(columns)
             )
-            if not layout.list_missing_columns(candidate.indexes_by_column):
+            if not candidate.missing_columns:
                 return candidate
-            if len(candidate.indexes_by_column) > len(best.indexes_by_column):
+            if len(columns) > len(best.indexes_by_column):
                 best = candidate
     return best
 
 
 def open_table(path: Path, layout: TableLayout) -> Table:
     """Find the header of `path`, trying each worksheet or each separator."""
-    if path.suffix.lower() == ".xlsx":
-        readers = [partial(_read_worksheet_rows, path, name) for name in _list_sheet_names(path)]
-    else:
-        readers = [partial(_read_csv_rows, path, delimiter) for delimiter in DELIMITERS]
-    candidates = [_find_header(reader, layout) for reader in readers]
-    headers = [c for c in candidates if not layout.list_missing_columns(c.indexes_by_column)]
+    candidates = [_find_header(reader, layout) for reader in list_cell_readers(path)]
+    headers = [candidate for candidate in candidates if not candidate.missing_columns]
     if not headers:
-        closest_columns = max((c.indexes_by_column for c in candidates), key=len, default={})
+        closest_columns = max(
+            (candidate.indexes_by_column for candidate in candidates), key=len, default={}
+        )
         raise ImportFileError(
             f"{path.name} has no header row in its first {MAX_HEADER_ROW_NUMBER} rows; "
             f"missing columns: {', '.join(layout.list_missing_columns(closest_columns))}"

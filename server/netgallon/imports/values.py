@@ -101,8 +101,3 @@ def parse_postcode(text: str) -> str:
     if postcode is None:
         raise RowError(f"zip={text!r} is not a ZIP code")
     return postcode
-
-
-def format_address(street_address: str, city: str, state: str, postcode: str) -> str:
-    """Join the parts that are not empty, as in "12 Main Street, Stowe, VT 05672"."""
-    return ", ".join(filter(None, (street_address, city, f"{state} {postcode}".strip())))

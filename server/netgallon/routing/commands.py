@@ -2,6 +2,7 @@ import click
 from flask import Blueprint
 
 from netgallon.routing import tiles
+from netgallon.routing.tile_builder import TileBuildError
 
 blueprint = Blueprint("routing_commands", __name__, cli_group="routing")
 blueprint.cli.help = "List and remove the extracts of the road network."
@@ -20,6 +21,6 @@ def remove_extract(extract_name: str) -> None:
     """Rebuild the road network without EXTRACT_NAME. Stations and addresses are kept."""
     try:
         tiles.remove_extract(extract_name)
-    except tiles.TileBuildError as error:
+    except TileBuildError as error:
         raise click.ClickException(str(error)) from error
     click.echo(f"Removed the roads of {extract_name}.")

@@ -43,7 +43,7 @@ _LOCATE_RESPONSE = TypeAdapter(list[_LocateResult])
 
 
 class ActorPool:
-    """Lends each actor to one thread at a time; concurrent calls on one crash the process."""
+    """One thread at a time acquires an actor; concurrent calls on one crash the process."""
 
     def __init__(self, tile_directory: Path) -> None:
         self._tile_directory = tile_directory
@@ -53,7 +53,7 @@ class ActorPool:
             self._slots.put(None)
 
     @contextmanager
-    def borrow_actor(self) -> Iterator[Actor]:
+    def acquire_actor(self) -> Iterator[Actor]:
         actor = self._slots.get()
         try:
             actor = actor or self._create_actor()
@@ -80,7 +80,7 @@ def call_valhalla(
     if tile_directory is None:
         raise MissingTilesError("data_dir holds no routing tiles")
     request_json = json.dumps({**request, **build_costing(vehicle), "units": "miles"})
-    with _get_actor_pool(tile_directory).borrow_actor() as actor:
+    with _get_actor_pool(tile_directory).acquire_actor() as actor:
         response_json: str = getattr(actor, action)(request_json)
     return response_json
 

@@ -1,7 +1,7 @@
 """Versions of the road network on disk, and the switch from one to the next.
 
     <data_dir>/routing/current -> builds/<id>
-    <data_dir>/routing/builds/<id>/extracts/<position>/<file name>
+    <data_dir>/routing/builds/<id>/extracts/<index>/<file name>
     <data_dir>/routing/builds/<id>/tiles/
 
 A build is immutable once `current` points to it.
@@ -14,26 +14,16 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
 from pathlib import Path
-from typing import Literal
 from uuid import uuid4
 
 from netgallon.config import get_settings
 from netgallon.routing.tile_builder import TileBuildError, write_tiles
 
-__all__ = [
-    "TileBuild",
-    "TileBuildError",
-    "build_routing_tiles",
-    "get_tile_directory",
-    "list_extract_paths",
-    "remove_extract",
-]
-
 
 @dataclass(frozen=True)
 class TileBuild:
-    outcome: Literal["added", "replaced", "unchanged"]
     extract_names: list[str]
+    is_changed: bool
 
 
 def get_tile_directory() -> Path | None:
@@ -60,11 +50,11 @@ def build_routing_tiles(osm_path: Path) -> Iterator[TileBuild]:
         paths_by_name = {path.name: path for path in list_extract_paths()}
         previous_path = paths_by_name.get(osm_path.name)
         if previous_path and filecmp.cmp(previous_path, osm_path, shallow=False):
-            yield TileBuild("unchanged", list(paths_by_name))
+            yield TileBuild(list(paths_by_name), is_changed=False)
             return
         paths = [*(path for path in paths_by_name.values() if path != previous_path), osm_path]
         with _stage_build(paths):
-            yield TileBuild("replaced" if previous_path else "added", [path.name for path in paths])
+            yield TileBuild([path.name for path in paths], is_changed=True)
 
 
 def remove_extract(extract_name: str) -> None:
@@ -104,8 +94,8 @@ def _stage_build(extract_paths: list[Path]) -> Iterator[None]:
     build_directory = _get_routing_directory() / "builds" / uuid4().hex
     try:
         stored_paths = []
-        for position, extract_path in enumerate(extract_paths):
-            extract_directory = build_directory / "extracts" / f"{position:04d}"
+        for index, extract_path in enumerate(extract_paths):
+            extract_directory = build_directory / "extracts" / f"{index:04d}"
             extract_directory.mkdir(parents=True)
             stored_paths.append(Path(shutil.copy(extract_path, extract_directory)))
         write_tiles(stored_paths, build_directory / "tiles")

@@ -95,7 +95,7 @@ class FuelPrice(Base):
     __table_args__ = (
         create_enum_check("fuel", Fuel),
         CheckConstraint("0 <= discount AND discount < posted", name="net_price_positive"),
-        # A search reads the prices of thousands of stations from this index alone.
+        # A search by total cost reads the prices of thousands of stations from this index alone.
         Index(
             None,
             "fuel",

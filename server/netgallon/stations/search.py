@@ -60,13 +60,15 @@ def build_station_item(row: StationRow, now: datetime) -> StationItem:
     # Unpacking is several times faster than reading each column by name.
     station_id, name, address, lat, lng, amenities, hours, time_zone, *price_columns = row
     posted, discount, net, observed_at, *_ = price_columns
-    price = net and {
-        "posted": posted,
-        "discount": discount,
-        "net": net,
-        "observedAt": observed_at,
-        "isOutdated": is_price_outdated(observed_at, now),
-    }
+    price = None
+    if net is not None:
+        price = {
+            "posted": posted,
+            "discount": discount,
+            "net": net,
+            "observedAt": observed_at,
+            "isOutdated": is_price_outdated(observed_at, now),
+        }
     return StationItem.model_validate(
         {
             "id": station_id,

@@ -14,6 +14,7 @@ from netgallon_dev.region.towns import TOWNS, convert_to_lat_lng
 from netgallon_dev.seed.accounts import seed_accounts
 from netgallon_dev.seed.region import seed_region
 from tests.imports.support import list_stations
+from tests.routing.road_network import TRUCK, build_trip_query
 
 
 @pytest.fixture
@@ -23,9 +24,9 @@ def sample_position(empty_data_directory):
     return context.sample_position
 
 
-def fetch_route(client, origin, destination, vehicle_query=""):
-    path = f"/route?from={origin[0]},{origin[1]}&to={destination.lat},{destination.lng}"
-    response = client.get(path + vehicle_query)
+def fetch_route(client, origin, destination, **vehicle):
+    query = build_trip_query(Coordinate(*origin), destination, **vehicle)
+    response = client.get("/route", query_string=query)
     assert response.status_code == 200, response.json
     return response.json
 
@@ -50,16 +51,18 @@ def test_nearby_stations_have_one_outdated_and_one_missing_price(sample_position
 
     items = driver_client.get(f"/stations?lat={lat}&lng={lng}&fuel=diesel").json["items"]
 
-    outdated_names = [i["name"] for i in items if i["price"] and i["price"]["isOutdated"]]
+    outdated_names = [
+        item["name"] for item in items if item["price"] and item["price"]["isOutdated"]
+    ]
     assert len(items) >= 12
     assert outdated_names == [OUTDATED_PRICE_STATION_NAME]
     assert [item["name"] for item in items if not item["price"]] == [UNPRICED_STATION_NAME]
 
 
 def test_a_truck_reaches_every_station(sample_position, driver_client):
-    truck_query = "&heightFeet=13.5&weightPounds=80000"
-
-    routes = [fetch_route(driver_client, sample_position, s, truck_query) for s in list_stations()]
+    routes = [
+        fetch_route(driver_client, sample_position, station, **TRUCK) for station in list_stations()
+    ]
 
     assert len(routes) >= 60
 
@@ -68,8 +71,6 @@ def test_a_truck_detours_around_the_low_bridge(sample_position, driver_client):
     station = search_places(LOW_BRIDGE_STATION_NAME)[0]
 
     car_route = fetch_route(driver_client, sample_position, station)
-    truck_route = fetch_route(
-        driver_client, sample_position, station, "&heightFeet=13.5&weightPounds=80000"
-    )
+    truck_route = fetch_route(driver_client, sample_position, station, **TRUCK)
 
     assert truck_route["distanceMiles"] > car_route["distanceMiles"] + 1

@@ -13,5 +13,5 @@ from netgallon.geocoding.text import capitalize_name
         ("McKinley Road", "McKinley Road"),
     ],
 )
-def test_capitalize_name(name, expected_name):
+def test_name_is_shown_in_title_case(name, expected_name):
     assert capitalize_name(name) == expected_name

@@ -3,7 +3,7 @@ import pytest
 
 @pytest.fixture
 def import_file(app):
-    """Run `flask import COMMAND PATH *OPTIONS`, and return the result."""
+    """Run `netgallon import COMMAND PATH *OPTIONS`, and return the result."""
 
     def invoke_command(command, path, *options):
         arguments = ["import", command, str(path), *options]

@@ -55,7 +55,7 @@ def test_saved_variant_imports_like_the_clean_sheet(import_text, content):
     assert get_prices() == EXPECTED_PRICES
 
 
-def test_gzipped_sheet(import_file, tmp_path):
+def test_gzipped_sheet_is_imported(import_file, tmp_path):
     path = tmp_path / "prices.csv.gz"
     path.write_bytes(gzip.compress(CLEAN_SHEET.encode()))
 
@@ -64,7 +64,7 @@ def test_gzipped_sheet(import_file, tmp_path):
     assert get_prices() == EXPECTED_PRICES
 
 
-def test_workbook_with_a_cover_sheet_and_title_rows(import_file, tmp_path):
+def test_table_is_found_behind_a_cover_sheet_and_title_rows(import_file, tmp_path):
     import_file("prices", write_workbook(tmp_path / "prices.xlsx", [["Notes"]], WORKSHEET_ROWS))
 
     assert get_prices() == EXPECTED_PRICES

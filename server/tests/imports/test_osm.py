@@ -101,7 +101,7 @@ def test_second_import_changes_nothing(import_osm):
     assert (hash_imported_tables(), get_tile_directory()) == state
 
 
-def test_station_list_outranks_a_later_extract(import_osm, import_text):
+def test_station_list_overrides_a_later_extract(import_osm, import_text):
     import_osm("none")
     import_text("stations", "id,name,lat,lng\n77,Acme Travel Center,41.0012,-90\n")
 

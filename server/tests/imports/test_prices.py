@@ -28,7 +28,7 @@ def test_sheet_with_one_row_per_fuel_stores_exact_net_price(import_text):
     assert str(db.session.scalar(select(FuelPrice.net))) == "3.399"
 
 
-def test_sheet_with_one_column_per_fuel(import_text):
+def test_sheet_with_one_column_per_fuel_stores_each_price(import_text):
     import_text(
         "prices",
         "Store #,Unleaded,Premium,Diesel ($/gal),Diesel Discount\n1,$3.099,,$3.659,$0.25\n",

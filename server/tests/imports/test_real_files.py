@@ -5,11 +5,9 @@ import pytest
 from benchmarks.addresses import measure_accuracy, sample_addresses
 from netgallon.geocoding.service import search_places
 from tests.imports.support import hash_imported_tables, list_stations, parse_summary
+from tests.routing.vermont import ST_JOHNSBURY, STOWE
 
 pytestmark = [pytest.mark.geodata, pytest.mark.usefixtures("empty_data_directory")]
-
-STOWE = (44.4654, -72.6874)
-ST_JOHNSBURY = (44.4192, -72.0151)
 
 
 @pytest.fixture
@@ -26,7 +24,7 @@ def test_vermont_extract_has_stations_and_towns(import_real_file):
     assert {station.time_zone for station in list_stations()} == {"America/New_York"}
     town = search_places("st johnsbury", STOWE)[0]
     assert town.label == "Saint Johnsbury, VT"
-    assert (town.lat, town.lng) == pytest.approx(ST_JOHNSBURY, abs=0.02)
+    assert (town.lat, town.lng) == pytest.approx(tuple(ST_JOHNSBURY), abs=0.02)
 
 
 def test_sandy_extract_imports_twice_without_change(import_real_file):

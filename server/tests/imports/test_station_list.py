@@ -42,7 +42,7 @@ def test_amenities_come_from_a_list_or_from_columns(import_text, headers, cells)
 
 
 @pytest.mark.parametrize("lng_text", ["(90.5)", "90.5-", "−90.5°", '"-90,5"'])
-def test_negative_coordinate_as_spreadsheets_format_it(import_text, lng_text):
+def test_negative_coordinate_is_read_in_spreadsheet_formats(import_text, lng_text):
     import_text("stations", f"id,lat,lng\nA1,41,{lng_text}\n")
 
     assert get_only_station().lng == -90.5
@@ -56,7 +56,7 @@ def test_amenity_without_a_column_is_kept(import_text):
     assert get_only_station().amenities == ["atm"]
 
 
-def test_accepts_column_switches_a_station_off(import_text):
+def test_no_in_the_accepts_column_stops_acceptance(import_text):
     import_text("stations", HEADER + ACME_ROW)
 
     import_text("stations", "id,lat,lng,accepts\nA1,41,-90,No\n")
@@ -125,7 +125,9 @@ def test_station_moves_when_its_row_moves(import_text):
 
 
 @pytest.mark.parametrize(("options", "still_accepts"), [([], True), (["--complete"], False)])
-def test_only_a_complete_list_switches_off_absent_stations(import_text, options, still_accepts):
+def test_only_a_complete_list_stops_acceptance_at_absent_stations(
+    import_text, options, still_accepts
+):
     import_text("stations", HEADER + ACME_ROW + DISTANT_ROW)
 
     import_text("stations", HEADER + ACME_ROW, *options)

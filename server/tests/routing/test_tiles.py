@@ -1,8 +1,8 @@
 import pytest
 
 from netgallon.routing.matrix import measure_road_distances
+from netgallon.routing.tile_builder import TileBuildError
 from netgallon.routing.tiles import (
-    TileBuildError,
     build_routing_tiles,
     get_tile_directory,
     list_extract_paths,
@@ -51,14 +51,14 @@ def test_second_extract_joins_the_first(west_path, tmp_path):
 
     build = import_extract(write_highway(tmp_path / "east.osm.pbf", 3, 10))
 
-    assert (build.outcome, build.extract_names) == ("added", ["west.osm.pbf", "east.osm.pbf"])
+    assert build.extract_names == ["west.osm.pbf", "east.osm.pbf"]
     assert has_route(0, 10)
 
 
 def test_extract_with_the_same_name_replaces_its_earlier_version(west_path):
     build = import_extract(write_highway(west_path, 0, 2))
 
-    assert build.outcome == "replaced"
+    assert build.extract_names == ["west.osm.pbf"]
     assert has_route(0, 2)
     assert not has_route(0, 5)
 
@@ -66,7 +66,7 @@ def test_extract_with_the_same_name_replaces_its_earlier_version(west_path):
 def test_importing_twice_keeps_the_same_tiles(west_path):
     tile_directory = get_tile_directory()
 
-    assert import_extract(west_path).outcome == "unchanged"
+    assert not import_extract(west_path).is_changed
     assert get_tile_directory() == tile_directory
 
 

@@ -10,7 +10,7 @@ from tests.routing.vermont import BURLINGTON, ST_JOHNSBURY, STOWE
 pytestmark = [pytest.mark.geodata, pytest.mark.usefixtures("vermont_roads")]
 
 
-def test_route_from_stowe_to_st_johnsbury():
+def test_route_from_stowe_to_st_johnsbury_has_the_reference_length():
     route = compute_route(STOWE, ST_JOHNSBURY, None)
 
     assert measure_direct_miles(STOWE, ST_JOHNSBURY) == pytest.approx(33.4, abs=0.1)

@@ -40,7 +40,7 @@ def test_each_reachable_station_has_a_plausible_round_trip(driver_client, center
         assert direct_miles - 0.2 <= item["detour"]["miles"] <= 2 * direct_miles + 1
 
 
-def test_stations_between_stowe_and_st_johnsbury(driver_client):
+def test_stations_ahead_span_the_route_from_stowe_to_st_johnsbury(driver_client):
     query = build_trip_query(STOWE, ST_JOHNSBURY, **TRUCK)
 
     result = driver_client.get("/stations/along-route", query_string=query).json
