@@ -1,10 +1,11 @@
 """Fleets and users for the seed and the browser tests."""
 
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 from decimal import Decimal
 
 from netgallon.accounts.models import Fleet, Role, User
 from netgallon.auth.passwords import hash_password
+from netgallon.core.clock import get_utc_now
 from netgallon.core.database import db
 
 TIME_ZONE = "America/Chicago"
@@ -16,7 +17,7 @@ def add_fleet(name: str, credit_limit: int, billing_email: str, age_days: int = 
         credit_limit=Decimal(credit_limit),
         billing_email=billing_email,
         time_zone=TIME_ZONE,
-        created_at=datetime.now(UTC) - timedelta(days=age_days),
+        created_at=get_utc_now() - timedelta(days=age_days),
     )
     db.session.add(fleet)
     db.session.flush()
@@ -26,7 +27,7 @@ def add_fleet(name: str, credit_limit: int, billing_email: str, age_days: int = 
 def add_user(
     fleet: Fleet | None, name: str, email: str, role: Role, password: str | None = None
 ) -> User:
-    created_at = fleet.created_at if fleet else datetime.now(UTC)
+    created_at = fleet.created_at if fleet else get_utc_now()
     user = User(
         fleet=fleet,
         name=name,

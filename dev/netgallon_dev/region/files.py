@@ -18,7 +18,10 @@ def write_osm_extract(osm_path: Path) -> None:
     node_ids: dict[Point, int] = {point: index for index, point in enumerate(road_points, start=1)}
     sites = [
         *(Site(point, {}) for point in road_points),
-        *(Site(t.center, {"place": "town", "name": t.name, "addr:state": STATE}) for t in TOWNS),
+        *(
+            Site(town.center, {"place": "town", "name": town.name, "addr:state": STATE})
+            for town in TOWNS
+        ),
         *generate_stations(),
         *generate_houses(),
     ]

@@ -33,7 +33,6 @@ def seed_accounts(osm_file: Path | None) -> SeedContext:
     return SeedContext(
         main_fleet=main_fleet,
         second_fleet=second_fleet,
-        empty_fleet=empty_fleet,
         manager=_add_login(accounts["manager"], main_fleet),
         drivers=[
             _add_login(accounts["driver"], main_fleet),

@@ -13,7 +13,6 @@ from netgallon.billing.schemas import Charge
 from netgallon.core.clock import get_day_start, get_local_date, get_utc_now
 from netgallon.core.database import db
 from netgallon.notifications.models import Notification
-from netgallon.outbox.models import OutboxMessage
 from netgallon.transactions.models import Transaction
 from netgallon_dev.seed.context import SeedContext
 
@@ -36,7 +35,7 @@ def seed_billing(context: SeedContext) -> None:
         paid_paths = [invoice.app_path for invoice in invoices[:-1]]
         db.session.execute(delete(Notification).where(Notification.path.in_(paid_paths)))
         if invoices:
-            _keep_open(invoices[-1], context.now)
+            _postpone_due_date(invoices[-1], context.now)
     db.session.add(
         PaymentMethod(
             fleet_id=context.main_fleet.id,
@@ -47,7 +46,6 @@ def seed_billing(context: SeedContext) -> None:
             last4="2290",
         )
     )
-    db.session.execute(delete(OutboxMessage))
 
 
 def add_bank_account(fleet: Fleet) -> PaymentMethod:
@@ -103,7 +101,7 @@ def _pay_in_full(invoice: Invoice, method: PaymentMethod) -> None:
     )
 
 
-def _keep_open(invoice: Invoice, now: datetime) -> None:
+def _postpone_due_date(invoice: Invoice, now: datetime) -> None:
     """Keep the latest invoice from being overdue when the seed runs late in a month."""
     today = get_local_date(now, invoice.fleet.time_zone)
     if invoice.due_date < today + timedelta(days=5):

@@ -33,7 +33,7 @@ def seed_cards(context: SeedContext) -> None:
         select(User).where(User.fleet_id == context.second_fleet.id, User.role == Role.MANAGER)
     ).one()
     with _travel_back(context, HISTORY_DAYS - 1):
-        # The first drivers go last, so that they head the list.
+        # The card list is newest first, so the first drivers' cards are ordered last.
         cards = [
             order_card(fleet, manager, driver, **(VAN_LIMITS if index % 4 == 3 else TRUCK_LIMITS))
             for index, driver in reversed(list(enumerate(context.drivers)))
@@ -43,8 +43,8 @@ def seed_cards(context: SeedContext) -> None:
             order_card(context.second_fleet, second_manager, driver, **VAN_LIMITS)
             for driver in context.second_fleet_drivers
         ]
-    _put_in_service(context, fleet, manager, [*cards, spare_card], HISTORY_DAYS - 1)
-    _put_in_service(
+    _activate_cards(context, fleet, manager, [*cards, spare_card], HISTORY_DAYS - 1)
+    _activate_cards(
         context, context.second_fleet, second_manager, second_fleet_cards, HISTORY_DAYS - 1
     )
     _add_later_changes(context, cards)
@@ -60,7 +60,7 @@ def _add_later_changes(context: SeedContext, cards: list[Card]) -> None:
     fleet, manager = context.main_fleet, context.manager
     with _travel_back(context, 140):
         replacement = _replace_card(context, cards[4], ReplacementReason.STOLEN)
-    _put_in_service(context, fleet, manager, [replacement], 140)
+    _activate_cards(context, fleet, manager, [replacement], 140)
     with _travel_back(context, 60):
         orders.cancel_order(fleet, manager, order_card(fleet, manager, None).id)
     with _travel_back(context, 45):
@@ -86,7 +86,7 @@ def _add_later_changes(context: SeedContext, cards: list[Card]) -> None:
         advance_order(delivered_card, "delivered")
 
 
-def _put_in_service(
+def _activate_cards(
     context: SeedContext, fleet: Fleet, manager: User, cards: list[Card], order_age_days: int
 ) -> None:
     with _travel_back(context, order_age_days - 3):

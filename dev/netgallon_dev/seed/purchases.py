@@ -20,7 +20,7 @@ from netgallon.transactions.authorization import NOMINAL_AMOUNT, authorize_purch
 from netgallon.transactions.issuer_schemas import AuthorizationRequest, CaptureEvent, RefundEvent
 from netgallon.transactions.posting import capture_purchase, refund_purchase
 from netgallon_dev.seed.context import SeedContext
-from netgallon_dev.seed.purchase_plan import Visit, plan_visits
+from netgallon_dev.seed.purchase_plan import PlannedPurchase, plan_purchases
 
 STATION_COUNT = 30
 GALLON_PRECISION = Decimal("0.001")
@@ -35,17 +35,17 @@ REPLAY_CREDIT_LIMIT = Decimal(10_000_000)
 def seed_purchases(context: SeedContext) -> None:
     cards = db.session.scalars(select(Card).order_by(Card.created_at, Card.last4)).all()
     stations = _list_nearest_stations(context)
-    visits = plan_visits(context, [card for card in cards if card.driver_id], stations)
+    purchases = plan_purchases(context, [card for card in cards if card.driver_id], stations)
     with (
         _raise_credit_limits(context),
-        _replay_prices(context.now, stations) as market,
+        _replay_prices(context.now, stations) as price_curve,
         time_machine.travel(context.now) as clock,
     ):
-        for visit in visits:
-            clock.move_to(visit.at)
-            market.move_to(visit.at)
-            with _restore_past_card_state(visit):
-                _replay_visit(visit)
+        for purchase in purchases:
+            clock.move_to(purchase.at)
+            price_curve.move_to(purchase.at)
+            with _restore_past_card_state(purchase):
+                _replay_purchase(purchase)
 
 
 def _list_nearest_stations(context: SeedContext) -> Sequence[Station]:
@@ -58,35 +58,37 @@ def _list_nearest_stations(context: SeedContext) -> Sequence[Station]:
     ).all()
 
 
-def _replay_visit(visit: Visit) -> None:
-    price = db.session.get_one(FuelPrice, (visit.station.id, visit.fuel), populate_existing=True)
+def _replay_purchase(purchase: PlannedPurchase) -> None:
+    price = db.session.get_one(
+        FuelPrice, (purchase.station.id, purchase.fuel), populate_existing=True
+    )
     ids = {
         "event_id": str(uuid.uuid4()),
         "purchase_id": f"pur_{uuid.uuid4().hex}",
-        "card_token": visit.card.issuer_token,
-        "station_id": visit.station.external_id,
+        "card_token": purchase.card.issuer_token,
+        "station_id": purchase.station.external_id,
     }
-    gallons = visit.gallons
-    if visit.is_authorized:
+    gallons = purchase.gallons
+    if purchase.is_authorized:
         decision = authorize_purchase(AuthorizationRequest(**ids, amount=NOMINAL_AMOUNT))
-        approved_gallons = decision.approved_amount / (price.net + visit.markup)
+        approved_gallons = decision.approved_amount / (price.net + purchase.markup)
         gallons = min(gallons, approved_gallons.quantize(GALLON_PRECISION, ROUND_DOWN))
-    if gallons and visit.is_captured:
+    if gallons and purchase.is_captured:
         capture_purchase(
             CaptureEvent(
                 **ids,
-                fuel=visit.fuel,
+                fuel=purchase.fuel,
                 gallons=gallons,
-                ppg=price.posted + visit.markup,
-                odometer=visit.odometer,
-                occurred_at=visit.at,
+                ppg=price.posted + purchase.markup,
+                odometer=purchase.odometer,
+                occurred_at=purchase.at,
             )
         )
-    if visit.is_refunded:
+    if purchase.is_refunded:
         refund_purchase(RefundEvent(**ids, refund_id=str(uuid.uuid4()), amount=REFUND_AMOUNT))
 
 
-class Market:
+class PriceCurve:
     """Moves the stations' prices along a seasonal curve that ends at today's prices."""
 
     def __init__(self, now: datetime, stations: Sequence[Station]) -> None:
@@ -110,13 +112,13 @@ class Market:
 
 
 @contextmanager
-def _replay_prices(now: datetime, stations: Sequence[Station]) -> Iterator[Market]:
+def _replay_prices(now: datetime, stations: Sequence[Station]) -> Iterator[PriceCurve]:
     current_prices = db.session.execute(
         select(FuelPrice.station_id, FuelPrice.fuel, FuelPrice.posted, FuelPrice.observed_at).where(
             FuelPrice.station_id.in_([station.id for station in stations])
         )
     ).all()
-    yield Market(now, stations)
+    yield PriceCurve(now, stations)
     db.session.execute(update(FuelPrice), [row._asdict() for row in current_prices])
 
 
@@ -133,11 +135,11 @@ def _raise_credit_limits(context: SeedContext) -> Iterator[None]:
 
 
 @contextmanager
-def _restore_past_card_state(visit: Visit) -> Iterator[None]:
-    """Let a card that is disabled today work for a visit before it was disabled."""
-    card = visit.card
+def _restore_past_card_state(purchase: PlannedPurchase) -> Iterator[None]:
+    """Let a card that is disabled today work for a purchase before it was disabled."""
+    card = purchase.card
     status, disabled_at = card.status, card.disabled_at
-    if disabled_at and visit.at < disabled_at:
+    if disabled_at and purchase.at < disabled_at:
         card.status = CardStatus.ACTIVE if status is CardStatus.DISABLED else status
         card.disabled_at = None
     yield

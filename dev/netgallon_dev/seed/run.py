@@ -2,10 +2,10 @@
 
 from pathlib import Path
 
-from sqlalchemy import update
+from sqlalchemy import delete
 
 from netgallon.core.database import db
-from netgallon.outbox.models import OutboxMessage, OutboxStatus
+from netgallon.outbox.models import OutboxMessage
 from netgallon_dev.seed.accounts import seed_accounts
 from netgallon_dev.seed.billing import seed_billing
 from netgallon_dev.seed.cards import seed_cards
@@ -25,6 +25,6 @@ def seed_database(osm_file: Path | None) -> SeedContext:
         seed_feature(context)
         db.session.commit()
     # Sample history must not be delivered as new mail and pushes.
-    db.session.execute(update(OutboxMessage).values(status=OutboxStatus.DONE))
+    db.session.execute(delete(OutboxMessage))
     db.session.commit()
     return context
