@@ -3,6 +3,7 @@ import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SHEET_ACCESSIBILITY_PROPS } from '@/components/ui';
 import { RADIUS, SPACING } from '@/constants/theme';
 import type { ActiveRoute } from '@/hooks/directions/useGuidance';
 import { useBackButton } from '@/hooks/useBackButton';
@@ -44,7 +45,7 @@ export function StepSheet({
   return (
     <BottomSheet
       ref={sheetRef}
-      accessible={false}
+      {...SHEET_ACCESSIBILITY_PROPS}
       animateOnMount={false}
       enableDynamicSizing={false}
       snapPoints={snapPoints}

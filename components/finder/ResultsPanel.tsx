@@ -2,7 +2,7 @@ import BottomSheet from '@gorhom/bottom-sheet';
 import { createContext, type PropsWithChildren, type ReactNode, useContext } from 'react';
 import { View } from 'react-native';
 
-import { IconButton } from '@/components/ui';
+import { IconButton, SHEET_ACCESSIBILITY_PROPS } from '@/components/ui';
 import { GUTTER, RADIUS, SPACING } from '@/constants/theme';
 import { PANEL_HEADER_HEIGHT, PANEL_INDEXES } from '@/hooks/finder/usePanelLayout';
 import { useBackButton } from '@/hooks/useBackButton';
@@ -53,7 +53,7 @@ export function ResultsPanel({
   return (
     <HandleContentContext value={handleContent}>
       <BottomSheet
-        accessible={false}
+        {...SHEET_ACCESSIBILITY_PROPS}
         index={index}
         snapPoints={snapPoints}
         animateOnMount={false}

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { GUTTER, MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
@@ -8,6 +8,9 @@ import type { IconName } from '@/types/icon';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** At the standard text size. */
+const MAX_WIDTH = 260;
 
 interface ChipProps {
   label: string;
@@ -29,6 +32,8 @@ export function Chip({
   'aria-label': ariaLabel = label,
 }: ChipProps): ReactNode {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const maxWidth = Math.min(MAX_WIDTH * fontScale, width - 2 * GUTTER);
   const color = isSelected ? 'onFill' : 'textSecondary';
   return (
     <Touchable
@@ -36,7 +41,7 @@ export function Chip({
       aria-label={ariaLabel}
       {...(role === 'button' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected })}
       onPress={() => onPress()}
-      style={styles.target}
+      style={[styles.target, { maxWidth }]}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
@@ -66,7 +71,7 @@ export function ChipRow({ children }: PropsWithChildren): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  target: { minHeight: MIN_TOUCH_TARGET, maxWidth: 260, justifyContent: 'center' },
+  target: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,9 +1,6 @@
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
-  BottomSheetHandle,
-  type BottomSheetHandleProps,
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
@@ -18,6 +15,7 @@ import { createThemedStyles } from '@/hooks/useTheme';
 import { registerOpenSheet } from '@/stores/sheetStore';
 
 import { IconButton } from './IconButton';
+import { SHEET_ACCESSIBILITY_PROPS } from './sheetAccessibility';
 import { Text } from './Text';
 
 interface SheetProps extends PropsWithChildren {
@@ -29,19 +27,6 @@ interface SheetProps extends PropsWithChildren {
 
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
-}
-
-// The library's background and handle are announced as sliders, although they adjust nothing.
-function Background({ style, pointerEvents }: BottomSheetBackgroundProps): ReactNode {
-  return <View style={[style, { pointerEvents }]} />;
-}
-
-function Handle(props: BottomSheetHandleProps): ReactNode {
-  return (
-    <View aria-hidden>
-      <BottomSheetHandle {...props} />
-    </View>
-  );
 }
 
 /** A modal bottom sheet as high as its content. It renders at the app root, above the tab bar. */
@@ -82,15 +67,11 @@ export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps
   return (
     <BottomSheetModal
       ref={modalRef}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
+      {...SHEET_ACCESSIBILITY_PROPS}
       stackBehavior="push"
       keyboardBlurBehavior="restore"
       topInset={insets.top + SPACING.xxl}
       backdropComponent={Backdrop}
-      backgroundComponent={Background}
-      handleComponent={Handle}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
       onDismiss={handleDismiss}

@@ -29,6 +29,7 @@ export { SectionHeader } from './SectionHeader';
 export { SegmentedControl } from './SegmentedControl';
 export { Select, SelectField } from './Select';
 export { Sheet } from './Sheet';
+export { SHEET_ACCESSIBILITY_PROPS } from './sheetAccessibility';
 export { Skeleton, SkeletonList } from './Skeleton';
 export { Text } from './Text';
 export { EmailField, MoneyField, PasswordField, TextField } from './TextField';

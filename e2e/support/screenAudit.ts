@@ -23,6 +23,10 @@ const MAX_UNBROKEN_WORD_LENGTH = 16;
 
 /** Lists controls without a name, and controls nested in another. */
 export async function findAccessibilityProblems(page: Page): Promise<string[]> {
+  // expo-checkbox draws its mark with a focusable input in a browser, but not on a phone.
+  await page
+    .locator('[role="checkbox"] input')
+    .evaluateAll((inputs) => inputs.forEach((input) => input.setAttribute('disabled', '')));
   const { violations } = await new AxeBuilder({ page })
     .withRules(SCREEN_READER_RULES)
     .exclude('[data-dev-control]')
