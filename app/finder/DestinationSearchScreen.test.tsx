@@ -5,6 +5,7 @@ import { useTripStore } from '@/stores/tripStore';
 import { getRequests, pressButton, renderApp, stubApi, stubFailure } from '@/testing';
 import { createFakeLocation } from '@/testing/fakes/location';
 import { buildPlace, buildStation, POSITION, stubStations } from '@/testing/stations';
+import { waitForStoredText } from '@/testing/storage';
 import type { Place } from '@/types/finder';
 
 const BRIARWOOD = buildPlace('Briarwood');
@@ -145,4 +146,41 @@ it('forgets the destination at sign-out', async () => {
   await act(async () => signOut());
 
   expect(useTripStore.getState().destination).toBeNull();
+});
+
+describe('recent places', () => {
+  async function chooseAndReopen() {
+    await chooseBriarwood();
+    await pressButton('Destination: Briarwood, IA');
+    await screen.findByText('Recent');
+  }
+
+  it('lists a place once, however often it was chosen', async () => {
+    await openSearch('Search a destination');
+    await chooseAndReopen();
+
+    await chooseAndReopen();
+
+    expect(screen.getAllByRole('button', { name: BRIARWOOD.label })).toHaveLength(1);
+  });
+
+  it('lists them after a restart', async () => {
+    const { restart } = await openSearch('Search a destination');
+    await chooseBriarwood();
+    await waitForStoredText('recentPlaces');
+    await restart();
+
+    await pressButton('Search a destination');
+
+    expect(await screen.findByRole('button', { name: BRIARWOOD.label })).toBeOnTheScreen();
+  });
+
+  it('removes them on Clear', async () => {
+    await openSearch('Search a destination');
+    await chooseAndReopen();
+
+    await pressButton('Clear');
+
+    expect(await screen.findByText(/^Type a street address/)).toBeOnTheScreen();
+  });
 });

@@ -1,8 +1,10 @@
 import { type ReactNode, useState } from 'react';
 
+import { PlaceList } from '@/components/finder/PlaceList';
 import { PlaceResults } from '@/components/finder/PlaceResults';
-import { EmptyState, ListRow, Screen, SearchField } from '@/components/ui';
+import { EmptyState, ListRow, Screen, SearchField, SectionHeader } from '@/components/ui';
 import { usePlaceSearch } from '@/hooks/finder/usePlaceSearch';
+import { useRecentPlaces } from '@/hooks/finder/useRecentPlaces';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { setDestination, setStart, useTripStore } from '@/stores/tripStore';
 import type { Place } from '@/types/finder';
@@ -30,8 +32,10 @@ export function DestinationSearchScreen({ route }: ScreenProps<'DestinationSearc
   const hasTypedStart = useTripStore((trip) => trip.start !== null);
   const [text, setText] = useState('');
   const { query, isCurrent } = usePlaceSearch(text, near);
+  const recent = useRecentPlaces();
 
   function choosePlace(place: Place | null): void {
+    if (place) recent.addPlace(place);
     setPlace(place);
     goBack();
   }
@@ -41,10 +45,24 @@ export function DestinationSearchScreen({ route }: ScreenProps<'DestinationSearc
     if (isCurrent && place) choosePlace(place);
   }
 
+  function renderContent(): ReactNode {
+    if (text.trim() !== '') return <PlaceResults query={query} onChoose={choosePlace} />;
+    if (recent.places.length === 0) {
+      const message = "Type a street address, a town, a ZIP code or a station's name.";
+      return <EmptyState icon={icon} title={heading} message={message} />;
+    }
+    return (
+      <>
+        <SectionHeader title="Recent" actionLabel="Clear" onAction={recent.clearPlaces} />
+        <PlaceList places={recent.places} onChoose={choosePlace} />
+      </>
+    );
+  }
+
   const searchField = (
     <SearchField
       label={title}
-      placeholder="Address, town, ZIP or station"
+      placeholder="Address or town"
       value={text}
       onChangeText={setText}
       onSubmitEditing={chooseFirstResult}
@@ -56,15 +74,7 @@ export function DestinationSearchScreen({ route }: ScreenProps<'DestinationSearc
       {target === 'origin' && hasTypedStart && (
         <ListRow icon="locate" title="Use my location" onPress={() => choosePlace(null)} />
       )}
-      {text.trim() === '' ? (
-        <EmptyState
-          icon={icon}
-          title={heading}
-          message="Type a street address, a town, a ZIP code or a station's name."
-        />
-      ) : (
-        <PlaceResults query={query} onChoose={choosePlace} />
-      )}
+      {renderContent()}
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import Slider from '@react-native-community/slider';
 import { FlashList } from '@shopify/flash-list';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
@@ -10,14 +9,7 @@ import { buildUser, getRequests, pressButton, stubApi, stubFailure, stubPending 
 import { createFakeLocation } from '@/testing/fakes/location';
 import { getLastStationQuery, renderFinder } from '@/testing/finder';
 import { buildPlace, buildPrice, buildStation, POSITION, stubStations } from '@/testing/stations';
-
-async function waitForStoredList() {
-  await screen.findByText('Northway Fuel');
-  await waitFor(async () => {
-    const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-    expect(JSON.stringify(entries)).toContain('Northway Fuel');
-  });
-}
+import { waitForStoredText } from '@/testing/storage';
 
 // The list and the sheets update from timers, which `findBy` runs inside `act` when they are fake.
 beforeEach(() => {
@@ -286,7 +278,7 @@ describe('position timeout', () => {
 describe('stored list', () => {
   it('is shown with its time on a cold start with no network and no position', async () => {
     const { restart, setOnline, location } = await renderFinder();
-    await waitForStoredList();
+    await waitForStoredText('Northway Fuel');
     location.setAccess('denied');
     await setOnline(false);
 
@@ -298,7 +290,7 @@ describe('stored list', () => {
 
   it('is shown on a cold start before any response', async () => {
     const { restart, location } = await renderFinder();
-    await waitForStoredList();
+    await waitForStoredText('Northway Fuel');
     stubPending('get', '/stations');
     act(() => location.emitFix({ ...POSITION, lat: 42 }));
 
@@ -310,7 +302,7 @@ describe('stored list', () => {
 
   it('does not replace the start address prompt while online', async () => {
     const { restart, location } = await renderFinder();
-    await waitForStoredList();
+    await waitForStoredText('Northway Fuel');
     location.setAccess('denied');
 
     await restart();

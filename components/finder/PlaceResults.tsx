@@ -1,19 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { Fragment, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
 
-import { Card, Divider, EmptyState, type IconName, ListRow, QueryView } from '@/components/ui';
-import { SPACING } from '@/constants/theme';
+import { EmptyState, QueryView } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Place } from '@/types/finder';
 
-const PLACE_ICONS: Record<Place['kind'], IconName> = {
-  address: 'location-outline',
-  street: 'trail-sign-outline',
-  town: 'business-outline',
-  postcode: 'mail-outline',
-  station: 'water-outline',
-};
+import { PlaceList } from './PlaceList';
 
 interface PlaceResultsProps {
   query: UseQueryResult<Place[]>;
@@ -34,27 +26,9 @@ export function PlaceResults({ query, onChoose }: PlaceResultsProps): ReactNode 
             message="Check the spelling, or try the nearest town or ZIP code."
           />
         ) : (
-          <Card style={styles.card}>
-            {places.map((place, index) => (
-              <Fragment key={`${place.label} ${place.lat} ${place.lng}`}>
-                {index > 0 && <Divider />}
-                <ListRow
-                  isPlain
-                  icon={PLACE_ICONS[place.kind]}
-                  title={place.title}
-                  subtitle={place.subtitle}
-                  label={place.label}
-                  onPress={() => onChoose(place)}
-                />
-              </Fragment>
-            ))}
-          </Card>
+          <PlaceList places={places} onChoose={onChoose} />
         )
       }
     </QueryView>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { paddingVertical: SPACING.xs, paddingHorizontal: SPACING.md },
-});
