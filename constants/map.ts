@@ -39,5 +39,7 @@ export const PIN_COLORS = {
 
 /** The height at the bottom of the visible map that buttons leave free for the data credit. */
 export const MAP_CREDIT_CLEARANCE = 26;
+/** Text that lies over the map grows less than other text, so that the map stays visible. */
+export const MAP_MAX_FONT_SCALE = 1.3;
 export const ROUTE_WIDTH = 5;
 export const ROUTE_CASING_WIDTH = 9;

@@ -1,8 +1,10 @@
-import type { MapBounds } from '@/types/adapters/map';
+import type { MapBounds, SearchArea } from '@/types/adapters/map';
 import type { Coordinate } from '@/types/geo';
 
+import { offsetCoordinate } from './geo';
+
 /** Fractions of the extent. A pin is drawn above its coordinate, so the north needs the most. */
-const MARGINS = { north: 0.24, south: 0.1, side: 0.14 };
+const MARGINS = { north: 0.24, south: 0.16, side: 0.14 };
 const MIN_EXTENT_DEGREES = 0.0015;
 
 /** Returns bounds with room for a marker at each coordinate. `coordinates` must not be empty. */
@@ -15,6 +17,11 @@ export function calculateBounds(coordinates: Coordinate[]): MapBounds {
     east: east + (east - west) * MARGINS.side,
     west: west - (east - west) * MARGINS.side,
   };
+}
+
+/** Returns two opposite corners of the square around the area. */
+export function calculateCorners({ center, radiusMeters }: SearchArea): Coordinate[] {
+  return [-radiusMeters, radiusMeters].map((meters) => offsetCoordinate(center, meters, meters));
 }
 
 function calculateRange(values: number[]): [number, number] {

@@ -2,7 +2,7 @@ import Supercluster from 'supercluster';
 
 import type { MapPin } from '@/types/adapters/map';
 
-const CLUSTER_RADIUS_DP = 68;
+const CLUSTER_RADIUS_DP = 76;
 const MAX_CLUSTER_ZOOM = 16;
 const TILE_SIZE_DP = 256;
 

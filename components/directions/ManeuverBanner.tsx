@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Icon, Text } from '@/components/ui';
-import { MAP_COLORS } from '@/constants/map';
+import { MAP_COLORS, MAP_MAX_FONT_SCALE } from '@/constants/map';
 import { GRADIENTS, RADIUS, SPACING } from '@/constants/theme';
 import type { ActiveRoute } from '@/hooks/directions/useGuidance';
 import { formatInstruction } from '@/utils/announcements';
@@ -14,7 +14,6 @@ import { ManeuverIcon } from './ManeuverIcon';
 const ICON_SIZE = 52;
 /** The maneuver after the next one is shown when the two are this close. */
 const CLOSE_MANEUVER_METERS = 400;
-const MAX_FONT_SCALE = 1.3;
 
 interface ManeuverBannerProps {
   active: ActiveRoute;
@@ -55,7 +54,7 @@ export function ManeuverBanner({
       </BannerFrame>
       {followingStep && isFollowingClose && (
         <View accessible aria-label={`Then: ${followingStep.spokenAlert}`} style={styles.following}>
-          <Text variant="cardTitle" color="onHero" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text variant="cardTitle" color="onHero" maxFontSizeMultiplier={MAP_MAX_FONT_SCALE}>
             Then
           </Text>
           <ManeuverIcon maneuver={followingStep.maneuver} size={22} color="onHero" />
@@ -75,7 +74,9 @@ interface BannerFrameProps {
 function BannerFrame({ gradient, title, message, children }: BannerFrameProps): ReactNode {
   return (
     <LinearGradient colors={GRADIENTS[gradient]} style={styles.frame}>
-      <View style={styles.icon}>{children}</View>
+      <View aria-hidden style={styles.icon}>
+        {children}
+      </View>
       <View accessible testID="maneuver-banner" style={styles.text}>
         <Text variant="largeTitle" color="onHero" numberOfLines={1} adjustsFontSizeToFit isTabular>
           {title}
@@ -84,7 +85,7 @@ function BannerFrame({ gradient, title, message, children }: BannerFrameProps): 
           variant="heading"
           color="onHero"
           numberOfLines={3}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAP_MAX_FONT_SCALE}
           aria-live="polite"
         >
           {message}

@@ -8,9 +8,13 @@ import { createThemedStyles } from '@/hooks/useTheme';
 import type { PositionFix } from '@/types/adapters/location';
 import type { MapCamera } from '@/types/adapters/map';
 import type { RouteDestination, RouteStart } from '@/types/route';
+import { calculateCorners } from '@/utils/mapBounds';
 
 import { TopOverlay } from './TopOverlay';
 import { TripHeader } from './TripHeader';
+
+/** The area shown around the destination while the origin is unknown. */
+const DESTINATION_RADIUS_METERS = 3000;
 
 interface OverviewLayoutProps extends PropsWithChildren {
   destination: RouteDestination;
@@ -36,7 +40,12 @@ export function OverviewLayout({
   if (fix && !firstFix) setFirstFix(fix);
   const origin = start ?? firstFix;
   const camera = useMemo<MapCamera>(
-    () => ({ kind: 'fit', coordinates: [origin ?? destination, destination] }),
+    () => ({
+      kind: 'fit',
+      coordinates: origin
+        ? [origin, destination]
+        : calculateCorners({ center: destination, radiusMeters: DESTINATION_RADIUS_METERS }),
+    }),
     [origin, destination],
   );
   return (

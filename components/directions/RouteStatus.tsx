@@ -18,20 +18,28 @@ const POSITION_PROBLEMS = {
   denied: {
     title: 'Allow location for directions',
     message: 'Or go back and type a start address to preview the route.',
+    actionLabel: 'Allow location',
+    action: 'retry',
   },
   blocked: {
     title: 'Location is off for Netgallon',
     message: 'Allow it in Settings, or go back and type a start address.',
+    actionLabel: 'Open Settings',
+    action: 'openSettings',
   },
   servicesOff: {
     title: 'Location services are off',
     message: 'Turn them on in Settings, or go back and type a start address.',
+    actionLabel: 'Open Settings',
+    action: 'openSettings',
   },
   timedOut: {
     title: "We can't find your position",
     message: 'Move to open sky, or go back and type a start address.',
+    actionLabel: 'Try again',
+    action: 'retry',
   },
-};
+} as const;
 
 const NO_ROUTE_TITLES: Record<string, string> = {
   outside_road_data: 'No directions here yet',
@@ -60,14 +68,10 @@ export function RouteStatus({
     if (position.status === 'locating' || position.status === 'located') {
       return <LoadingStatus label="Finding your position…" />;
     }
-    const needsSettings = position.status === 'blocked' || position.status === 'servicesOff';
+    const { title, message, actionLabel, action } = POSITION_PROBLEMS[position.status];
     return (
-      <Problem icon="locate" tone="accent" {...POSITION_PROBLEMS[position.status]}>
-        {needsSettings ? (
-          <Button label="Open Settings" onPress={position.openSettings} />
-        ) : (
-          <Button label="Try again" onPress={position.retry} />
-        )}
+      <Problem icon="locate" tone="accent" title={title} message={message}>
+        <Button label={actionLabel} onPress={position[action]} />
       </Problem>
     );
   }

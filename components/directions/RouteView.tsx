@@ -8,6 +8,7 @@ import { MAP_CREDIT_CLEARANCE } from '@/constants/map';
 import { MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
 import type { ActiveRoute } from '@/hooks/directions/useGuidance';
 import { useGuidanceMap } from '@/hooks/directions/useGuidanceMap';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { toggleMute, useVoiceStore } from '@/stores/voiceStore';
 import type { PositionFix } from '@/types/adapters/location';
@@ -19,6 +20,8 @@ import { TopOverlay } from './TopOverlay';
 import type { TripAction } from './TripSummary';
 
 const INITIAL_SUMMARY_HEIGHT = 112;
+/** The fraction shows that the collapsed sheet has more steps. A preview shows one more. */
+const VISIBLE_STEP_COUNT = 1.6;
 /** Moves the driver below the map's center, to show more of the road ahead. */
 const LOOKAHEAD_FRACTION = 0.4;
 
@@ -46,7 +49,10 @@ export function RouteView({
   const isMuted = useVoiceStore((state) => state.isMuted);
   const [top, setTop] = useState(0);
   const [summaryHeight, setSummaryHeight] = useState(INITIAL_SUMMARY_HEIGHT);
-  const visibleStepCount = (useIsShortWindow() ? 0 : 1.6) + (start ? 1 : 0);
+  const isShortWindow = useIsShortWindow();
+  const isLargeText = useIsLargeText();
+  const visibleStepCount =
+    (isShortWindow || isLargeText ? 0 : VISIBLE_STEP_COUNT) + (start ? 1 : 0);
   const bottom =
     SHEET_HANDLE_HEIGHT +
     summaryHeight +

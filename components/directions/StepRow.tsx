@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { GUTTER, RADIUS, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { formatInstruction } from '@/utils/announcements';
 import { formatMeters } from '@/utils/distance';
@@ -22,19 +23,22 @@ interface StepRowProps {
 
 export function StepRow({ step, meters, isNext, destinationName }: StepRowProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View accessible role="listitem" style={styles.row}>
       <View style={[styles.tile, isNext && styles.nextTile]}>
         <ManeuverIcon maneuver={step.maneuver} size={22} color={isNext ? 'accent' : 'text'} />
       </View>
-      <Text variant="rowTitle" style={styles.instruction}>
-        {formatInstruction(step, destinationName)}
-      </Text>
-      {meters !== null && (
-        <Text variant="label" color={isNext ? 'accent' : 'textSecondary'} isTabular>
-          {`${isNext ? 'in' : 'after'} ${formatMeters(meters)}`}
+      <View style={[styles.text, !isLargeText && styles.inlineText]}>
+        <Text variant="rowTitle" style={styles.instruction}>
+          {formatInstruction(step, destinationName)}
         </Text>
-      )}
+        {meters !== null && (
+          <Text variant="label" color={isNext ? 'accent' : 'textSecondary'} isTabular>
+            {`${isNext ? 'in' : 'after'} ${formatMeters(meters)}`}
+          </Text>
+        )}
+      </View>
     </View>
   );
 }
@@ -59,5 +63,12 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.muted,
   },
   nextTile: { backgroundColor: colors.accentTint },
-  instruction: { flex: 1 },
+  text: { flex: 1 },
+  inlineText: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+  },
+  instruction: { flexShrink: 1 },
 }));

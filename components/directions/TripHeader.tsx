@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, IconButton, Text } from '@/components/ui';
-import { MAP_COLORS } from '@/constants/map';
+import { MAP_COLORS, MAP_MAX_FONT_SCALE } from '@/constants/map';
 import { RADIUS, SPACING } from '@/constants/theme';
 import type { IconName } from '@/types/icon';
 
@@ -26,12 +26,24 @@ export function TripHeader({ startLabel, destinationName, onBack }: TripHeaderPr
   );
 }
 
-function Endpoint(props: { icon: IconName; prefix: string; label: string }): ReactNode {
+interface EndpointProps {
+  icon: IconName;
+  prefix: string;
+  label: string;
+}
+
+function Endpoint({ icon, prefix, label }: EndpointProps): ReactNode {
   return (
-    <View accessible aria-label={`${props.prefix} ${props.label}`} style={styles.endpoint}>
-      <Icon name={props.icon} size={16} color="onHeroSecondary" />
-      <Text variant="rowTitle" color="onHero" numberOfLines={1} style={styles.label}>
-        {props.label}
+    <View accessible aria-label={`${prefix} ${label}`} style={styles.endpoint}>
+      <Icon name={icon} size={16} color="onHeroSecondary" />
+      <Text
+        variant="rowTitle"
+        color="onHero"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAP_MAX_FONT_SCALE}
+        style={styles.label}
+      >
+        {label}
       </Text>
     </View>
   );

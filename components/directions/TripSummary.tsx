@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Chip, Text } from '@/components/ui';
+import { Button, Chip, ChipRow, Text } from '@/components/ui';
 import { VehicleChip } from '@/components/vehicle/VehicleChip';
+import { MAP_MAX_FONT_SCALE } from '@/constants/map';
 import { GUTTER, SPACING } from '@/constants/theme';
 import type { ActiveRoute } from '@/hooks/directions/useGuidance';
 import { formatDuration, formatMeters } from '@/utils/distance';
@@ -43,7 +44,7 @@ export function TripSummary({
           >
             {formatDuration(summary.remainingSeconds)}
           </Text>
-          <Text color="textSecondary" isTabular>
+          <Text color="textSecondary" maxFontSizeMultiplier={MAP_MAX_FONT_SCALE} isTabular>
             {`${formatMeters(summary.remainingMeters)} · ETA ${arrivalTime}`}
           </Text>
         </View>
@@ -53,15 +54,15 @@ export function TripSummary({
           style={styles.action}
         />
       </View>
-      <View style={[styles.row, styles.chips]}>
-        <VehicleChip />
+      <ChipRow>
         <Chip
           label="Steps"
           aria-label={isExpanded ? 'Hide steps' : 'Show all steps'}
           isSelected={isExpanded}
           onPress={onToggleSteps}
         />
-      </View>
+        <VehicleChip />
+      </ChipRow>
     </View>
   );
 }
@@ -69,7 +70,6 @@ export function TripSummary({
 const styles = StyleSheet.create({
   container: { gap: 6, paddingHorizontal: GUTTER, paddingBottom: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.sm },
-  chips: { flexWrap: 'wrap' },
   figures: { flex: 1 },
-  action: { minWidth: 88, maxWidth: '38%' },
+  action: { minWidth: 88, maxWidth: '45%' },
 });

@@ -48,7 +48,11 @@ export function FinderMap({
       center && !isAlongRoute ? { center, radiusMeters: radiusMiles * METERS_PER_MILE } : undefined,
     [center, isAlongRoute, radiusMiles],
   );
-  const camera = useFinderCamera(results?.firstPage.items, searchArea, route);
+  const tripEnds = useMemo(
+    () => (isAlongRoute && origin && destination ? [origin, destination] : undefined),
+    [isAlongRoute, origin, destination],
+  );
+  const camera = useFinderCamera(results?.firstPage.items, searchArea, route ?? tripEnds);
   // The criteria under which the user moved the map. Only other criteria or Recenter move it again.
   const [movedCriteria, setMovedCriteria] = useState<SearchCriteria | null>(null);
   const handleUserMove = useCallback(() => setMovedCriteria(criteria), [criteria]);

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MapButton } from '@/components/map/MapButton';
 import { CountBadge, Icon, IconButton, Text, Touchable } from '@/components/ui';
 import { RADIUS_MILES } from '@/constants/finder';
-import { MAP_COLORS } from '@/constants/map';
+import { MAP_COLORS, MAP_MAX_FONT_SCALE } from '@/constants/map';
 import { GUTTER, MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { setDestination } from '@/stores/tripStore';
@@ -47,7 +47,7 @@ export function FinderToolbar({ origin, criteria, stationCount }: FinderToolbarP
               variant={destination ? 'cardTitle' : 'bodyLarge'}
               color={destination ? 'onHero' : 'onHeroSecondary'}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MAP_MAX_FONT_SCALE}
               style={styles.fieldText}
             >
               {destination?.label ?? 'Where are you headed?'}

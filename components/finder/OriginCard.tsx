@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, IconTile, Text, Touchable } from '@/components/ui';
+import { MAP_MAX_FONT_SCALE } from '@/constants/map';
 import { MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
 import { usePosition } from '@/hooks/finder/usePosition';
 import type { DevicePosition } from '@/hooks/location/useDevicePosition';
@@ -9,9 +10,6 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { Place } from '@/types/finder';
 import type { Coordinate } from '@/types/geo';
 import { formatAccuracy, isAccuracyPoor } from '@/utils/accuracy';
-
-/** The panel's header has to fit its collapsed snap point. */
-const MAX_FONT_SCALE = 1.3;
 
 interface OriginCardProps {
   origin: Coordinate | null;
@@ -46,7 +44,7 @@ export function OriginCard({ origin, start }: OriginCardProps): ReactNode {
           <Text
             variant="cardTitle"
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAP_MAX_FONT_SCALE}
             style={styles.title}
           >
             {title}
@@ -57,7 +55,7 @@ export function OriginCard({ origin, start }: OriginCardProps): ReactNode {
           variant="caption"
           color={isPoor ? 'warning' : 'textSecondary'}
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAP_MAX_FONT_SCALE}
         >
           {subtitle}
         </Text>

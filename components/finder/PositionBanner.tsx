@@ -15,8 +15,8 @@ export function PositionBanner(): ReactNode {
     <Banner
       tone="warning"
       title={isApproximate ? 'Precise location is off' : 'Low location accuracy'}
-      message={`You could be ${formatAccuracy(fix)} from where the map shows you.`}
-      actionLabel={isApproximate ? 'Open Settings' : 'Enter address'}
+      message={`It could be off by ${formatAccuracy(fix)}.`}
+      actionLabel={isApproximate ? 'Settings' : 'Set start'}
       onAction={
         isApproximate
           ? openSettings

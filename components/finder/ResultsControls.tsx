@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow, SegmentedControl, Text } from '@/components/ui';
 import { VehicleChip } from '@/components/vehicle/VehicleChip';
 import { SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 import {
   updateFinderPreferences,
@@ -38,6 +39,7 @@ export function ResultsControls({ criteria, page }: ResultsControlsProps): React
   const { destination, isAlongRoute, fillUp } = criteria;
   const hasSavedFillUp = useFinderPreferencesStore((preferences) => preferences.fillUp !== null);
   const [isFillUpOpen, setIsFillUpOpen] = useState(false);
+  const isLargeText = useIsLargeText();
   const countText = page && formatCount(page.totalCount, 'station');
   useVoiceOverAnnouncement(countText);
 
@@ -60,7 +62,16 @@ export function ResultsControls({ criteria, page }: ResultsControlsProps): React
       )}
       {page?.totalCount !== 0 && (
         <View style={styles.row}>
-          <View accessible aria-live="polite" style={styles.summary}>
+          {!page && (
+            <Text aria-hidden variant="label" color="textSecondary">
+              {isAlongRoute ? 'Vehicle' : 'Sort by'}
+            </Text>
+          )}
+          <View
+            accessible
+            aria-live="polite"
+            style={[styles.summary, isLargeText && styles.inlineSummary]}
+          >
             {page && (
               <>
                 <Text variant="rowTitle">{countText}</Text>
@@ -110,5 +121,12 @@ const styles = StyleSheet.create({
   scope: { paddingVertical: SPACING.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },
   summary: { flexGrow: 1 },
-  sort: { flexDirection: 'row', gap: 6 },
+  inlineSummary: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.sm,
+  },
+  sort: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: 6 },
 });

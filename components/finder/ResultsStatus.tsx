@@ -52,10 +52,7 @@ export function ResultsStatus({ search, criteria }: ResultsStatusProps): ReactNo
             </Text>
           )}
           {hasOnlyDirectDistances(stations) && (
-            <Banner
-              title="Outside our road map"
-              message="We have no route here for your vehicle, so distances are in a straight line."
-            />
+            <Banner title="Outside our road map" message="Distances are in a straight line." />
           )}
           {stations.length === 0 && <NoStations criteria={firstPage.search.criteria} />}
         </>

@@ -8,6 +8,8 @@ export function StationBadges({ station }: { station: Station }): ReactNode {
   const { price, isOpen, detour, totalCost } = station;
   return (
     <>
+      {isOpen === false && <Badge tone="danger" label="Closed" />}
+      {price && isPriceOutdated(price) && <Badge tone="warning" label="May be outdated" />}
       {price && (
         <Badge
           label={describeDiscount(price)}
@@ -15,8 +17,6 @@ export function StationBadges({ station }: { station: Station }): ReactNode {
         />
       )}
       {detour && !totalCost && <Badge icon="git-branch-outline" label={describeDetour(detour)} />}
-      {isOpen === false && <Badge tone="danger" label="Closed" />}
-      {price && isPriceOutdated(price) && <Badge tone="warning" label="May be outdated" />}
     </>
   );
 }

@@ -53,16 +53,17 @@ function FullSummary({ station, isBest }: StationSummaryProps): ReactNode {
   const isLargeText = useIsLargeText();
   const { name, address, price, isOpen, detour, tripDistance } = station;
   const street = tripDistance ? undefined : address?.split(',')[0];
+  const age = price && formatRelativeTime(price.observedAt);
   return (
     <>
       <View style={isLargeText ? styles.stack : styles.row}>
         {!isLargeText && <Avatar name={name} size={40} tone={isBest ? 'success' : 'neutral'} />}
         <View style={!isLargeText && styles.text}>
-          <Text variant="rowTitle" numberOfLines={2}>
+          <Text variant="rowTitle" numberOfLines={isLargeText ? 3 : 2}>
             {name}
           </Text>
           <Text variant="caption" color="textSecondary" numberOfLines={isLargeText ? 2 : 1}>
-            {[describeDistance(station), street].filter(Boolean).join(' · ')}
+            {[describeDistance(station), isLargeText ? age : street].filter(Boolean).join(' · ')}
           </Text>
         </View>
         <StationPrices station={station} isBest={isBest} />
@@ -71,9 +72,9 @@ function FullSummary({ station, isBest }: StationSummaryProps): ReactNode {
         <View style={styles.badges}>
           {isBest && <Badge tone="success" icon="trophy" label={describeBest(station)} />}
           <StationBadges station={station} />
-          {price && (
+          {age && !isLargeText && (
             <Text variant="caption" color="textHint" align="right" style={styles.age}>
-              {formatRelativeTime(price.observedAt)}
+              {age}
             </Text>
           )}
         </View>

@@ -21,7 +21,7 @@ export function DiscMarker({ variant }: { variant: DiscVariant }): ReactNode {
   const { size, fill, glyph } = VARIANTS[variant];
   const strokeWidth = glyph ? 2.5 : 4;
   return (
-    <Svg width={size} height={size} viewBox="0 0 32 32">
+    <Svg width={size} height={size} viewBox="0 0 32 32" aria-hidden>
       <Circle
         cx={16}
         cy={16}

@@ -27,7 +27,7 @@ export function FuelPriceTable({ prices, selectedFuel, onSelect }: FuelPriceTabl
   if (prices.length === 0) return null;
   return (
     <View role="radiogroup" aria-label="Prices per gallon" style={styles.table}>
-      <View aria-hidden style={[styles.row, styles.header]}>
+      <View aria-hidden style={[styles.columns, styles.header]}>
         {!isLargeText && (
           <Text variant="micro" color="textSecondary" style={styles.nameColumn}>
             Per gallon
@@ -78,7 +78,7 @@ function FuelPriceRow({ price, isSelected, onPress }: FuelPriceRowProps): ReactN
       aria-label={isOutdated ? `${label}, may be outdated` : label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.row, styles.priceRow, isSelected && styles.selectedRow]}
+      style={[styles.row, !isLargeText && styles.columns, isSelected && styles.selectedRow]}
     >
       <View style={isLargeText ? styles.nameLine : styles.nameColumn}>
         <Text variant="label">{name}</Text>
@@ -86,15 +86,17 @@ function FuelPriceRow({ price, isSelected, onPress }: FuelPriceRowProps): ReactN
           {age}
         </Text>
       </View>
-      <Text color="textSecondary" isTabular {...CELL_PROPS} style={styles.cell}>
-        {posted}
-      </Text>
-      <Text color="textSecondary" isTabular {...CELL_PROPS} style={styles.cell}>
-        {hasDiscount(price) ? formatPricePerGallon(price.discount) : '–'}
-      </Text>
-      <Text variant="rowTitle" isTabular {...CELL_PROPS} style={styles.cell}>
-        {net}
-      </Text>
+      <View style={[styles.amounts, !isLargeText && styles.amountColumns]}>
+        <Text color="textSecondary" isTabular {...CELL_PROPS} style={styles.cell}>
+          {posted}
+        </Text>
+        <Text color="textSecondary" isTabular {...CELL_PROPS} style={styles.cell}>
+          {hasDiscount(price) ? formatPricePerGallon(price.discount) : '–'}
+        </Text>
+        <Text variant="rowTitle" isTabular {...CELL_PROPS} style={styles.cell}>
+          {net}
+        </Text>
+      </View>
     </Touchable>
   );
 }
@@ -106,10 +108,10 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.md },
-  header: { paddingVertical: SPACING.sm },
-  priceRow: {
-    flexWrap: 'wrap',
+  columns: { flexDirection: 'row', alignItems: 'center' },
+  header: { paddingVertical: SPACING.sm, paddingHorizontal: SPACING.md },
+  row: {
+    paddingHorizontal: SPACING.md,
     minHeight: MIN_TOUCH_TARGET,
     paddingVertical: SPACING.xs,
     borderTopWidth: 1,
@@ -118,11 +120,12 @@ const useStyles = createThemedStyles((colors) => ({
   selectedRow: { backgroundColor: colors.accentTint },
   nameColumn: { flex: 1.05 },
   nameLine: {
-    width: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'space-between',
   },
+  amounts: { flexDirection: 'row', alignItems: 'baseline' },
+  amountColumns: { flex: COLUMN_TITLES.length },
   cell: { flex: 1, textAlign: 'right' },
 }));

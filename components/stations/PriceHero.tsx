@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, Text } from '@/components/ui';
 import { type Fuel, FUEL_LABELS } from '@/constants/fuels';
 import { GRADIENTS, RADIUS, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { StationPrice } from '@/types/finder';
 import { formatRelativeTime } from '@/utils/dates';
 import { formatPricePerGallon } from '@/utils/money';
@@ -16,6 +17,7 @@ interface PriceHeroProps {
 }
 
 export function PriceHero({ fuel, price }: PriceHeroProps): ReactNode {
+  const isLargeText = useIsLargeText();
   if (!price) {
     return (
       <LinearGradient colors={GRADIENTS.slate} style={styles.hero}>
@@ -39,11 +41,9 @@ export function PriceHero({ fuel, price }: PriceHeroProps): ReactNode {
             {formatPricePerGallon(price.net)}
           </Text>
         </View>
-        <View accessible>
-          <Text color="onHeroSecondary" align="right">
-            {formatPricePerGallon(price.posted)} posted
-          </Text>
-          <Text variant="rowTitle" color="onHero" align="right">
+        <View accessible style={isLargeText ? styles.stackedBreakdown : styles.breakdown}>
+          <Text color="onHeroSecondary">{formatPricePerGallon(price.posted)} posted</Text>
+          <Text variant="rowTitle" color="onHero">
             {describeDiscount(price)}
           </Text>
         </View>
@@ -60,6 +60,8 @@ export function PriceHero({ fuel, price }: PriceHeroProps): ReactNode {
 
 const styles = StyleSheet.create({
   hero: { gap: SPACING.xs, padding: SPACING.lg, borderRadius: RADIUS.lg },
+  breakdown: { alignItems: 'flex-end' },
+  stackedBreakdown: { width: '100%' },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

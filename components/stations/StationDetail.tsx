@@ -47,6 +47,9 @@ export function StationDetail({
             label={describeOpenStatus(detail.openStatus, detail.timeZone)}
           />
         )}
+        {!detail && station.isOpen === false && (
+          <Badge tone="danger" icon="time-outline" label="Closed" />
+        )}
         <Badge icon="navigate-outline" label={describeDistance(station)} />
         {detail?.isFlagged && <Badge tone="warning" icon="flag" label="Location under review" />}
       </View>
@@ -59,6 +62,7 @@ export function StationDetail({
       {isOnline && error && !isFetching && (
         <Banner
           tone="danger"
+          title="Other prices and hours didn't load"
           message={getErrorMessage(error)}
           actionLabel="Retry"
           onAction={() => void refetch()}

@@ -57,9 +57,9 @@ function stubCardCheck(overrides: Partial<Schema<'CardCheck'>> = {}) {
   });
 }
 
-function renderSheet({ criteria = CRITERIA, isOnline = true } = {}) {
+function renderSheet({ station = STATION, criteria = CRITERIA, isOnline = true } = {}) {
   return renderWithProviders(
-    <StationSheet station={STATION} criteria={criteria} isOpen onClose={jest.fn()} />,
+    <StationSheet station={station} criteria={criteria} isOpen onClose={jest.fn()} />,
     { role: 'driver', isOnline, adapters: { location: createFakeLocation({ fix: POSITION }) } },
   );
 }
@@ -122,6 +122,12 @@ describe('detail', () => {
     await renderSheet({ isOnline: false });
 
     expect(await screen.findByText('$3.399')).toBeOnTheScreen();
+  });
+
+  it('says offline that the list had the station as closed', async () => {
+    await renderSheet({ station: { ...STATION, isOpen: false }, isOnline: false });
+
+    expect(await screen.findByText('Closed')).toBeOnTheScreen();
   });
 
   it('disables the report offline', async () => {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner, Button, SegmentedControl, Text, TextField } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { buildTruckFormValues, truckFormSchema, type Vehicle } from '@/utils/vehicle';
 
@@ -17,6 +18,7 @@ interface VehicleFormProps {
 }
 
 export function VehicleForm({ vehicle, onSave }: VehicleFormProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const [kind, setKind] = useState(vehicle.kind);
   const { control, handleSubmit } = useValidatedForm(
     truckFormSchema,
@@ -35,11 +37,11 @@ export function VehicleForm({ vehicle, onSave }: VehicleFormProps): ReactNode {
       />
       {kind === 'truck' ? (
         <>
-          <View style={styles.row}>
-            <View style={styles.field}>
+          <View style={[styles.fields, !isLargeText && styles.row]}>
+            <View style={!isLargeText && styles.field}>
               <TextField {...fieldProps} name="feet" label="Height, feet" suffix="ft" />
             </View>
-            <View style={styles.field}>
+            <View style={!isLargeText && styles.field}>
               <TextField {...fieldProps} name="inches" label="Height, inches" suffix="in" />
             </View>
           </View>
@@ -60,6 +62,7 @@ export function VehicleForm({ vehicle, onSave }: VehicleFormProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.md },
+  fields: { gap: SPACING.md },
+  row: { flexDirection: 'row' },
   field: { flex: 1 },
 });

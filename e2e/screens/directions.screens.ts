@@ -120,7 +120,7 @@ test('typed start address', async ({ page, signIn, stack, capture }) => {
   await capture('location-denied');
 
   await page.evaluate(() => localStorage.setItem('preview.locationPermission', 'blocked'));
-  await page.getByRole('button', { name: 'Try again' }).click();
+  await page.getByRole('button', { name: 'Allow location' }).click();
   await expect(page.getByText('Location is off for Netgallon')).toBeVisible();
   await capture('location-blocked');
 });

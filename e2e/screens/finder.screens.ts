@@ -27,15 +27,65 @@ test.describe('with a position', () => {
     await capture('filters');
   });
 
-  test('station detail', async ({ page, signIn, capture }) => {
+  test('station detail', async ({ page, signIn, capture, network }) => {
     await signIn(accounts.driver);
     const detail = await openStation(page, 'Longhaul Travel Center');
     await expect(detail.getByText('Hours', { exact: true })).toBeAttached();
     await expect(detail.getByText('Checking your card')).toBeHidden();
     await capture('detail');
+    await capture('detail-prices', detail.getByRole('radiogroup'));
+    await capture('detail-end', detail.getByText('Amenities'));
     await detail.getByRole('button', { name: 'Report wrong location' }).click();
     await expect(page.getByRole('button', { name: 'Send report' })).toBeInViewport();
     await capture('report');
+    await network.refuse(/location-reports$/, 'You have sent too many reports. Try again later.');
+    await page.getByRole('button', { name: 'Send report' }).click();
+    await expect(page.getByText('too many reports')).toBeVisible();
+    await capture('report-refused');
+  });
+
+  test('station detail loading and error', async ({ page, signIn, capture, network }) => {
+    await signIn(accounts.driver);
+    await network.stall(/^\/stations\/./);
+    await getStationCards(page).first().click();
+    await expect(page.getByText('Checking your card')).toBeVisible();
+    await capture('detail-loading');
+    await page.getByRole('button', { name: 'Close', exact: true }).click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await network.fail(/^\/stations\/./);
+    await getStationCards(page).first().click();
+    await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+    await capture('detail-error');
+  });
+
+  test('long names', async ({ page, signIn, capture, network, stack }) => {
+    const station = {
+      ...stack.samplePosition,
+      id: '00000000-0000-4000-8000-000000000001',
+      name: 'Northwestern Interstate Cooperative Travel Plaza & Truck Service Center',
+      address: '12840 Old Meadowbrook Township Frontage Road, Alder Falls, IA 50901',
+      amenities: [],
+      distanceMiles: 9.8,
+      isOpen: false,
+      price: {
+        posted: '10.459',
+        discount: '0.125',
+        net: '10.334',
+        observedAt: '2026-01-05T12:00:00Z',
+        isOutdated: true,
+      },
+      tripDistance: null,
+      totalCost: null,
+      detour: null,
+      savingAgainstNearest: null,
+    };
+    const unpricedStation = { ...station, id: `${station.id.slice(0, -1)}2`, price: null };
+    const items = [station, unpricedStation];
+    await network.respond('/stations', { items, nextCursor: null, totalCount: items.length });
+    await signIn(accounts.driver);
+    await expect(getStationCards(page).first()).toBeVisible();
+    await waitForMap(page);
+    await capture('long-names');
   });
 
   test('station detail with an old price and a blocked card', async ({
@@ -60,7 +110,7 @@ test.describe('with a position', () => {
     await capture('detail-no-price');
   });
 
-  test('address search', async ({ page, signIn, capture }) => {
+  test('address search', async ({ page, signIn, capture, network }) => {
     await signIn(accounts.driver);
     await page.getByRole('button', { name: 'Search a destination' }).click();
     await capture('search-empty');
@@ -70,6 +120,10 @@ test.describe('with a position', () => {
     await page.getByRole('searchbox').fill('zzzzqq');
     await expect(page.getByText('No matches')).toBeVisible();
     await capture('search-no-matches');
+    await network.fail('/geocode');
+    await page.getByRole('searchbox').fill('corvin');
+    await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+    await capture('search-error');
   });
 
   test('destination', async ({ page, signIn, capture }) => {
@@ -91,6 +145,7 @@ test.describe('with a position', () => {
     await page.getByRole('button', { name: /^Change fill-up/ }).click();
     await page.getByLabel('Miles per gallon').fill('0');
     await page.getByRole('button', { name: 'Sort by total cost' }).click();
+    await expect(page.getByText(/^Enter a number from 1 to 100/)).toBeVisible();
     await capture('fill-up-invalid');
   });
 
@@ -154,4 +209,7 @@ test('permission denied', async ({ page, stack, signIn, capture }) => {
   await expect(getStationCards(page).first()).toBeVisible();
   await waitForMap(page);
   await capture('typed-start');
+  await page.getByRole('button', { name: /Change start$/ }).click();
+  await expect(page.getByRole('button', { name: 'Use my location' })).toBeVisible();
+  await capture('search-start');
 });

@@ -2,22 +2,18 @@ import { useMemo } from 'react';
 
 import type { MapCamera, SearchArea } from '@/types/adapters/map';
 import type { Coordinate } from '@/types/geo';
-import { offsetCoordinate } from '@/utils/geo';
+import { calculateCorners } from '@/utils/mapBounds';
 
-/** Frames the route, or else the stations and the search center, or else the empty search area. */
+/** Frames the trip, or else the stations and the search center, or else the empty search area. */
 export function useFinderCamera(
   stations: Coordinate[] | undefined,
   area: SearchArea | undefined,
-  route: Coordinate[] | undefined,
+  trip: Coordinate[] | undefined,
 ): MapCamera | null {
   return useMemo(() => {
-    if (route) return { kind: 'fit', coordinates: route };
+    if (trip) return { kind: 'fit', coordinates: trip };
     if (!area) return null;
-    const { center, radiusMeters } = area;
-    if (stations?.length) return { kind: 'fit', coordinates: [center, ...stations] };
-    const corners = [-radiusMeters, radiusMeters].map((meters) =>
-      offsetCoordinate(center, meters, meters),
-    );
-    return { kind: 'fit', coordinates: corners };
-  }, [stations, area, route]);
+    const coordinates = stations?.length ? [area.center, ...stations] : calculateCorners(area);
+    return { kind: 'fit', coordinates };
+  }, [stations, area, trip]);
 }
