@@ -62,5 +62,5 @@ export function describeLimitPreview(preview: LimitPreview): string {
 }
 
 export function formatCardTitle(card: Pick<CardSummary, 'last4' | 'driver'>): string {
-  return `${formatCardName(card.last4)} · ${formatDriverName(card.driver)}`;
+  return `${formatCardName(card.last4).replace(MASK, 'Card')} · ${formatDriverName(card.driver)}`;
 }

@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getRequests, renderApp, renderWithProviders, stubApi, stubFailure } from '@/testing';
 import { buildInvoice } from '@/testing/billing';
+import { buildOverride } from '@/testing/cards';
 import { buildDashboard, buildTransaction } from '@/testing/transactions';
 import type { Schema } from '@/types/schema';
 
@@ -50,6 +51,16 @@ it.each([
   await renderDashboard({ reviewCount });
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('shows a limit request that arrives while it is open', async () => {
+  stubApi('get', '/limit-overrides', { items: [], nextCursor: null });
+  await renderDashboard();
+  stubApi('get', '/limit-overrides', { items: [buildOverride()], nextCursor: null });
+
+  await act(() => jest.advanceTimersByTimeAsync(15_000));
+
+  expect(await screen.findByText('Lee Tran asks for $80.00 extra')).toBeOnTheScreen();
 });
 
 it("shows a day's spending when its bar is selected", async () => {

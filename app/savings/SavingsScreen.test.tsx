@@ -13,7 +13,7 @@ import type { Schema } from '@/types/schema';
 
 import { SavingsScreen } from './SavingsScreen';
 
-jest.useFakeTimers();
+jest.useFakeTimers({ now: new Date('2027-01-10T18:00:00Z') });
 
 const TOTALS = {
   purchaseCount: 12,
@@ -86,6 +86,15 @@ it('requests the chosen dates', async () => {
   await waitFor(() => expect(getRequests('get', '/savings')).toHaveLength(2));
   const { startDate, endDate } = getRequests('get', '/savings')[1]!.query;
   expect(startDate).toBe(endDate);
+});
+
+it('names the chosen preset when another has the same dates', async () => {
+  await renderReport();
+  await pressButton('Dates: Last 30 days');
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'This year' }));
+
+  expect(await screen.findByRole('button', { name: 'Dates: This year' })).toBeOnTheScreen();
 });
 
 it('exports the transactions of its dates', async () => {

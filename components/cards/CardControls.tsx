@@ -20,7 +20,7 @@ export function CardToggle({ card }: CardProps): ReactNode {
   const action = useCardAction(card.id);
   const [isConfirming, setIsConfirming] = useState(false);
   const isEnabled = canPurchase(card);
-  const hasWarnings = listCardWarnings(card).length > 0;
+  const isUsable = isEnabled && listCardWarnings(card).length === 0;
   if (!isEnabled && card.state !== 'disabled') return null;
 
   function handleChange(shouldEnable: boolean): void {
@@ -33,9 +33,9 @@ export function CardToggle({ card }: CardProps): ReactNode {
     <>
       <ToggleRow
         title="Enable card"
-        subtitle={isEnabled && !hasWarnings ? 'Works at the pump' : 'Declined at the pump'}
+        subtitle={isUsable ? 'Works at the pump' : 'Declined at the pump'}
         icon={isEnabled ? 'lock-open-outline' : 'lock-closed-outline'}
-        tone={isEnabled ? 'success' : 'danger'}
+        tone={isUsable ? 'success' : 'danger'}
         value={isEnabled}
         isDisabled={action.isPending}
         onValueChange={handleChange}

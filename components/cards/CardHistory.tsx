@@ -20,7 +20,7 @@ function HistoryRow({ entry }: { entry: CardHistoryEntry }): ReactNode {
       <View style={styles.text}>
         <Text variant="rowTitle">{label}</Text>
         {entry.details.map((detail) => (
-          <Text key={detail} color="textSecondary">
+          <Text key={detail} variant="caption" color="textSecondary">
             {detail}
           </Text>
         ))}
@@ -77,5 +77,5 @@ export function CardHistory({ cardId }: { cardId: string }): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: SPACING.lg },
   row: { flexDirection: 'row', gap: SPACING.md },
-  text: { flex: 1, gap: 1 },
+  text: { flex: 1, gap: 3 },
 });

@@ -66,6 +66,6 @@ export function CardUsagePanel({ card }: { card: CardSummary }): ReactNode {
 const styles = StyleSheet.create({
   panel: { gap: SPACING.sm, paddingBottom: SPACING.sm },
   periods: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.lg, marginBottom: SPACING.sm },
-  period: { flexGrow: 1, flexBasis: 150, gap: 6 },
+  period: { flexGrow: 1, flexBasis: 135, gap: 6 },
   widePeriod: { flexBasis: '100%' },
 });

@@ -71,7 +71,7 @@ export function ChipRow({ children }: PropsWithChildren): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  target: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
+  target: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center', paddingVertical: 3 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
