@@ -33,7 +33,8 @@ from netgallon.stations.search import build_station_item
 def list_stations(query: StationSearchQuery) -> StationList:
     """Return one page of the stations around `query.center`, cheapest first."""
     boundary = decode_cursor(query.cursor, (float, float, uuid.UUID)) if query.cursor else ()
-    rows = db.session.execute(*prepare_price_page(query, boundary)).all()
+    # The rows hold no ORM objects, so the session's loading step would only add time.
+    rows = db.session.connection().execute(*prepare_price_page(query, boundary)).all()
     now = get_utc_now()
     items = [build_station_item(row, now) for row in rows[: query.limit]]
     if query.origin:
