@@ -84,7 +84,7 @@ def test_successful_attempts_do_not_count_against_the_account(user):
 
 
 def test_attempts_are_limited_per_address_across_accounts(settings, monkeypatch):
-    monkeypatch.setattr(settings, "sign_in_address_rate_limit", "3 per minute")
+    monkeypatch.setattr(settings, "sign_in_address_rate_limit", "3 per hour")
 
     statuses = [sign_in(email=f"user{index}@example.com").status_code for index in range(4)]
 
