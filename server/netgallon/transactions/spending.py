@@ -26,7 +26,9 @@ SELECT_SPENDING = select(
     func.coalesce(func.sum(_SPENT_AMOUNT).filter(_IS_TODAY), 0).label("today"),
     func.coalesce(func.sum(_SPENT_AMOUNT), 0).label("month"),
 ).where(
+    # With both bounds, PostgreSQL estimates few rows and reuses the prepared statement's plan.
     Transaction.at >= bindparam("month_start"),
+    Transaction.at < bindparam("month_end"),
     Transaction.kind == TransactionKind.PURCHASE,
     ~and_(
         IS_PENDING, Transaction.is_capped_by_credit, bindparam("omits_capped_holds", type_=Boolean)
@@ -66,10 +68,13 @@ def build_spending_parameters(
 ) -> dict[str, object]:
     """A sum for a driver needs `omits_capped_holds`, because such a hold reveals the credit."""
     today = get_local_date(now, time_zone)
+    month_start = today.replace(day=1)
+    next_month_start = (month_start + timedelta(days=31)).replace(day=1)
     return {
         "hold_cutoff": now - HOLD_DURATION,
         "day_start": get_day_start(today, time_zone),
-        "month_start": get_day_start(today.replace(day=1), time_zone),
+        "month_start": get_day_start(month_start, time_zone),
+        "month_end": get_day_start(next_month_start, time_zone),
         "omits_capped_holds": omits_capped_holds,
     }
 
