@@ -8,6 +8,7 @@ import {
   openStation,
   readStationCards,
   sortByTotalCost,
+  waitForMap,
 } from './support/finder';
 
 function readNumber(text: string, pattern: RegExp): number {
@@ -110,6 +111,8 @@ test.describe('with location allowed', () => {
 
   test('a map pin opens its station', async ({ page, signIn }) => {
     await signIn(accounts.driver);
+    await expect(getStationCards(page).first()).toBeVisible();
+    await waitForMap(page);
 
     await page
       .getByRole('button', { name: /^Map pin, .*\$\d\.\d{3}$/ })

@@ -34,7 +34,12 @@ export function StepRow({ step, meters, isNext, destinationName }: StepRowProps)
           {formatInstruction(step, destinationName)}
         </Text>
         {meters !== null && (
-          <Text variant="label" color={isNext ? 'accent' : 'textSecondary'} isTabular>
+          <Text
+            variant="label"
+            color={isNext ? 'accent' : 'textSecondary'}
+            isTabular
+            style={styles.distance}
+          >
             {`${isNext ? 'in' : 'after'} ${formatMeters(meters)}`}
           </Text>
         )}
@@ -71,4 +76,5 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.md,
   },
   instruction: { flexShrink: 1 },
+  distance: { flexShrink: 0 },
 }));

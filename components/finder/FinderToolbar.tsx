@@ -68,7 +68,9 @@ export function FinderToolbar({ origin, criteria, stationCount }: FinderToolbarP
             label={filterCount > 0 ? `Filters, ${filterCount} active` : 'Filters'}
             onPress={() => setIsFilterOpen(true)}
           />
-          <CountBadge count={filterCount} style={styles.filterCount} />
+          <View aria-hidden style={styles.filterCount}>
+            <CountBadge count={filterCount} style={styles.filterBadge} />
+          </View>
         </View>
       </View>
       <FuelChips fuel={fuel} />
@@ -109,7 +111,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: -4,
     right: -4,
-    backgroundColor: MAP_COLORS.selected,
     pointerEvents: 'none',
   },
+  filterBadge: { backgroundColor: MAP_COLORS.selected },
 });

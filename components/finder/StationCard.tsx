@@ -52,8 +52,10 @@ function FullSummary({ station, isBest }: StationSummaryProps): ReactNode {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const { name, address, price, isOpen, detour, tripDistance } = station;
-  const street = tripDistance ? undefined : address?.split(',')[0];
   const age = price && formatRelativeTime(price.observedAt);
+  const street = address?.split(',')[0];
+  // A road distance and its duration fill the line.
+  const suffix = !tripDistance && (isLargeText ? age : street);
   return (
     <>
       <View style={isLargeText ? styles.stack : styles.row}>
@@ -63,7 +65,7 @@ function FullSummary({ station, isBest }: StationSummaryProps): ReactNode {
             {name}
           </Text>
           <Text variant="caption" color="textSecondary" numberOfLines={isLargeText ? 2 : 1}>
-            {[describeDistance(station), isLargeText ? age : street].filter(Boolean).join(' · ')}
+            {[describeDistance(station), suffix].filter(Boolean).join(' · ')}
           </Text>
         </View>
         <StationPrices station={station} isBest={isBest} />

@@ -26,7 +26,17 @@ interface SheetProps extends PropsWithChildren {
 }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+  // Screen readers have the Close button, so the backdrop is no second control for them.
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+    />
+  );
 }
 
 /** A modal bottom sheet as high as its content. It renders at the app root, above the tab bar. */

@@ -142,6 +142,9 @@ test.describe('with a position', () => {
     await signIn(accounts.driver);
     await sortByTotalCost(page, '100', '6.5');
     await capture('total-cost');
+    await page.getByRole('button', { name: 'Show list' }).click();
+    await expect(page.getByRole('button', { name: 'Show map' })).toBeVisible();
+    await capture('total-cost-list');
     await page.getByRole('button', { name: /^Change fill-up/ }).click();
     await page.getByLabel('Miles per gallon').fill('0');
     await page.getByRole('button', { name: 'Sort by total cost' }).click();
