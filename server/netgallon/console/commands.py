@@ -26,7 +26,7 @@ prompt_for_password = click.password_option(
 
 @blueprint.cli.command("create")
 @click.option("--name", required=True, help="Shown to fleet managers.")
-@click.option("--email", required=True)
+@click.option("--email", required=True, help="The agent's sign-in address.")
 @prompt_for_password
 @report_input_errors()
 def create_agent(**options: str) -> None:

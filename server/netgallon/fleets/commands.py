@@ -15,13 +15,13 @@ blueprint.cli.help = "Create fleets and set their credit."
 
 
 @blueprint.cli.command("create")
-@click.option("--name", required=True)
-@click.option("--billing-email", required=True)
+@click.option("--name", required=True, help="The company's display name.")
+@click.option("--billing-email", required=True, help="The billing contact's address.")
 @click.option("--time-zone", required=True, help="An IANA name, such as America/Chicago.")
 @click.option("--credit-limit", required=True, help="In dollars.")
-@click.option("--payment-terms-days", default=15, show_default=True)
-@click.option("--manager-name", required=True)
-@click.option("--manager-email", required=True)
+@click.option("--payment-terms-days", default=15, show_default=True, help="From issue to due date.")
+@click.option("--manager-name", required=True, help="The first manager's name.")
+@click.option("--manager-email", required=True, help="Receives the invite.")
 @report_input_errors()
 def create_fleet(**options: object) -> None:
     """Create a fleet and mail an invite to its first manager."""
