@@ -52,7 +52,7 @@ export function PaymentEntry({ invoice, methodsQuery, paymentForm }: PaymentEntr
         />
         <ChoiceRow
           title="Another amount"
-          subtitle="Pay part now and the rest later"
+          subtitle="Pay part of it now"
           icon="pie-chart-outline"
           isSelected={!isFullAmount}
           onSelect={() => form.setValue('isFullAmount', false)}
