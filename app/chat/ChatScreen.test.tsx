@@ -1,80 +1,40 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { io } from 'socket.io-client';
 
-import { useOptionalUser } from '@/hooks/useCurrentUser';
-import { useSessionStore } from '@/stores/sessionStore';
 import {
   fillField,
   getRequests,
   pressButton,
-  renderApp,
   renderWithProviders,
   stubApi,
   stubFailure,
   stubPending,
-  stubRefusal,
 } from '@/testing';
-import { buildChatMessage, buildHistory, buildThread, FakeSocket } from '@/testing/chat';
-import type { ChatHistory } from '@/types/chat';
+import { buildChatMessage, buildHistory, buildThread } from '@/testing/chat';
+import {
+  buildOwnMessage,
+  deliverMessage,
+  EMPTY_HISTORY,
+  expectBodies,
+  getSocket,
+  openChat,
+  openChatInApp,
+  sendMessage,
+  stubChatServer,
+} from '@/testing/chatScreen';
 
 import { ChatScreen } from './ChatScreen';
 
 jest.mock('socket.io-client', () => ({ io: jest.fn() }));
 jest.useFakeTimers({ now: new Date('2026-06-15T18:00:00Z') });
 
-const EMPTY_HISTORY: ChatHistory = {
-  items: [],
-  nextCursor: null,
-  thread: buildThread(0, { status: 'closed', agentName: null }),
-};
-
-let socket: FakeSocket;
-
-function SignedInChat() {
-  return useOptionalUser() && <ChatScreen />;
-}
-
-beforeEach(() => {
-  jest.mocked(io).mockImplementation(() => (socket = new FakeSocket()) as never);
-  stubApi('post', '/chat/read', { count: 0 });
-});
-
-async function openChat(history = buildHistory(1, 1)) {
-  stubApi('get', '/chat/history', history);
-  const rendered = await renderWithProviders(<SignedInChat />);
-  await socket.acceptConnection();
-  await waitFor(() => expect(screen.getByLabelText('Message')).toBeEnabled());
-  return rendered;
-}
-
-async function sendMessage(body: string) {
-  await fillField('Message', body);
-  await pressButton('Send');
-  return socket.sentMessages.at(-1)!;
-}
-
-function buildOwnMessage(sequence: number, payload: object) {
-  return buildChatMessage(sequence, { senderRole: 'user', senderId: 'manager-1', ...payload });
-}
-
-function deliverMessage(sequence: number) {
-  const update = { message: buildChatMessage(sequence), thread: buildThread(sequence) };
-  return socket.deliverEvent('message', update);
-}
-
-async function expectBodies(expectedBodies: string[]) {
-  await waitFor(() => {
-    const bodies = screen.getAllByTestId('message-body').map((body) => body.props.children);
-    expect(bodies.reverse()).toEqual(expectedBodies);
-  });
-}
+beforeEach(stubChatServer);
 
 describe('history', () => {
   it('shows a skeleton and a disabled composer while loading', async () => {
     stubPending('get', '/chat/history');
     await renderWithProviders(<ChatScreen />);
-    await socket.acceptConnection();
+    await getSocket().acceptConnection();
 
     expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
     expect(screen.getByLabelText('Message')).toBeDisabled();
@@ -145,7 +105,7 @@ describe('thread state', () => {
     await openChat(waitingHistory);
 
     const message = buildChatMessage(2, { kind: 'agent_joined' });
-    await socket.deliverEvent('agent_joined', { message, thread: buildThread(2) });
+    await getSocket().deliverEvent('agent_joined', { message, thread: buildThread(2) });
 
     expect(await screen.findByText('Casey Brooks joined the chat')).toBeOnTheScreen();
     expect(screen.queryByText("You're in the queue")).toBeNull();
@@ -154,7 +114,7 @@ describe('thread state', () => {
   it('says how to start again after the agent closes the chat', async () => {
     await openChat();
 
-    await socket.deliverEvent('closed', {
+    await getSocket().deliverEvent('closed', {
       message: buildChatMessage(2, { kind: 'closed' }),
       thread: buildThread(2, { status: 'closed', agentName: null }),
     });
@@ -165,7 +125,7 @@ describe('thread state', () => {
   it('shows typing until the reply arrives', async () => {
     await openChat();
 
-    await socket.deliverEvent('typing');
+    await getSocket().deliverEvent('typing');
     expect(screen.getByLabelText('Casey Brooks is typing')).toBeOnTheScreen();
 
     await deliverMessage(2);
@@ -199,7 +159,7 @@ describe('screen reader', () => {
     await openChat();
 
     const message = buildChatMessage(2, { kind: 'agent_joined' });
-    await socket.deliverEvent('agent_joined', { message, thread: buildThread(2) });
+    await getSocket().deliverEvent('agent_joined', { message, thread: buildThread(2) });
 
     await waitFor(() => expect(announce).toHaveBeenCalledWith('Casey Brooks joined the chat'));
   });
@@ -214,7 +174,7 @@ describe('screen reader', () => {
 describe('timers', () => {
   it('hides the typing indicator when no reply follows', async () => {
     await openChat();
-    await socket.deliverEvent('typing');
+    await getSocket().deliverEvent('typing');
 
     await act(() => jest.advanceTimersByTimeAsync(5000));
 
@@ -223,11 +183,11 @@ describe('timers', () => {
 
   it('connects again after the server refuses a valid session', async () => {
     await openChat();
-    await socket.dropConnection({ isClosedByServer: true });
+    await getSocket().dropConnection({ isClosedByServer: true });
 
     await act(() => jest.advanceTimersByTimeAsync(10_000));
 
-    expect(socket.connect).toHaveBeenCalledTimes(1);
+    expect(getSocket().connect).toHaveBeenCalledTimes(1);
   });
 });
 
@@ -239,7 +199,7 @@ describe('sending', () => {
     expect(screen.getByText('Sending')).toBeOnTheScreen();
     const update = { message: buildOwnMessage(1, payload), thread: buildThread(1) };
     stubApi('get', '/chat/history', { ...buildHistory(1, 1), items: [update.message] });
-    await socket.deliverEvent('message', update);
+    await getSocket().deliverEvent('message', update);
     await act(async () => resolve(update));
 
     expect(await screen.findByText('Sent')).toBeOnTheScreen();
@@ -254,7 +214,7 @@ describe('sending', () => {
 
     await pressButton('Retry');
 
-    expect(socket.sentMessages.map((message) => message.payload)).toEqual([payload, payload]);
+    expect(getSocket().sentMessages.map((message) => message.payload)).toEqual([payload, payload]);
   });
 
   it("shows the server's reason for a refusal", async () => {
@@ -270,16 +230,13 @@ describe('sending', () => {
     await openChat();
     await sendMessage('Hello');
 
-    await socket.dropConnection();
+    await getSocket().dropConnection();
 
     expect(await screen.findByRole('button', { name: 'Retry' })).toBeDisabled();
   });
 
   it('asks before leaving a message that is still sending', async () => {
-    stubApi('get', '/chat/history', buildHistory(1, 1));
-    await renderApp({ path: 'chat' });
-    await screen.findByText('Message 1');
-    await socket.acceptConnection();
+    await openChatInApp();
     await sendMessage('Hello');
 
     await pressButton('Back');
@@ -290,7 +247,7 @@ describe('sending', () => {
   it('deletes a failed message', async () => {
     await openChat();
     await sendMessage('Hello');
-    await socket.dropConnection();
+    await getSocket().dropConnection();
 
     await pressButton('Delete');
 
@@ -313,93 +270,6 @@ describe('sending', () => {
     fireEvent.changeText(input, 'H');
     fireEvent.changeText(input, 'Hi');
 
-    expect(socket.emit.mock.calls).toEqual([['typing']]);
-  });
-});
-
-describe('connection', () => {
-  it('shows a banner after a drop', async () => {
-    await openChat();
-
-    await socket.dropConnection();
-
-    expect(screen.getByText('Connection lost. Reconnecting…')).toBeOnTheScreen();
-  });
-
-  it('keeps the draft in a disabled composer after a drop', async () => {
-    await openChat();
-    await fillField('Message', 'Draft');
-
-    await socket.dropConnection();
-
-    expect(screen.getByDisplayValue('Draft')).toBeDisabled();
-    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
-  });
-
-  it('shows missed messages once and in order after reconnecting', async () => {
-    await openChat();
-    await socket.dropConnection();
-    stubApi('get', '/chat/history', buildHistory(1, 3));
-
-    await socket.acceptConnection();
-    await deliverMessage(3);
-    await deliverMessage(2);
-
-    await expectBodies(['Message 1', 'Message 2', 'Message 3']);
-  });
-
-  it('marks a failed message sent when the server had stored it', async () => {
-    await openChat(EMPTY_HISTORY);
-    const { payload } = await sendMessage('Hello');
-    await socket.dropConnection();
-    stubApi('get', '/chat/history', {
-      ...buildHistory(1, 1),
-      items: [buildOwnMessage(1, payload)],
-    });
-
-    await socket.acceptConnection();
-
-    expect(await screen.findByText('Sent')).toBeOnTheScreen();
-    await expectBodies(['Hello']);
-  });
-
-  it('fetches the messages that a sync event announces', async () => {
-    await openChat();
-    stubApi('get', '/chat/history', buildHistory(1, 2));
-
-    await socket.deliverEvent('sync', { lastSequence: 2 });
-
-    await expectBodies(['Message 1', 'Message 2']);
-  });
-
-  it('shows the offline toast on the composer while offline', async () => {
-    const { setOnline } = await openChat();
-    await setOnline(false);
-
-    fireEvent.press(screen.getByTestId('offline-overlay'));
-
-    expect(await screen.findByText("You're offline")).toBeOnTheScreen();
-    expect(screen.getByLabelText('Message')).toBeDisabled();
-  });
-
-  it('sends nothing by itself when the network returns', async () => {
-    const { setOnline } = await openChat();
-    await sendMessage('Hello');
-    await setOnline(false);
-
-    await setOnline(true);
-    await socket.acceptConnection();
-
-    expect(socket.sentMessages).toEqual([]);
-    expect(screen.getByText('Not sent')).toBeOnTheScreen();
-  });
-
-  it('ends a revoked session when the server closes the socket', async () => {
-    await openChat();
-    stubRefusal('get', '/chat/history', { status: 401, reason: 'Your session has ended.' });
-
-    await socket.dropConnection({ isClosedByServer: true });
-
-    await waitFor(() => expect(useSessionStore.getState().hasExpired).toBe(true));
+    expect(getSocket().emit.mock.calls).toEqual([['typing']]);
   });
 });
