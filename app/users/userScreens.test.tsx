@@ -104,6 +104,15 @@ describe('add', () => {
     });
   });
 
+  it('adds an inactive user without promising an invite', async () => {
+    await fillNewUser();
+    stubApi('post', '/users', { ...DRIVER, active: false });
+    fireEvent.press(screen.getByRole('switch', { name: 'Active' }));
+    await pressButton('Add without invite');
+    expect(await screen.findByText('Lee Tran added')).toBeVisible();
+    expect(getRequests('post', '/users')[0]?.body).toMatchObject({ active: false });
+  });
+
   it("shows the server's field message and keeps what was typed", async () => {
     const fields = { email: 'That email is in use.' };
     stubRefusal('post', '/users', { status: 422, reason: 'Check the form.', fields });

@@ -26,6 +26,14 @@ const ROLE_HINTS: Record<Role, string> = {
   manager: 'Sees the balance, pays invoices, and controls cards and users.',
 };
 
+const ADDITION_TEXTS = {
+  active: { action: 'Send invite', emailHint: "We'll email an invite that works for 7 days." },
+  inactive: {
+    action: 'Add without invite',
+    emailHint: "We'll email an invite when you turn on Active.",
+  },
+};
+
 interface UserEditorProps extends PropsWithChildren {
   title: string;
   /** Undefined to add a user. */
@@ -36,13 +44,14 @@ interface UserEditorProps extends PropsWithChildren {
 export function UserEditor({ title, user, children }: UserEditorProps): ReactNode {
   const { form, submit, isSaving, hasUnsavedChanges, warning, confirm, cancel } = useUserForm(user);
   const { control } = form;
-  const role = useWatch({ control, name: 'role' });
+  const [role, isActive] = useWatch({ control, name: ['role', 'active'] });
+  const additionText = isActive ? ADDITION_TEXTS.active : ADDITION_TEXTS.inactive;
   return (
     <Screen
       title={title}
       footer={
         <Button
-          label={user ? 'Save changes' : 'Send invite'}
+          label={user ? 'Save changes' : additionText.action}
           needsNetwork
           isLoading={isSaving}
           onPress={submit}
@@ -65,7 +74,7 @@ export function UserEditor({ title, user, children }: UserEditorProps): ReactNod
           control={control}
           name="email"
           label="Email"
-          hint={user ? undefined : "We'll email an invite that works for 7 days."}
+          hint={user ? undefined : additionText.emailHint}
         />
       </FormSection>
       <FormSection title="Access">
@@ -77,14 +86,12 @@ export function UserEditor({ title, user, children }: UserEditorProps): ReactNod
           hint={ROLE_HINTS[role]}
         />
         <CardAssignmentField control={control} user={user} />
-        {user && (
-          <ToggleField
-            control={control}
-            name="active"
-            label="Active"
-            hint="When off, they can't sign in or buy fuel."
-          />
-        )}
+        <ToggleField
+          control={control}
+          name="active"
+          label="Active"
+          hint="When off, they can't sign in or buy fuel."
+        />
       </FormSection>
       {warning && (
         <ConfirmDialog {...warning} isOpen isDestructive onConfirm={confirm} onCancel={cancel} />

@@ -37,6 +37,10 @@ interface UserForm {
   cancel: () => void;
 }
 
+function describeAddition({ name, email, active }: FleetUser): string {
+  return active ? `Invite sent to ${email}` : `${name} added`;
+}
+
 /** Edits `user`, or adds a user when it is undefined. */
 export function useUserForm(user?: FleetUser): UserForm {
   const currentUser = useCurrentUser();
@@ -53,7 +57,7 @@ export function useUserForm(user?: FleetUser): UserForm {
     send: (input: UserInput) => (user ? updateUser(user.id, input) : addUser(input)),
     form,
     invalidates: [['users'], ['cards'], ['my-card'], ['transactions'], ['profile']],
-    successMessage: ({ email }) => (user ? 'Changes saved' : `Invite sent to ${email}`),
+    successMessage: user ? 'Changes saved' : describeAddition,
     onSuccess: goBack,
   });
 

@@ -21,6 +21,12 @@ from netgallon.users.schemas import FleetUser, UserInput
 def add_user(fleet_id: uuid.UUID, manager: User, details: UserInput) -> FleetUser:
     fleet = _lock_fleet_as_manager(fleet_id, manager)
     user = invite_user(fleet, details.name, details.email, details.role)
+    if user.fleet_id is None and not details.active:
+        raise InvalidFieldError(
+            f"user_id={user.id} exists and cannot be added with active=False",
+            field="active",
+            reason="This person already has an account. Turn on Active to invite them.",
+        )
     return _apply_details(fleet, manager, user, details)
 
 
@@ -68,6 +74,8 @@ def _apply_details(fleet: Fleet, manager: User, user: User, details: UserInput) 
 
 def _update_member(fleet: Fleet, manager: User, user: User, details: UserInput) -> None:
     _check_manager_remains(user, details)
+    if details.active and not user.active and not has_accepted_invite(user):
+        create_invite_link(user, fleet)
     user.name, user.role, user.active = details.name, details.role, details.active
     if details.email != user.email:
         _change_email(fleet, manager, user, details.email)

@@ -3,8 +3,9 @@ from datetime import timedelta
 import pytest
 import time_machine
 
-from netgallon.accounts.models import Role
+from netgallon.accounts.models import Role, User
 from netgallon.core.clock import get_utc_now
+from netgallon.core.database import db
 from netgallon.outbox.service import dispatch_due_messages
 from tests.support.clients import create_client, run_concurrently
 from tests.support.factories import create_card, create_fleet, create_user
@@ -38,6 +39,28 @@ def test_invite_signs_the_user_in_to_the_fleet(fleet, manager_client, fetch_invi
     add_user(manager_client)
 
     assert accept_invite(fetch_invite_token()).json["user"]["fleet"]["id"] == str(fleet.id)
+
+
+def test_user_added_as_inactive_gets_no_invite(manager_client, sent_mail):
+    add_user(manager_client, active=False)
+
+    dispatch_due_messages()
+
+    assert sent_mail == []
+
+
+def test_activation_invites_a_user_who_has_not_joined(manager_client, fetch_invite_token):
+    user = db.session.get_one(User, add_user(manager_client, active=False).json["id"])
+
+    update_user(manager_client, user, active=True)
+
+    assert accept_invite(fetch_invite_token()).status_code == 200
+
+
+def test_existing_account_cannot_be_added_as_inactive(manager_client, fleetless_user):
+    response = add_user(manager_client, email=fleetless_user.email, active=False)
+
+    assert "Turn on Active" in response.json["fields"]["active"]
 
 
 def test_accepted_user_becomes_active(manager_client, fetch_invite_token):
