@@ -1,16 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
 import { useIsTabScreen } from '@/hooks/useBottomClearance';
 import { createThemedStyles } from '@/hooks/useTheme';
+import { registerHeader } from '@/stores/headerStore';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-export const HEADER_HEIGHT = MIN_TOUCH_TARGET + 2 * SPACING.md;
+/** The header does not scroll, so its subtitle grows less than other text. */
+const SUBTITLE_MAX_FONT_SCALE = 1.4;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -29,11 +31,20 @@ export function ScreenHeader({
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const isTabScreen = useIsTabScreen();
+  const isFocused = useIsFocused();
+  const [height, setHeight] = useState<number | null>(null);
+  useEffect(() => {
+    if (isFocused && height !== null) return registerHeader({ height });
+  }, [isFocused, height]);
+
   const hasBackButton = !isTabScreen && navigation.canGoBack();
   const align = isTabScreen ? 'left' : 'center';
   const spacer = !isTabScreen && <View style={styles.spacer} />;
   return (
-    <View style={[styles.header, { paddingTop: top + SPACING.md }]}>
+    <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={[styles.header, { paddingTop: top + SPACING.md }]}
+    >
       <View style={styles.row}>
         {hasBackButton ? (
           <IconButton icon="arrow-back" label="Back" variant="muted" onPress={navigation.goBack} />
@@ -45,7 +56,8 @@ export function ScreenHeader({
             role="heading"
             variant={isTabScreen ? 'largeTitle' : 'heading'}
             align={align}
-            numberOfLines={2}
+            numberOfLines={1}
+            adjustsFontSizeToFit
           >
             {title}
           </Text>
@@ -55,6 +67,7 @@ export function ScreenHeader({
               color="textSecondary"
               align={align}
               numberOfLines={1}
+              maxFontSizeMultiplier={SUBTITLE_MAX_FONT_SCALE}
             >
               {subtitle}
             </Text>

@@ -3,26 +3,27 @@ import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { GUTTER, RADIUS, SHADOWS, SPACING } from '@/constants/theme';
+import { GRADIENTS, GUTTER, MIN_TOUCH_TARGET, RADIUS, SHADOWS, SPACING } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createThemedStyles } from '@/hooks/useTheme';
+import { useHeaderStore } from '@/stores/headerStore';
 import { dismissToast, useToastStore } from '@/stores/toastStore';
 
 import { TONE_ICONS } from './Banner';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { IconTile } from './IconTile';
-import { HEADER_HEIGHT } from './ScreenHeader';
 import { Text } from './Text';
 
-/** Leaves the header's back button and actions uncovered. */
-const TOP_OFFSET = HEADER_HEIGHT + SPACING.sm;
+/** The height of the row of controls at the top of a screen that has no header. */
+const TOP_CONTROLS_HEIGHT = MIN_TOUCH_TARGET + 2 * SPACING.md;
 const DURATION_MS = 4_000;
 const LONG_DURATION_MS = 12_000;
 
 export function ToastHost(): ReactNode {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
+  const header = useHeaderStore((state) => state.header);
   const isLargeText = useIsLargeText();
   const toast = useToastStore((state) => state.toast);
 
@@ -38,14 +39,17 @@ export function ToastHost(): ReactNode {
 
   if (!toast) return null;
   const { tone, title, message, action } = toast;
+  const top = (header?.height ?? insets.top + TOP_CONTROLS_HEIGHT) + SPACING.sm;
   return (
-    <Animated.View entering={FadeInUp} style={[styles.toast, { top: top + TOP_OFFSET }]}>
+    <Animated.View entering={FadeInUp} testID="toast" style={[styles.toast, { top }]}>
       <IconTile icon={TONE_ICONS[tone]} tone={tone} size={36} />
       <View style={[styles.content, isLargeText && styles.stackedContent]}>
         <View accessible role="alert" style={styles.text}>
-          <Text variant="rowTitle">{title}</Text>
+          <Text variant="rowTitle" color="onHero">
+            {title}
+          </Text>
           {!!message && (
-            <Text variant="caption" color="textSecondary">
+            <Text variant="caption" color="onHeroSecondary">
               {message}
             </Text>
           )}
@@ -53,6 +57,7 @@ export function ToastHost(): ReactNode {
         {action && (
           <Button
             label={action.label}
+            variant="secondary"
             size="small"
             onPress={() => {
               dismissToast();
@@ -61,7 +66,7 @@ export function ToastHost(): ReactNode {
           />
         )}
       </View>
-      <IconButton icon="close" label="Dismiss" color="textHint" onPress={dismissToast} />
+      <IconButton icon="close" label="Dismiss" color="onHeroSecondary" onPress={dismissToast} />
     </Animated.View>
   );
 }
@@ -78,8 +83,8 @@ const useStyles = createThemedStyles((colors) => ({
     paddingRight: SPACING.xs,
     borderRadius: RADIUS.lg,
     borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.raised,
+    borderColor: colors.heroOverlay,
+    backgroundColor: GRADIENTS.slate[0],
     ...SHADOWS.raised,
   },
   content: {
