@@ -30,8 +30,7 @@ export function UsersScreen(): ReactNode {
         renderItem={(user) => <UserRow user={user} />}
         empty={
           <EmptyState
-            icon="search"
-            tone="neutral"
+            icon="search-outline"
             title="No matching users"
             message="Check the spelling, or try part of a name or email."
           />

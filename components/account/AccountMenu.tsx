@@ -62,7 +62,7 @@ const BILLING_ITEMS: MenuItem[] = [
   },
   {
     route: 'Savings',
-    icon: 'trending-up-outline',
+    icon: 'stats-chart-outline',
     title: 'Savings report',
     subtitle: 'Discounts earned and missed',
   },

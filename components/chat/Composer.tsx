@@ -7,6 +7,7 @@ import type { Chat } from '@/hooks/chat/useChat';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 import { showOfflineToast } from '@/stores/toastStore';
 import type { ConnectionState } from '@/types/chat';
+import { getMaxFontScale } from '@/utils/typography';
 
 const MAX_BODY_LENGTH = 2000;
 
@@ -55,7 +56,7 @@ export function Composer({ chat }: { chat: Chat }): ReactNode {
           onChangeText={changeDraft}
           placeholder={PLACEHOLDERS[chat.connectionState]}
           placeholderTextColor={colors.textHint}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={getMaxFontScale('bodyLarge')}
           style={styles.input}
         />
         <Touchable

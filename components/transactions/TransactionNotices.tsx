@@ -10,7 +10,7 @@ import { isLimitDecline } from '@/utils/transactions';
 
 const STATUS_MESSAGES: Partial<Record<Schema<'TransactionDetail'>['status'], string>> = {
   pending:
-    'This is the most the pump may dispense. The final amount replaces it when the station reports the sale, or the hold ends after 24 hours.',
+    'The most that the pump may dispense is on hold. The final amount replaces it when the station reports the sale, or the hold ends after 24 hours.',
   reversed: 'The station cancelled this purchase. Nothing was charged.',
   expired: 'The station reported no sale, so the hold ended. Nothing was charged.',
 };

@@ -4,6 +4,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { CONTROL_HEIGHT, FONTS, SPACING } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
+import { getMaxFontScale } from '@/utils/typography';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -33,7 +34,7 @@ export function Input({
       {leading}
       <Component
         placeholderTextColor={colors.textHint}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={getMaxFontScale('bodyLarge')}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

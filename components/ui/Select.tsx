@@ -49,7 +49,7 @@ export function Select<Value extends string>({
             variant="bodyLarge"
             color={selectedOption ? 'text' : 'textHint'}
             numberOfLines={1}
-            style={styles.fill}
+            style={styles.value}
           >
             {selectedOption?.label ?? placeholder}
           </Text>
@@ -94,7 +94,7 @@ export function SelectField<Values extends FieldValues, Output>({
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ value: { flex: 1, paddingVertical: 10 } });
 
 const PICKER_STYLES = StyleSheet.create({
   viewContainer: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },

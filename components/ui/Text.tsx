@@ -4,9 +4,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import type { ColorName } from '@/constants/colors';
 import { TYPOGRAPHY } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
-
-/** Body text can double. Larger text grows by the same points, so that the sizes keep their order. */
-const MAX_FONT_SIZE_INCREASE = TYPOGRAPHY.body.fontSize;
+import { getMaxFontScale } from '@/utils/typography';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPOGRAPHY;
@@ -27,7 +25,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.min(2, 1 + MAX_FONT_SIZE_INCREASE / TYPOGRAPHY[variant].fontSize)}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         TYPOGRAPHY[variant],
         { color: colors[color], textAlign: align },

@@ -160,6 +160,7 @@ test('limit override', async ({
   await expect(page.getByText('Your card reached a limit')).toBeVisible();
   await capture('override-offer');
   await pressButton(page, 'Ask for more');
+  await expect(page.getByRole('button', { name: 'Send request' })).toBeInViewport({ ratio: 1 });
   await page.getByLabel('Extra amount').fill('1,250');
   await page.getByLabel('Note (optional)').fill('Rerouted through Corvin, tank is nearly empty');
   await capture('override-sheet');

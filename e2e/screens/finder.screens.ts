@@ -103,6 +103,20 @@ test.describe('with a position', () => {
     await capture('detail-outdated-blocked');
   });
 
+  test('station detail when credit is the tightest limit', async ({
+    page,
+    signIn,
+    capture,
+    network,
+  }) => {
+    const check = { isAllowed: true, maxGallons: 168, maxAmount: '600.00', mayStopEarlier: true };
+    await network.respond(/card-check$/, check);
+    await signIn(accounts.driver);
+    const detail = await openStation(page, 'Longhaul Travel Center');
+    await expect(detail.getByText('may stop the pump earlier')).toBeVisible();
+    await capture('detail-low-credit');
+  });
+
   test('station detail with no price', async ({ page, signIn, capture }) => {
     await signIn(accounts.manager, 'finder');
     const detail = await openStation(page, "Sawyer's Garage");
