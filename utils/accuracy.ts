@@ -1,6 +1,7 @@
 import type { PositionFix } from '@/types/adapters/location';
 
 import { formatMeters } from './distance';
+import { preventWrapping } from './text';
 
 const POOR_ACCURACY_METERS = 200;
 /** A smaller radius would be rounded to "0 ft". */
@@ -11,5 +12,5 @@ export function isAccuracyPoor({ accuracyMeters }: PositionFix): boolean {
 }
 
 export function formatAccuracy({ accuracyMeters }: PositionFix): string {
-  return formatMeters(Math.max(accuracyMeters, MIN_DISPLAYED_METERS));
+  return preventWrapping(formatMeters(Math.max(accuracyMeters, MIN_DISPLAYED_METERS)));
 }

@@ -14,7 +14,7 @@ it.each([
 it.each([
   ['open', 5, 'Due Mar 31'],
   ['partial', 0, 'Due today, Mar 31'],
-  ['overdue', -1, 'Due Mar 31 · 1 day late'],
+  ['overdue', -1, 'Due Mar 31 · 1\u00A0day\u00A0late'],
   ['paid', -9, 'Paid in full'],
 ] as const)('describes the due date with status=%s', (status, daysUntilDue, expected) => {
   expect(describeDueDate(buildInvoice({ status, daysUntilDue }))).toBe(expected);

@@ -1,7 +1,7 @@
 import type { Invoice, PaymentMethod } from '@/types/billing';
 
 import { formatDateOnly } from './dates';
-import { formatCount } from './text';
+import { formatCount, preventWrapping } from './text';
 
 const MONTH_FORMAT = new Intl.DateTimeFormat('en-US', {
   month: 'long',
@@ -26,7 +26,10 @@ export function describePeriod({ kind, periodStart, periodEnd }: Invoice): strin
 export function describeDueDate({ status, dueDate, daysUntilDue }: Invoice): string {
   if (status === 'paid') return 'Paid in full';
   const date = formatDateOnly(dueDate);
-  if (daysUntilDue < 0) return `Due ${date} · ${formatCount(-daysUntilDue, 'day')} late`;
+  if (daysUntilDue < 0) {
+    const delay = `${formatCount(-daysUntilDue, 'day')} late`;
+    return `Due ${date} · ${preventWrapping(delay)}`;
+  }
   return daysUntilDue === 0 ? `Due today, ${date}` : `Due ${date}`;
 }
 

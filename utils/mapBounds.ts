@@ -1,10 +1,11 @@
 import type { MapBounds, SearchArea } from '@/types/adapters/map';
 import type { Coordinate } from '@/types/geo';
 
-import { offsetCoordinate } from './geo';
+import { measureDistanceMeters, offsetCoordinate } from './geo';
 
 /** Fractions of the extent. A pin is drawn above its coordinate, so the north needs the most. */
 const MARGINS = { north: 0.24, south: 0.16, side: 0.14 };
+const ENDPOINT_RADIUS_FRACTION = 0.2;
 const MIN_EXTENT_DEGREES = 0.0015;
 
 /** Returns bounds with room for a marker at each coordinate. `coordinates` must not be empty. */
@@ -22,6 +23,12 @@ export function calculateBounds(coordinates: Coordinate[]): MapBounds {
 /** Returns two opposite corners of the square around the area. */
 export function calculateCorners({ center, radiusMeters }: SearchArea): Coordinate[] {
   return [-radiusMeters, radiusMeters].map((meters) => offsetCoordinate(center, meters, meters));
+}
+
+/** Returns the corners of an area around each end of a trip, so that neither lies at the map's edge. */
+export function surroundEndpoints(start: Coordinate, end: Coordinate): Coordinate[] {
+  const radiusMeters = measureDistanceMeters(start, end) * ENDPOINT_RADIUS_FRACTION;
+  return [start, end].flatMap((center) => calculateCorners({ center, radiusMeters }));
 }
 
 function calculateRange(values: number[]): [number, number] {

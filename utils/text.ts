@@ -8,3 +8,8 @@ export function getInitials(name: string): string {
   const [first = '', ...others] = name.split(/\s+/).flatMap((word) => [...word].slice(0, 1));
   return `${first}${others.at(-1) ?? ''}`.toUpperCase();
 }
+
+/** Replaces the spaces of a short phrase, such as "10 mi", so that no line ends inside it. */
+export function preventWrapping(phrase: string): string {
+  return phrase.replaceAll(' ', '\u00A0');
+}

@@ -12,6 +12,7 @@ import type { MapPadding } from '@/types/adapters/map';
 import type { SearchCriteria, Station } from '@/types/finder';
 import type { Coordinate } from '@/types/geo';
 import { decodePolyline, METERS_PER_MILE } from '@/utils/geo';
+import { surroundEndpoints } from '@/utils/mapBounds';
 import { buildStationPins } from '@/utils/stations';
 
 const MIN_HEIGHT_FOR_ZOOM_BUTTONS = 200;
@@ -49,7 +50,8 @@ export function FinderMap({
     [center, isAlongRoute, radiusMiles],
   );
   const tripEnds = useMemo(
-    () => (isAlongRoute && origin && destination ? [origin, destination] : undefined),
+    () =>
+      isAlongRoute && origin && destination ? surroundEndpoints(origin, destination) : undefined,
     [isAlongRoute, origin, destination],
   );
   const camera = useFinderCamera(results?.firstPage.items, searchArea, route ?? tripEnds);

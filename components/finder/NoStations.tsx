@@ -19,7 +19,9 @@ export function NoStations({ criteria }: { criteria: SearchCriteria }): ReactNod
   return (
     <Card style={styles.card}>
       <Text role="heading" variant="heading" align="center">
-        {isAlongRoute ? 'No stations along this route' : `No stations within ${radiusMiles} mi`}
+        {isAlongRoute
+          ? 'No stations along this route'
+          : `No stations within ${radiusMiles}\u00A0mi`}
       </Text>
       <Text color="textSecondary" align="center" style={styles.message}>
         {hasAmenityFilter

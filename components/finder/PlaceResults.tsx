@@ -20,8 +20,7 @@ export function PlaceResults({ query, onChoose }: PlaceResultsProps): ReactNode 
       {(places) =>
         places.length === 0 ? (
           <EmptyState
-            icon="search"
-            tone="neutral"
+            icon="search-outline"
             title="No matches"
             message="Check the spelling, or try the nearest town or ZIP code."
           />

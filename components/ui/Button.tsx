@@ -9,6 +9,7 @@ import {
   RADIUS,
   SPACING,
 } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 import { showOfflineToast } from '@/stores/toastStore';
@@ -54,6 +55,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const isBlockedOffline = !useIsOnline() && needsNetwork;
   const isInactive = isDisabled || isBlockedOffline;
   const color = LABEL_COLORS[variant];
@@ -67,7 +69,7 @@ export function Button({
         style={[styles.button, styles[size], styles[variant], isInactive && styles.inactive]}
       >
         <View style={[styles.content, isLoading && styles.hidden]}>
-          {icon && <Icon name={icon} size={18} color={color} />}
+          {icon && !isLargeText && <Icon name={icon} size={18} color={color} />}
           <Text
             variant={size === 'small' ? 'label' : 'cardTitle'}
             color={color}

@@ -32,6 +32,13 @@ test('account settings', async ({ page, signIn, capture, network }) => {
   await expect(page.getByLabel('Company name')).toBeVisible();
   await capture('settings');
 
+  await network.fail('/fleet', { method: 'PUT' });
+  await page.getByLabel('Company name').fill('Alder Freight Lines');
+  await page.getByRole('button', { name: 'Save settings' }).click();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await capture('settings-error');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeHidden();
+
   await page.getByLabel('Per purchase').fill('9,999');
   await page.getByRole('button', { name: 'Save settings' }).click();
   await capture('settings-invalid', page.getByText('Default card limits'));

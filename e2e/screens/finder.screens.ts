@@ -160,6 +160,7 @@ test.describe('with a position', () => {
     await expect(page.getByRole('button', { name: 'Show map' })).toBeVisible();
     await capture('total-cost-list');
     await page.getByRole('button', { name: /^Change fill-up/ }).click();
+    await expect(page.getByLabel('Miles per gallon')).toBeInViewport({ ratio: 1 });
     await page.getByLabel('Miles per gallon').fill('0');
     await page.getByRole('button', { name: 'Sort by total cost' }).click();
     await expect(page.getByText(/^Enter a number from 1 to 100/)).toBeVisible();

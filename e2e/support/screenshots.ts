@@ -66,7 +66,12 @@ export async function captureVariants(
   const problems: string[] = [];
   for (const variant of VARIANTS) {
     await applyVariant(page, variant);
-    await scrollTarget?.evaluate((element) => element.scrollIntoView());
+    // Without `container`, Chromium would also scroll a sheet's clipped ancestors.
+    const scrollOptions = { block: 'start', container: 'nearest' } as const;
+    await scrollTarget?.evaluate(
+      (element, options) => element.scrollIntoView(options),
+      scrollOptions,
+    );
     const file = basePath + variant.suffix;
     await page.screenshot({ path: file, animations: 'disabled', style: HIDE_DEV_CONTROLS });
     const textProblems = await findTextProblems(page);
