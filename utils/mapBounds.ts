@@ -5,7 +5,7 @@ import { measureDistanceMeters, offsetCoordinate } from './geo';
 
 /** Fractions of the extent. A pin is drawn above its coordinate, so the north needs the most. */
 const MARGINS = { north: 0.24, south: 0.16, side: 0.14 };
-const ENDPOINT_RADIUS_FRACTION = 0.2;
+const ENDPOINT_RADIUS_FRACTION = 0.45;
 const MIN_EXTENT_DEGREES = 0.0015;
 
 /** Returns bounds with room for a marker at each coordinate. `coordinates` must not be empty. */

@@ -7,7 +7,7 @@ import { pressButton, stubApi, stubPending, stubRefusal } from '@/testing';
 import type { FakeLocation } from '@/testing/fakes/location';
 import { getLastStationQuery, renderFinder } from '@/testing/finder';
 import { buildPlace, buildStation, POSITION, stubStations } from '@/testing/stations';
-import { calculateBounds } from '@/utils/mapBounds';
+import { calculateBounds, surroundEndpoints } from '@/utils/mapBounds';
 
 const DESTINATION = buildPlace('Briarwood');
 const DETOUR = { miles: 2, minutes: 4, isDirect: false };
@@ -162,7 +162,7 @@ describe('along the route', () => {
 
     expect(map.getLastCamera()).toEqual({
       kind: 'fit',
-      bounds: calculateBounds([POSITION, DESTINATION]),
+      bounds: calculateBounds(surroundEndpoints(POSITION, DESTINATION)),
     });
   });
 

@@ -69,7 +69,7 @@ export function EmailField<Values extends FieldValues, Output>(
       keyboardType="email-address"
       autoCapitalize="none"
       autoCorrect={false}
-      placeholder="name@company.com"
+      placeholder="name@fleet.com"
       {...props}
     />
   );

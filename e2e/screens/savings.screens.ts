@@ -10,7 +10,8 @@ test('savings report', async ({ page, signIn, network, capture }) => {
 
   await page.getByRole('radio', { name: 'Gallons' }).click();
   await page.getByLabel('Gallons by day').click();
-  await capture('report-chart', page.getByRole('radio', { name: 'Spending' }));
+  const selectedDay = page.getByText(/^\w{3} \d+$/).first();
+  await capture('report-chart', selectedDay);
 
   await capture('report-drivers', page.getByText('Missed savings by driver'));
 
